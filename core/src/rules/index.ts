@@ -1,0 +1,3 @@
+export * from './fence';
+export * from './geo';
+export * from './recipients';
