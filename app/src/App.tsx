@@ -1,0 +1,36 @@
+import Feather from '@expo/vector-icons/Feather';
+import {useFonts} from 'expo-font';
+import {StatusBar} from 'expo-status-bar';
+import type {ReactElement} from 'react';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {SafeAreaProvider} from 'react-native-safe-area-context';
+import {Provider} from 'react-redux';
+import {PersistGate} from 'redux-persist/integration/react';
+
+import {FONTS} from 'src/constants';
+import AppNavigation from 'src/navigation';
+import {persistor, store} from 'src/redux';
+
+const FONT_FILES = {
+  [FONTS.regular]: require('assets/fonts/Inter_400Regular.ttf'),
+  [FONTS.medium]: require('assets/fonts/Inter_500Medium.ttf'),
+  [FONTS.semibold]: require('assets/fonts/Inter_600SemiBold.ttf'),
+  ...Feather.font,
+};
+
+export default function App(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <SafeAreaProvider>
+      <GestureHandlerRootView>
+        <Provider store={store}>
+          <PersistGate persistor={persistor}>
+            <StatusBar style="dark" />
+            <AppNavigation />
+          </PersistGate>
+        </Provider>
+      </GestureHandlerRootView>
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,57 @@
+import axios from 'axios';
+
+import {type Api, type RouteName, SECOND_MS, addressOf, routes} from '@jobsite/core/protocol';
+import {SERVER_URL} from 'src/env';
+
+import {ApiError, toApiError} from './errors';
+
+interface SessionLink {
+  token(): string | null;
+  onRefused(): void;
+}
+
+let session: SessionLink | undefined;
+
+/** The store hands itself in, so that slices can use `api` without an import cycle. */
+export function linkSession(link: SessionLink): void {
+  session = link;
+}
+
+export const http = axios.create({baseURL: SERVER_URL, timeout: 10 * SECOND_MS});
+
+async function call(
+  name: RouteName,
+  {id, query, body}: {id?: string; query?: unknown; body?: unknown} = {},
+): Promise<unknown> {
+  const {method, path} = addressOf(name, id);
+  const token = 'open' in routes[name] ? null : session?.token();
+  const sessionEnded = (): boolean => Boolean(token) && token !== session?.token();
+
+  const reply = await http
+    .request({
+      method,
+      url: path,
+      params: query,
+      data: body,
+      headers: {
+        Authorization: token ? `Bearer ${token}` : false,
+        // Left alone, axios labels an empty POST as a form.
+        'Content-Type': body === undefined ? false : 'application/json',
+      },
+    })
+    .catch((cause: unknown) => {
+      const error = toApiError(cause);
+      if (error.status === 401 && token && !sessionEnded()) session?.onRefused();
+      throw error;
+    });
+
+  // A late reply must not put one user's data back on the phone, or in front of the next user.
+  if (sessionEnded()) throw new ApiError(401, 'signed_out', 'You are signed out.');
+  return reply.status === 204 ? undefined : reply.data;
+}
+
+/** Calls one of core's routes by name. It throws an `ApiError`, and a 401 signs out. */
+export const api = call as Api;
+
+export const photoUri = (photoUrl: string | null | undefined): string | undefined =>
+  photoUrl ? SERVER_URL + photoUrl : undefined;

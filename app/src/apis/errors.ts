@@ -1,0 +1,34 @@
+import {isAxiosError} from 'axios';
+
+import {apiError} from '@jobsite/core/protocol';
+
+/** A failed call. `status` is null when no answer came, so the call may still have taken effect. */
+export class ApiError extends Error {
+  override readonly name = 'ApiError';
+
+  constructor(
+    readonly status: number | null,
+    readonly code: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export function toApiError(error: unknown): ApiError {
+  const response = isAxiosError(error) ? error.response : undefined;
+  if (!response) {
+    return new ApiError(null, 'unreachable', 'The server did not answer. Check your connection.');
+  }
+  // A proxy in front of the server answers in its own words.
+  const {code, message} = apiError.safeParse(response.data).data ?? {
+    code: 'unavailable',
+    message: `The server is not available (${response.status}).`,
+  };
+  return new ApiError(response.status, code, message);
+}
+
+/** A sentence to show the user, from anything thrown. */
+export function errorMessage(error: unknown): string {
+  return (error as {message?: string} | null | undefined)?.message || 'Something went wrong.';
+}

@@ -1,0 +1,2 @@
+export {api, photoUri} from './client';
+export {ApiError, errorMessage} from './errors';

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+
+import AppText from 'src/components/labels/AppText';
+import {COLORS} from 'src/constants';
+
+interface Props {
+  message: string | null | undefined;
+  centred?: boolean;
+}
+
+export default function FieldError({message, centred}: Props): ReactElement | null {
+  if (!message) return null;
+  return (
+    <AppText
+      role="alert"
+      aria-live="assertive"
+      variant="label"
+      color={COLORS.redText}
+      centred={centred}>
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,41 @@
+import type {ReactElement} from 'react';
+
+import Button from 'src/components/buttons/Button';
+import FieldError from 'src/components/inputs/FieldError';
+import AppText from 'src/components/labels/AppText';
+import {useAction} from 'src/hooks/ui/useAction';
+
+import Sheet from './Sheet';
+
+interface Props {
+  title: string;
+  message: string;
+  confirmTitle: string;
+  cancelTitle?: string;
+  /** The sheet closes once this succeeds, and shows the error if it throws. */
+  onConfirm: () => unknown;
+  onClose: () => void;
+}
+
+/** Asks before a step that cannot be taken back. */
+export default function ConfirmSheet({
+  title,
+  message,
+  confirmTitle,
+  cancelTitle = 'Cancel',
+  onConfirm,
+  onClose,
+}: Props): ReactElement {
+  const confirm = useAction(async () => {
+    await onConfirm();
+    onClose();
+  });
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <AppText>{message}</AppText>
+      <FieldError message={confirm.error} />
+      <Button kind="danger" title={confirmTitle} busy={confirm.busy} onPress={confirm.run} />
+      <Button kind="plain" title={cancelTitle} onPress={onClose} />
+    </Sheet>
+  );
+}

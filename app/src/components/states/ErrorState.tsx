@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+
+import EmptyState from './EmptyState';
+
+interface Props {
+  message: string;
+  onRetry: () => unknown;
+}
+
+export default function ErrorState({message, onRetry}: Props): ReactElement {
+  return (
+    <EmptyState
+      icon="cloud-off"
+      title="This did not load"
+      message={message}
+      action={{title: 'Try again', onPress: onRetry}}
+    />
+  );
+}

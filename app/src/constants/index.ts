@@ -1,0 +1,3 @@
+export * from './screens';
+export * from './theme';
+export * from './trades';

@@ -1,0 +1,29 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+export interface SettingsState {
+  /** One tap opens the microphone and the next closes it. */
+  latchTalk: boolean;
+  /** Off until asked for: any app on the phone can imitate these keys. */
+  hardwareKeys: boolean;
+  locationExplained: boolean;
+}
+
+const initialState: SettingsState = {
+  latchTalk: false,
+  hardwareKeys: false,
+  locationExplained: false,
+};
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState,
+  reducers: {
+    settingsChanged: (state, {payload}: PayloadAction<Partial<SettingsState>>) => ({
+      ...state,
+      ...payload,
+    }),
+  },
+});
+
+export const {settingsChanged} = settingsSlice.actions;
+export default settingsSlice.reducer;

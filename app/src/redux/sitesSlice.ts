@@ -1,0 +1,83 @@
+import {type PayloadAction, createAsyncThunk, createSelector, createSlice} from '@reduxjs/toolkit';
+
+import type {Site} from '@jobsite/core/protocol';
+import {api, errorMessage} from 'src/apis';
+import {serverEventReceived} from 'src/socket/actions';
+
+import type {RootState} from './store';
+
+export interface SitesState {
+  byId: Record<string, Site>;
+  /** Whether the list has ever been fetched, which tells "no sites" from "not known yet". */
+  loaded: boolean;
+  error: string | null;
+  /** The newest fetch under way, and the sites that changed since: its reply may be older. */
+  fetching: {requestId: string; changedIds: string[]} | null;
+}
+
+const initialState: SitesState = {byId: {}, loaded: false, error: null, fetching: null};
+
+export const loadSites = createAsyncThunk('sites/load', async () => (await api('listSites')).items);
+
+function keep(state: SitesState, site: Site): void {
+  state.byId[site.id] = site;
+  state.fetching?.changedIds.push(site.id);
+}
+
+const sitesSlice = createSlice({
+  name: 'sites',
+  initialState,
+  reducers: {
+    siteReceived: (state, {payload}: PayloadAction<Site>) => keep(state, payload),
+  },
+  extraReducers: builder =>
+    builder
+      .addCase(serverEventReceived, (state, {payload: event}) => {
+        if (event.type === 'site_update') keep(state, event.site);
+      })
+      .addCase(loadSites.pending, (state, {meta}) => {
+        state.fetching = {requestId: meta.requestId, changedIds: []};
+        state.error = null;
+      })
+      .addCase(loadSites.fulfilled, (state, {meta, payload}) => {
+        if (state.fetching?.requestId !== meta.requestId) return;
+        const newer = state.fetching.changedIds.flatMap(id => state.byId[id] ?? []);
+        state.byId = Object.fromEntries([...payload, ...newer].map(site => [site.id, site]));
+        state.loaded = true;
+        state.fetching = null;
+      })
+      .addCase(loadSites.rejected, (state, {meta, error}) => {
+        if (state.fetching?.requestId !== meta.requestId) return;
+        state.error = errorMessage(error);
+        state.fetching = null;
+      }),
+});
+
+export const {siteReceived} = sitesSlice.actions;
+export default sitesSlice.reducer;
+
+export const selectSite = (
+  state: RootState,
+  siteId: string | null | undefined,
+): Site | undefined => (siteId ? state.sites.byId[siteId] : undefined);
+
+/** Newest Main Site first, each followed by its Off Sites, and archived sites last. */
+export const selectSites = createSelector(
+  (state: RootState) => state.sites.byId,
+  byId => {
+    const mainOf = (site: Site): Site => byId[site.parentSiteId ?? site.id] ?? site;
+    return Object.values(byId).sort(
+      (a, b) =>
+        Number(a.status === 'archived') - Number(b.status === 'archived') ||
+        mainOf(b).createdAt.localeCompare(mainOf(a).createdAt) ||
+        mainOf(a).id.localeCompare(mainOf(b).id) ||
+        Number(a.type === 'off') - Number(b.type === 'off') ||
+        a.name.localeCompare(b.name),
+    );
+  },
+);
+
+/** The sites that the user runs, and has not archived. */
+export const selectOwnSites = createSelector(selectSites, sites =>
+  sites.filter(site => site.role === 'foreman' && site.status !== 'archived'),
+);

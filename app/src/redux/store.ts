@@ -1,0 +1,54 @@
+import {combineReducers, configureStore, createListenerMiddleware} from '@reduxjs/toolkit';
+import {Image} from 'expo-image';
+import {persistStore} from 'redux-persist';
+
+import {linkSession} from 'src/apis/client';
+import {queries} from 'src/apis/queries';
+
+import {keychain} from './keychain';
+import {saved, transient} from './persistence';
+import session, {signedOut} from './sessionSlice';
+import settings from './settingsSlice';
+import sites from './sitesSlice';
+
+/** Each slice is `saved` or `transient`, and either way sign-out resets it. */
+export const rootReducer = combineReducers({
+  session: saved('session', session, {storage: keychain}),
+  settings: saved('settings', settings),
+  sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
+  queries: transient(queries.reducer),
+});
+export type RootState = ReturnType<typeof rootReducer>;
+
+const listeners = createListenerMiddleware();
+
+export const store = configureStore({
+  reducer: rootReducer,
+  // The development checks walk the whole state on each action, and a roster can hold thousands.
+  middleware: defaults =>
+    defaults({serializableCheck: false, immutableCheck: false})
+      .prepend(listeners.middleware)
+      .concat(queries.middleware),
+});
+export type AppDispatch = typeof store.dispatch;
+
+let markRehydrated: () => void;
+const rehydrated = new Promise<void>(resolve => (markRehydrated = resolve));
+
+export const persistor = persistStore(store, null, () => markRehydrated());
+
+/** Resolves once what was saved is back in the store. Code outside React waits for it. */
+export const whenRehydrated = (): Promise<void> => rehydrated;
+
+linkSession({
+  token: () => store.getState().session.token,
+  onRefused: () => store.dispatch(signedOut()),
+});
+
+listeners.startListening({
+  actionCreator: signedOut,
+  effect: async (_action, {dispatch}) => {
+    dispatch(queries.util.resetApiState());
+    await Promise.all([persistor.flush(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+});
