@@ -7,15 +7,19 @@ import {queries} from 'src/apis/queries';
 
 import {keychain} from './keychain';
 import {saved, transient} from './persistence';
+import radio from './radioSlice';
 import session, {signedOut} from './sessionSlice';
 import settings from './settingsSlice';
 import sites from './sitesSlice';
+import standing from './standingSlice';
 
 /** Each slice is `saved` or `transient`, and either way sign-out resets it. */
 export const rootReducer = combineReducers({
   session: saved('session', session, {storage: keychain}),
   settings: saved('settings', settings),
   sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
+  standing: saved('standing', standing),
+  radio: transient(radio),
   queries: transient(queries.reducer),
 });
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,1 +1,6 @@
+export * from './demo';
+export * from './hurrier';
 export * from './ports';
+export * from './radioClient';
+export type {Credentials} from './session';
+export * from './state';

@@ -1,4 +1,5 @@
 /** What a platform hands to the radio client. */
+import type {Api} from '../protocol';
 
 export type Cancel = () => void;
 
@@ -26,8 +27,11 @@ export interface Microphone {
 
 /** One call being played. It is a plain queue: the jitter buffer decides what goes in, and when. */
 export interface Playback {
-  /** Decodes a packet, and plays it straight after the one before. */
-  play(packet: Uint8Array): void;
+  /**
+   * Decodes a packet, and plays it straight after the one before. The samples go through a
+   * `Hurrier`, which shortens those of a `hurried` packet so that a late call catches up.
+   */
+  play(packet: Uint8Array, hurried: boolean): void;
   /** Lets what is queued finish, then frees the decoder. */
   end(): void;
   /** Silences it at once. */
@@ -35,7 +39,10 @@ export interface Playback {
 }
 
 export interface Speaker {
-  /** Resolves once sound can be heard: iOS first has to activate the audio session. */
+  /**
+   * Resolves once sound can be heard: iOS first has to activate the audio session. Later calls
+   * wait behind this one, so it rejects when sound is not coming.
+   */
   open(speakerName: string): Promise<Playback>;
 }
 
@@ -46,4 +53,38 @@ export interface RadioAudio {
   speaker: Speaker;
   /** A tone, with its matching vibration. */
   cue(cue: Cue): void;
+}
+
+/** The part of the standard WebSocket that browsers, React Native and `ws` share. */
+export interface RadioSocket {
+  binaryType: string;
+  addEventListener(type: 'message', listener: (event: {data?: unknown}) => void): void;
+  addEventListener(type: 'close', listener: (event: {code?: number}) => void): void;
+  send(data: string | Uint8Array<ArrayBuffer>): void;
+  close(): void;
+}
+
+export interface RadioServer {
+  /** `path` is `/socket` with its query. */
+  openSocket(path: string, token: string): RadioSocket;
+  api: Api;
+  /** The HTTP status behind an error of `api`, or null when the server did not answer. */
+  statusOf(error: unknown): number | null;
+}
+
+/** AsyncStorage, in the app. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface RadioPorts {
+  server: RadioServer;
+  clock: Clock;
+  audio: RadioAudio;
+  /** Without it, queued pings last only as long as the process. */
+  storage?: KeyValueStorage;
+  /** Spreads out reconnections. `Math.random` unless given. */
+  random?: () => number;
 }

@@ -1,0 +1,3 @@
+export {serverEventReceived} from './actions';
+export {radio} from './radio';
+export {startRadio} from './startRadio';

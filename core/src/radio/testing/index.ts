@@ -1,0 +1,3 @@
+export * from './fakeAudio';
+export * from './manualClock';
+export * from './scriptedSocket';

@@ -1,0 +1,4 @@
+export * from './localAccount';
+export * from './nodeApi';
+export * from './nodeRadio';
+export * from './tapeMicrophone';
