@@ -17,7 +17,9 @@ export function linkSession(link: SessionLink): void {
   session = link;
 }
 
-export const http = axios.create({baseURL: SERVER_URL, timeout: 10 * SECOND_MS});
+export const TIMEOUT_MS = 10 * SECOND_MS;
+
+export const http = axios.create({baseURL: SERVER_URL, timeout: TIMEOUT_MS});
 
 async function call(
   name: RouteName,

@@ -15,11 +15,15 @@ export class ApiError extends Error {
   }
 }
 
+export const unreachable = (): ApiError =>
+  new ApiError(null, 'unreachable', 'The server did not answer. Check your connection.');
+
+export const isUnanswered = (error: unknown): boolean =>
+  error instanceof ApiError && error.status === null;
+
 export function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
-  if (!response) {
-    return new ApiError(null, 'unreachable', 'The server did not answer. Check your connection.');
-  }
+  if (!response) return unreachable();
   // A proxy in front of the server answers in its own words.
   const {code, message} = apiError.safeParse(response.data).data ?? {
     code: 'unavailable',

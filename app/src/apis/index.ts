@@ -1,2 +1,2 @@
 export {api, photoUri} from './client';
-export {ApiError, errorMessage} from './errors';
+export {ApiError, errorMessage, isUnanswered} from './errors';

@@ -29,13 +29,18 @@ export const queries = createApi({
   reducerPath: 'queries',
   baseQuery: runCall,
   refetchOnMountOrArgChange: true,
+  tagTypes: ['Wallet'],
   endpoints: build => ({
-    wallet: build.query<Wallet, void>({query: () => () => api('getWallet')}),
+    wallet: build.query<Wallet, void>({
+      query: () => () => api('getWallet'),
+      providesTags: ['Wallet'],
+    }),
     blocks: build.query<ReplyOf<'listBlocks'>, void>({query: () => () => api('listBlocks')}),
     places: build.query<List<Place>, RequestOf<'searchPlaces'>['query']>({
       query: query => () => api('searchPlaces', {query}),
     }),
     ledger: build.infiniteQuery<List<LedgerRow>, void, string | null>({
+      providesTags: ['Wallet'],
       infiniteQueryOptions,
       query:
         ({pageParam}) =>

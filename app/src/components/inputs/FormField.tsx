@@ -1,0 +1,39 @@
+import type {ReactElement} from 'react';
+import {type Control, type FieldPath, type FieldValues, useController} from 'react-hook-form';
+
+import TextField, {type TextFieldProps} from './TextField';
+
+interface Props<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  optional?: boolean;
+  /** Counts down the last characters. Longer text is refused with a reason, never cut short. */
+  limit?: number;
+}
+
+const COUNT_FROM = 10;
+
+/** A text field bound to a form. */
+export default function FormField<Values extends FieldValues>({
+  control,
+  name,
+  optional,
+  limit = Infinity,
+  ...rest
+}: Props<Values>): ReactElement {
+  const {field, fieldState} = useController({control, name});
+  const text = String(field.value ?? '');
+  const left = limit - text.length;
+  const count = left < 0 ? `${-left} too many` : `${left} left`;
+  return (
+    <TextField
+      ref={field.ref}
+      value={text}
+      onChangeText={field.onChange}
+      onBlur={field.onBlur}
+      error={fieldState.error?.message}
+      note={left <= COUNT_FROM ? count : optional ? 'optional' : undefined}
+      {...rest}
+    />
+  );
+}

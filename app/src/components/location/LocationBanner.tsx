@@ -1,0 +1,67 @@
+import {type ReactElement, useState} from 'react';
+
+import {Banner, Button, FieldError, Sheet} from 'src/components';
+import {useAction} from 'src/hooks/ui/useAction';
+import {requestLocationPermission} from 'src/location';
+import {type RootState, useAppSelector} from 'src/redux';
+import {selectLocationPermission, selectLocationPrecision} from 'src/redux/locationSlice';
+
+import LocationReasons from './LocationReasons';
+import {openLocationSettings} from './openLocationSettings';
+
+const WARNINGS = {
+  refused: 'Location is off, so you cannot auto-join sites.',
+  approximate: 'Your location is approximate. Joining a site needs precise location.',
+  backgroundRefused:
+    'Location is not “Always”, so sites and your pin work only while the app is open.',
+};
+
+function selectProblem(state: RootState): keyof typeof WARNINGS | null {
+  const permission = selectLocationPermission(state);
+  if (permission === 'denied' || permission === 'undetermined') return 'refused';
+  if (selectLocationPrecision(state) === 'approximate') return 'approximate';
+  return permission === 'while_open' ? 'backgroundRefused' : null;
+}
+
+/** Says what the location permission is costing the user, if anything. */
+export default function LocationBanner(): ReactElement | null {
+  const problem = useAppSelector(selectProblem);
+  const canAsk = useAppSelector(
+    state => state.location.canAskAgain && state.location.permission !== 'denied',
+  );
+  const [explaining, setExplaining] = useState(false);
+  // A phone may answer for the user without showing its question, so Settings is always offered.
+  const allow = useAction(async (step: () => Promise<unknown>) => {
+    await step();
+    setExplaining(false);
+  });
+  if (!problem) return null;
+
+  const asks = canAsk && problem !== 'approximate';
+  return (
+    <>
+      <Banner
+        message={WARNINGS[problem]}
+        action={{title: 'Allow', onPress: () => setExplaining(true)}}
+      />
+      {explaining && (
+        <Sheet title="Why your location" onClose={() => setExplaining(false)}>
+          <LocationReasons />
+          <FieldError message={allow.error} />
+          {asks && (
+            <Button
+              title="Allow location"
+              busy={allow.busy}
+              onPress={() => allow.run(requestLocationPermission)}
+            />
+          )}
+          <Button
+            kind={asks ? 'plain' : 'primary'}
+            title="Open Settings"
+            onPress={() => allow.run(openLocationSettings)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+import {showToast} from 'src/components';
+
+/** A page cannot open the browser's settings, only say where they are. */
+export async function openLocationSettings(): Promise<void> {
+  showToast('Allow location for this page, from the icon beside the address bar.');
+}

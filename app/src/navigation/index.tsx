@@ -1,0 +1,28 @@
+import {NavigationContainer} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {useServerInfo} from 'src/hooks/auth/useServerInfo';
+import {type RootState, useAppSelector} from 'src/redux';
+
+import MainNavigator from './MainNavigator';
+import SetupNavigator from './SetupNavigator';
+import SignInNavigator from './SignInNavigator';
+import {THEME} from './options';
+
+const NAVIGATORS = {signIn: SignInNavigator, setup: SetupNavigator, main: MainNavigator};
+
+function selectStage({session, settings, location}: RootState): keyof typeof NAVIGATORS {
+  if (!session.token) return 'signIn';
+  const mustExplain = location.permission === 'undetermined' && !settings.locationExplained;
+  return !session.user?.displayName || mustExplain ? 'setup' : 'main';
+}
+
+export default function AppNavigation(): ReactElement {
+  const Navigator = NAVIGATORS[useAppSelector(selectStage)];
+  useServerInfo();
+  return (
+    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+      <Navigator />
+    </NavigationContainer>
+  );
+}

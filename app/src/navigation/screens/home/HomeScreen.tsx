@@ -1,0 +1,92 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {type ReactElement, useCallback} from 'react';
+
+import type {Site} from '@jobsite/core/protocol';
+import {Banner, Button, EmptyState, ErrorState, Header, LoadingState, Screen} from 'src/components';
+import LocationBanner from 'src/components/location/LocationBanner';
+import StandingLine from 'src/components/standing/StandingLine';
+import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
+import {SCREENS} from 'src/constants';
+import type {TabProps} from 'src/navigation/types';
+import {useAppDispatch, useAppSelector} from 'src/redux';
+import {selectLink} from 'src/redux/radioSlice';
+import {selectIsLocalMode} from 'src/redux/sessionSlice';
+import {loadSites, selectSites} from 'src/redux/sitesSlice';
+import {selectStanding} from 'src/redux/standingSlice';
+
+import OwnPhoto from './components/OwnPhoto';
+import SiteRow from './components/SiteRow';
+import {useOpenOnShift} from './useOpenOnShift';
+
+const NOTES = {
+  pending: 'Waiting for approval',
+  rejected: 'Not approved today',
+  offered: 'Not joined',
+  approved: undefined,
+};
+
+export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const sites = useAppSelector(selectSites);
+  const {loaded, error} = useAppSelector(state => state.sites);
+  const standing = useAppSelector(selectStanding);
+  const isLocalMode = useAppSelector(selectIsLocalMode);
+  const reconnecting = useAppSelector(state => selectLink(state) === 'reconnecting');
+  const reload = useCallback(() => void dispatch(loadSites()), [dispatch]);
+  useFocusEffect(reload);
+  useOpenOnShift();
+
+  const createSite = (): void => navigation.navigate(SCREENS.SITE_FORM);
+
+  function noteOn(site: Site): string | undefined {
+    if (site.role === 'foreman') return undefined;
+    const nearby = standing?.sites.find(({siteId}) => siteId === site.id);
+    return nearby ? NOTES[nearby.state] : 'You are not on site';
+  }
+
+  function content(): ReactElement | ReactElement[] {
+    if (!loaded) return error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />;
+    if (sites.length === 0) {
+      return (
+        <EmptyState
+          icon="map-pin"
+          title="Create your first site"
+          message="Walk into a site to join"
+          action={{title: 'Create site', onPress: createSite}}>
+          {isLocalMode && (
+            <Button
+              kind="plain"
+              title="Place yourself on a map"
+              onPress={() => navigation.navigate(SCREENS.PRETEND_LOCATION)}
+            />
+          )}
+        </EmptyState>
+      );
+    }
+    return sites.map(site => (
+      <SiteRow
+        key={site.id}
+        site={site}
+        note={noteOn(site)}
+        onPress={() => navigation.navigate(SCREENS.SITE_MAP, {siteId: site.id})}
+      />
+    ));
+  }
+
+  return (
+    <Screen
+      scroll
+      header={<Header title="Sites" right={<OwnPhoto />} />}
+      footer={sites.length > 0 && <Button icon="plus" title="Create site" onPress={createSite} />}>
+      {reconnecting && <Banner message="Reconnecting. This is the last that was known." />}
+      <LocationBanner />
+      {sites
+        .filter(site => site.outOfTokens)
+        .map(site => (
+          <OutOfTokensBanner key={site.id} site={site} />
+        ))}
+      {Boolean(sites.length || standing?.onShift) && <StandingLine />}
+      {content()}
+    </Screen>
+  );
+}

@@ -1,0 +1,75 @@
+import Slider from '@react-native-community/slider';
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {RADIUS_RANGE_M, type SiteType} from '@jobsite/core/protocol';
+import {AppText, IconButton} from 'src/components';
+import {COLORS, SIZES} from 'src/constants';
+
+const STEP_M = {main: 10, off: 5};
+const GPS_ERROR_M = 50;
+
+interface Props {
+  type: SiteType;
+  radiusM: number;
+  onChange: (radiusM: number) => void;
+}
+
+export default function RadiusField({type, radiusM, onChange}: Props): ReactElement {
+  const {min, max} = RADIUS_RANGE_M[type];
+  const step = STEP_M[type];
+  const set = (value: number): void => onChange(Math.min(max, Math.max(min, Math.round(value))));
+  return (
+    <View>
+      <View style={styles.row}>
+        <AppText variant="label">Radius</AppText>
+        <AppText testID="radius" variant="strong">
+          {radiusM.toLocaleString()} m
+        </AppText>
+      </View>
+      <View style={styles.row}>
+        <IconButton
+          icon="minus"
+          label="Smaller"
+          disabled={radiusM <= min}
+          onPress={() => set(radiusM - step)}
+        />
+        <Slider
+          key={type}
+          aria-label="Radius in metres"
+          aria-valuemin={min}
+          aria-valuemax={max}
+          aria-valuenow={radiusM}
+          minimumValue={min}
+          maximumValue={max}
+          step={step}
+          value={radiusM}
+          onValueChange={set}
+          onSlidingComplete={set}
+          tapToSeek
+          minimumTrackTintColor={COLORS.accent}
+          maximumTrackTintColor={COLORS.hairline}
+          thumbTintColor={COLORS.accent}
+          style={styles.slider}
+        />
+        <IconButton
+          icon="plus"
+          label="Larger"
+          disabled={radiusM >= max}
+          onPress={() => set(radiusM + step)}
+        />
+      </View>
+      {radiusM < GPS_ERROR_M && (
+        <AppText role="status" variant="quiet" color={COLORS.amber}>
+          A fence under {GPS_ERROR_M} m is close to GPS error. People near its edge may drop in and
+          out.
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
+  slider: {flex: 1, height: SIZES.touch},
+});

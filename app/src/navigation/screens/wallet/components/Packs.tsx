@@ -1,0 +1,81 @@
+import {type ReactElement, useEffect, useState} from 'react';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+
+import {type Pack, billing, buyPack, selectCanBuy} from 'src/billing';
+import {AppText, Button, FieldError, Fields, Touchable, showToast} from 'src/components';
+import {COLORS, RADII, SPACING} from 'src/constants';
+import {countOf} from 'src/helpers/text';
+import {useAction} from 'src/hooks/ui/useAction';
+import {useAppSelector} from 'src/redux';
+
+export default function Packs(): ReactElement {
+  const canBuy = useAppSelector(selectCanBuy);
+  const [packs, setPacks] = useState<Pack[] | null>(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    setPacks(null);
+    billing.listPacks().then(setPacks, () => setPacks([]));
+  }, [canBuy, attempt]);
+
+  const buy = useAction(async (pack: Pack) => {
+    const {status} = await buyPack(pack.id);
+    if (status === 'credited') showToast(`${countOf(pack.tokens, 'token')} added to your pool`);
+    if (status === 'pending') showToast('The store is waiting on your payment. Tokens follow it.');
+  });
+
+  function content(): ReactElement {
+    if (!canBuy) {
+      return (
+        <AppText variant="quiet">
+          Buying is not available here. Buy in the iPhone app, or ask whoever runs your server to
+          add tokens to your pool.
+        </AppText>
+      );
+    }
+    if (!packs) return <ActivityIndicator aria-label="Loading packs" color={COLORS.accent} />;
+    if (packs.length === 0) {
+      return (
+        <>
+          <FieldError message="The store did not list its packs." />
+          <Button kind="secondary" title="Try again" onPress={() => setAttempt(attempt + 1)} />
+        </>
+      );
+    }
+    return (
+      <View style={styles.packs}>
+        {packs.map(pack => (
+          <Touchable
+            key={pack.id}
+            aria-label={`Buy ${countOf(pack.tokens, 'token')}, ${pack.price}`}
+            disabled={buy.busy}
+            onPress={() => buy.run(pack)}
+            style={styles.pack}>
+            <AppText variant="heading">{pack.tokens.toLocaleString()}</AppText>
+            <AppText variant="caption">{pack.price}</AppText>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+
+  return (
+    <Fields>
+      {content()}
+      <FieldError message={buy.error} />
+    </Fields>
+  );
+}
+
+const styles = StyleSheet.create({
+  packs: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
+  pack: {
+    flexGrow: 1,
+    minWidth: 72,
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.field,
+    backgroundColor: COLORS.fill,
+  },
+});
