@@ -1,0 +1,35 @@
+import type {ReplyOf} from '@jobsite/core/protocol';
+import {type Point, distanceM} from '@jobsite/core/rules';
+
+import type {State} from '../live/state';
+
+/** iOS watches 20 regions at most, and the phone needs one of them to know when to ask again. */
+const MAX_RINGS = 19;
+/** Neither OS reliably notices a smaller circle. */
+const MIN_RING_M = 200;
+const SEARCH_M = 50_000;
+const MAX_REFRESH_M = 5000;
+/** About 110 m. A ring only has to wake the phone, so it need not give away the exact pin. */
+const GRID_DEGREES = 0.001;
+const GRID_SLACK_M = 80;
+
+const onGrid = (degrees: number): number =>
+  Number((Math.round(degrees / GRID_DEGREES) * GRID_DEGREES).toFixed(3));
+
+export function wakeRingsFor(state: State, userId: string, here: Point): ReplyOf<'getWakeRings'> {
+  const nearest = state.fences
+    .siteIdsNear(here, SEARCH_M)
+    .map(id => state.sites.get(id)!)
+    .filter(site => site.status === 'live' && !state.membership(site.id, userId)?.blocked)
+    .map(site => ({site, gapM: distanceM(here, site) - site.radiusM}))
+    .sort((a, b) => a.gapM - b.gapM);
+  const firstUnwatchedM = nearest[MAX_RINGS]?.gapM ?? Infinity;
+  return {
+    rings: nearest.slice(0, MAX_RINGS).map(({site}) => ({
+      lat: onGrid(site.lat),
+      lng: onGrid(site.lng),
+      radiusM: Math.max(MIN_RING_M, site.radiusM + GRID_SLACK_M),
+    })),
+    refreshRadiusM: Math.round(Math.max(MIN_RING_M, Math.min(MAX_REFRESH_M, firstUnwatchedM))),
+  };
+}

@@ -1,0 +1,74 @@
+import {mapIdOf} from '@jobsite/core/rules';
+
+import {rowOf} from '../live/changes';
+import type {Services} from '../services';
+import {type Access, accessTo, knownSite} from '../sites/access';
+import type {Connection} from '../socket/connection';
+import {eventFrame} from '../socket/frames';
+import type {Switchboard} from '../socket/switchboard';
+
+interface Watch {
+  siteId: string;
+  mapId: string;
+  access: Access;
+}
+
+/** Which map each socket has on screen. */
+export class Watchers {
+  /** Null for a socket that has said that it shows none. One that has said nothing is absent. */
+  private readonly watches = new Map<Connection, Watch | null>();
+  private readonly byMap = new Map<string, Set<Connection>>();
+
+  constructor(
+    private readonly services: Services,
+    switchboard: Switchboard,
+  ) {
+    switchboard.on('closed', connection => {
+      this.set(connection, null);
+      this.watches.delete(connection);
+    });
+    services.live.on('changed', ({memberships}) => {
+      for (const change of memberships) {
+        for (const each of switchboard.connectionsOf(rowOf(change).userId)) this.review(each);
+      }
+    });
+  }
+
+  watch(connection: Connection, siteId: string | null): void {
+    const {live, clock} = this.services;
+    this.set(connection, null);
+    if (siteId === null) return;
+    const {site, access} = knownSite(live.state, connection.userId, siteId, clock.now());
+    this.set(connection, {siteId, mapId: mapIdOf(site), access});
+  }
+
+  /** Whether the socket wants other people's roster changes on this map. */
+  wantsRoster(connection: Connection, mapId: string): boolean {
+    const watch = this.watches.get(connection);
+    return watch === undefined || watch?.mapId === mapId;
+  }
+
+  watchersOf(mapId: string): Connection[] {
+    return [...(this.byMap.get(mapId) ?? [])];
+  }
+
+  /** The socket's access to its map as of now. If that has changed, the phone is told to reload. */
+  review(connection: Connection): Access {
+    const watch = this.watches.get(connection);
+    if (!watch) return 'outsider';
+    const {live, clock} = this.services;
+    const access = accessTo(live.state, watch.mapId, connection.userId, clock.now());
+    if (access !== watch.access) this.set(connection, {...watch, access});
+    return access;
+  }
+
+  private set(connection: Connection, watch: Watch | null): void {
+    const before = this.watches.get(connection);
+    const peers = before && this.byMap.get(before.mapId);
+    if (before && peers?.delete(connection) && peers.size === 0) this.byMap.delete(before.mapId);
+    this.watches.set(connection, watch);
+    if (!watch) return;
+    this.byMap.set(watch.mapId, (this.byMap.get(watch.mapId) ?? new Set()).add(connection));
+    connection.queue(eventFrame({type: 'watching', siteId: watch.siteId}));
+  }
+}

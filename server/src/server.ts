@@ -1,0 +1,71 @@
+import compress from '@fastify/compress';
+import Fastify from 'fastify';
+import type {AddressInfo} from 'node:net';
+import {pino} from 'pino';
+
+import type {Clock} from '@jobsite/core/radio';
+
+import {groupRoutes} from './groups/routes';
+import {serveApi} from './http/api';
+import type {Handlers} from './http/handlers';
+import {healthRoutes} from './http/healthRoutes';
+import {nodeClock} from './nodeClient';
+import {openServices} from './openServices';
+import {presenceRoutes} from './presence/routes';
+import {logRoutes} from './radio/log';
+import {startRealtime} from './realtime';
+import type {Services} from './services';
+import type {Settings} from './settings';
+import {siteRoutes} from './sites/routes';
+import {walletRoutes} from './tokens/routes';
+import {startUpkeep} from './upkeep';
+
+export interface RunningServer {
+  url: string;
+  services: Services;
+  /** Finishes the requests in hand, logs the calls on the air, and closes the store. */
+  close(): Promise<void>;
+}
+
+export async function startServer(
+  settings: Settings,
+  clock: Clock = nodeClock,
+): Promise<RunningServer> {
+  const log = pino({level: settings.logLevel});
+  const services = await openServices(settings, log, clock);
+  const app = Fastify({
+    loggerInstance: log as never,
+    trustProxy: settings.trustProxy,
+    https: settings.tls,
+    requestTimeout: 60_000,
+  });
+
+  try {
+    const realtime = startRealtime(app.server, services, () => undefined);
+    app.addHook('preClose', realtime.close);
+    await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
+    serveApi(app as never, services, {
+      ...healthRoutes(services),
+      ...presenceRoutes(services),
+      ...siteRoutes(services, realtime.scene),
+      ...groupRoutes(services),
+      ...logRoutes(services),
+      ...walletRoutes(services),
+    } as Handlers);
+    startUpkeep(services);
+    await app.listen({host: settings.host, port: settings.port, backlog: 4096});
+  } catch (error) {
+    await services.close();
+    throw error;
+  }
+
+  const {port} = app.server.address() as AddressInfo;
+  return {
+    url: `${settings.tls ? 'https' : 'http'}://127.0.0.1:${port}`,
+    services,
+    async close() {
+      await app.close();
+      await services.close();
+    },
+  };
+}

@@ -1,0 +1,76 @@
+import type {Duplex} from 'node:stream';
+import {WebSocket} from 'ws';
+
+import {CLOSE, type ServerEvent} from '@jobsite/core/protocol';
+
+import type {Caller} from '../http/handlers';
+import {type Frame, eventFrame} from './frames';
+import type {Pacer} from './pacer';
+
+/** More than a whole call. A phone this far behind does better to reconnect and catch up. */
+const MAX_UNSENT_BYTES = 1024 * 1024;
+/** Bulk frames are shared between sockets, so a long queue of them costs little. */
+const MAX_BULK_BYTES = 8 * 1024 * 1024;
+/** One TLS record. Voice never waits behind more bulk than this. */
+const BULK_TURN_BYTES = 16 * 1024;
+
+/**
+ * One phone's socket, with two lanes. Voice and floor events are written at once. The roster and
+ * positions queue as bulk, in order, and go out when the pacer gives this socket a turn.
+ */
+export class Connection implements Caller {
+  readonly userId: string;
+  readonly sessionId: string;
+  private bulk: Frame[] = [];
+  private bulkBytes = 0;
+
+  constructor(
+    {userId, sessionId}: Caller,
+    private readonly webSocket: WebSocket,
+    private readonly stream: Duplex,
+    private readonly pacer: Pacer,
+  ) {
+    this.userId = userId;
+    this.sessionId = sessionId;
+  }
+
+  get isOpen(): boolean {
+    return this.webSocket.readyState === WebSocket.OPEN;
+  }
+
+  write(frame: Frame): void {
+    if (!this.isOpen) return;
+    if (this.stream.writableLength > MAX_UNSENT_BYTES) this.webSocket.terminate();
+    else this.stream.write(frame);
+  }
+
+  send(event: ServerEvent): void {
+    this.write(eventFrame(event));
+  }
+
+  queue(frame: Frame): void {
+    if (!this.isOpen) return;
+    this.bulk.push(frame);
+    this.bulkBytes += frame.length;
+    if (this.bulkBytes > MAX_BULK_BYTES) this.close(CLOSE.tooSlow, 'Too far behind');
+    else this.pacer.request(this);
+  }
+
+  /** Writes one turn's bulk. Returns whether more is waiting. */
+  takeTurn(): boolean {
+    if (!this.isOpen) this.bulk = [];
+    if (this.bulk.length === 0) return false;
+    if (this.stream.writableLength > 0) return true;
+    let count = 0;
+    let bytes = 0;
+    while (count < this.bulk.length && bytes < BULK_TURN_BYTES) bytes += this.bulk[count++]!.length;
+    const frames = this.bulk.splice(0, count);
+    this.bulkBytes -= bytes;
+    this.write(count === 1 ? frames[0]! : Buffer.concat(frames, bytes));
+    return this.bulk.length > 0;
+  }
+
+  close(code: number, reason: string): void {
+    this.webSocket.close(code, reason);
+  }
+}

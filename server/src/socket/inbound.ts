@@ -1,0 +1,76 @@
+import {CLOSE, type ClientEvent, clientEvent, decodeAudioFrame} from '@jobsite/core/protocol';
+
+import {ApiError} from '../http/apiError';
+import {iso} from '../http/paging';
+import {parse} from '../http/parse';
+import {type PingInbox, reportOf} from '../presence/reports';
+import type {Floor} from '../radio/floor';
+import type {Watchers} from '../roster/watchers';
+import type {Services} from '../services';
+import {Allowance, COST} from './allowance';
+import type {Connection} from './connection';
+
+export interface Desks {
+  floor: Floor;
+  watchers: Watchers;
+  pings: PingInbox;
+}
+
+function jsonIn(data: Buffer): unknown {
+  try {
+    return JSON.parse(data.toString());
+  } catch {
+    throw new ApiError(400, 'invalid', 'A text message must be JSON.');
+  }
+}
+
+/** Returns the handler of one socket's messages. A bad one gets an `error`, and changes nothing. */
+export function inboundHandler(
+  {clock, log}: Services,
+  {floor, watchers, pings}: Desks,
+  connection: Connection,
+): (data: Buffer, isBinary: boolean) => void {
+  const allowance = new Allowance();
+  const afford = (cost: number, bytes = 0): boolean => {
+    if (!allowance.spend(cost, bytes)) connection.close(CLOSE.flooding, 'Too many messages');
+    return connection.isOpen;
+  };
+
+  function onEvent(event: ClientEvent): void {
+    switch (event.type) {
+      case 'ping':
+        return pings.add(connection.userId, reportOf([event], event.background));
+      case 'key_up':
+        return floor.press(connection, event);
+      case 'key_down':
+        return floor.release(connection, event.pressId);
+      case 'watch':
+        return watchers.watch(connection, event.siteId);
+      case 'heartbeat':
+        return connection.send({type: 'heartbeat', now: iso(clock.now())});
+    }
+  }
+
+  function onMessage(data: Buffer, isBinary: boolean): void {
+    if (isBinary) {
+      const frame = decodeAudioFrame(data);
+      if (!frame) throw new ApiError(400, 'invalid', 'Not a whole audio frame.');
+      if (afford(COST.audio)) floor.speak(connection, frame);
+    } else {
+      const event = parse(clientEvent, jsonIn(data));
+      if (afford(COST[event.type])) onEvent(event);
+    }
+  }
+
+  return (data, isBinary) => {
+    if (!afford(0, data.length)) return;
+    try {
+      onMessage(data, isBinary);
+    } catch (err) {
+      if (!(err instanceof ApiError)) log.error({err}, 'a socket message failed');
+      const {code, message} =
+        err instanceof ApiError ? err : {code: 'internal', message: 'The server failed.'};
+      if (afford(COST.invalid)) connection.send({type: 'error', code, message});
+    }
+  };
+}

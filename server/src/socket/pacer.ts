@@ -1,0 +1,34 @@
+const TICK_MS = 4;
+/** 4,000 writes a second: twice what a 2,000-person map needs, in slices of under a millisecond. */
+const TURNS_PER_TICK = 16;
+
+export interface TurnTaker {
+  /** Returns whether it wants another turn. */
+  takeTurn(): boolean;
+}
+
+/** Spreads bulk writes over time, so that a map update never holds voice back for its whole length. */
+export class Pacer {
+  private readonly waiting = new Set<TurnTaker>();
+  private running = false;
+
+  request(taker: TurnTaker): void {
+    this.waiting.add(taker);
+    if (this.running) return;
+    this.running = true;
+    setImmediate(this.tick);
+  }
+
+  private readonly tick = (): void => {
+    const unfinished: TurnTaker[] = [];
+    let turns = 0;
+    for (const taker of this.waiting) {
+      if (++turns > TURNS_PER_TICK) break;
+      this.waiting.delete(taker);
+      if (taker.takeTurn()) unfinished.push(taker);
+    }
+    for (const taker of unfinished) this.waiting.add(taker);
+    this.running = this.waiting.size > 0;
+    if (this.running) setTimeout(this.tick, TICK_MS).unref();
+  };
+}
