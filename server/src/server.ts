@@ -5,12 +5,14 @@ import {pino} from 'pino';
 
 import type {Clock} from '@jobsite/core/radio';
 
+import {profileRoutes} from './accounts/profileRoutes';
+import {signInRoutes} from './accounts/signInRoutes';
 import {groupRoutes} from './groups/routes';
 import {serveApi} from './http/api';
-import type {Handlers} from './http/handlers';
 import {healthRoutes} from './http/healthRoutes';
 import {nodeClock} from './nodeClient';
 import {openServices} from './openServices';
+import {placeRoutes} from './places/routes';
 import {presenceRoutes} from './presence/routes';
 import {logRoutes} from './radio/log';
 import {startRealtime} from './realtime';
@@ -18,6 +20,7 @@ import type {Services} from './services';
 import type {Settings} from './settings';
 import {siteRoutes} from './sites/routes';
 import {walletRoutes} from './tokens/routes';
+import {storeRoutes} from './tokens/stores/routes';
 import {startUpkeep} from './upkeep';
 
 export interface RunningServer {
@@ -51,7 +54,11 @@ export async function startServer(
       ...groupRoutes(services),
       ...logRoutes(services),
       ...walletRoutes(services),
-    } as Handlers);
+      ...signInRoutes(services),
+      ...profileRoutes(services),
+      ...placeRoutes(services),
+      ...(await storeRoutes(services)),
+    });
     startUpkeep(services);
     await app.listen({host: settings.host, port: settings.port, backlog: 4096});
   } catch (error) {

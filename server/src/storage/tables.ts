@@ -136,5 +136,8 @@ export interface Tables extends LiveRows {
   pings: Fix & {userId: string};
   transmissions: TransmissionRow;
   devices: DeviceRow;
+  /** `id` is the contact's hash, so a stranger's address typed by mistake is never kept. */
+  signInCodes: {id: string; codeHash: string; triesLeft: number; expiresAt: number};
+  addresses: {key: string; cell: number; label: string; lat: number; lng: number};
   photos: {id: string; jpeg: Uint8Array};
 }

@@ -50,6 +50,23 @@ export async function initial(db: Kysely<unknown>, engine: Engine): Promise<void
       .addColumn('pushToken', 'text')
       .addColumn('lastSeenAt', 'bigint', required),
     index('devices', 'userId'),
+    index('devices', 'pttToken'),
+    schema
+      .createTable('signInCodes')
+      .addColumn('id', 'text', key)
+      .addColumn('codeHash', 'text', required)
+      .addColumn('triesLeft', 'integer', required)
+      .addColumn('expiresAt', 'bigint', required),
+    // Searches read ranges of keys, which needs byte order whatever the database's locale.
+    schema
+      .createTable('addresses')
+      .addColumn('key', engine === 'sqlite' ? 'text' : sql`text collate "C"`, key)
+      .addColumn('cell', 'integer', required)
+      .addColumn('label', 'text', required)
+      .addColumn('lat', REAL, required)
+      .addColumn('lng', REAL, required)
+      .modifyEnd(sql.raw(engine === 'sqlite' ? 'without rowid' : '')),
+    index('addresses', 'cell', 'key'),
     schema
       .createTable('photos')
       .addColumn('id', 'text', key)

@@ -1,0 +1,35 @@
+import {createTransport} from 'nodemailer';
+
+import {SECOND_MS} from '@jobsite/core/protocol';
+
+import {postSigned} from '../hooks/signedHook';
+import type {Settings} from '../settings';
+import type {Contact} from './contact';
+
+export type Courier = (to: string, code: string, text: string) => Promise<unknown>;
+
+/** The app gives up after 10 s, and nodemailer's own limits are minutes. */
+const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
+
+function mailCourier(url: string, from: string): Courier {
+  const transport = createTransport({
+    url,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  return (to, _code, text) =>
+    transport.sendMail({from, to, subject: 'Your Jobsite Push Talk code', text});
+}
+
+/** The operator's way to reach each kind of contact, or null where they have set none. */
+export function couriersOf({
+  smtpUrl,
+  mailFrom,
+  smsHook,
+}: Settings): Record<Contact['kind'], Courier | null> {
+  return {
+    email: smtpUrl ? mailCourier(smtpUrl, mailFrom) : null,
+    phone: smsHook && ((to, code, text) => postSigned(smsHook, {type: 'sms', to, code, text})),
+  };
+}

@@ -1,0 +1,18 @@
+import type {CountryCode} from 'libphonenumber-js';
+
+import {OperatorError} from '../operations/operatorError';
+import type {Db} from '../storage/storage';
+import {parseContact} from './contact';
+
+/** The id of the account that an operator names by its contact, however typed. */
+export async function findAccount(db: Db, typed: string, region: CountryCode): Promise<string> {
+  const contact = parseContact(typed, region);
+  if (!contact) throw new OperatorError(`"${typed}" is not a phone number or an e-mail address.`);
+  const user = await db
+    .selectFrom('users')
+    .select('id')
+    .where('contact', '=', contact.address)
+    .executeTakeFirst();
+  if (!user) throw new OperatorError(`No account has ${contact.address}. They must sign in first.`);
+  return user.id;
+}

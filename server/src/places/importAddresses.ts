@@ -1,0 +1,68 @@
+import {LRUCache} from 'lru-cache';
+import {setTimeout as pause} from 'node:timers/promises';
+
+import type {Db} from '../storage/storage';
+import {readAddressFile} from './addressFile';
+import {type AddressEntry, entryOf} from './addresses';
+
+export interface ImportReport {
+  onProgress(progress: {rows: number; fraction: number}): void;
+  onSkip(line: number, problem: string): void;
+}
+
+export interface ImportCounts {
+  added: number;
+  /** Rows that were there already, such as a second flat in one building. */
+  known: number;
+  skipped: number;
+}
+
+/** Small, because a running server's ledger waits while a batch holds the write lock. */
+const BATCH_ROWS = 500;
+
+async function insertNew(db: Db, entries: AddressEntry[]): Promise<number> {
+  if (entries.length === 0) return 0;
+  const {numInsertedOrUpdatedRows} = await db
+    .insertInto('addresses')
+    .values(entries)
+    .onConflict(clash => clash.doNothing())
+    .executeTakeFirstOrThrow();
+  return Number(numInsertedOrUpdatedRows);
+}
+
+/** Adds a file's addresses. Running it again, after an interruption too, adds only what is new. */
+export async function importAddresses(
+  db: Db,
+  path: string,
+  {onProgress, onSkip}: ImportReport,
+): Promise<ImportCounts> {
+  const recentStreets = new LRUCache<string, true>({max: 50_000});
+  const listed: AddressEntry[] = [];
+  const implied: AddressEntry[] = [];
+  let [rows, added, skipped] = [0, 0, 0];
+
+  async function flush(fraction: number): Promise<void> {
+    const startedAt = performance.now();
+    added += await insertNew(db, listed.splice(0));
+    await insertNew(db, implied.splice(0));
+    onProgress({rows, fraction});
+    // SQLite's waiting writers poll for the lock, so they need it left free for a while.
+    await pause((performance.now() - startedAt) / 2);
+  }
+
+  for await (const row of readAddressFile(path)) {
+    rows++;
+    if ('problem' in row) {
+      skipped++;
+      onSkip(row.line, row.problem);
+      continue;
+    }
+    listed.push(entryOf(row.address));
+    const street = entryOf({...row.address, number: ''});
+    if (!recentStreets.get(street.key)) implied.push(street);
+    recentStreets.set(street.key, true);
+    if (listed.length === BATCH_ROWS) await flush(row.fraction);
+  }
+  await flush(1);
+  return {added, known: rows - added - skipped, skipped};
+}

@@ -1,0 +1,49 @@
+import type {Place} from '@jobsite/core/protocol';
+import {type Point, distanceM} from '@jobsite/core/rules';
+
+import type {Db} from '../storage/storage';
+import {searchAddresses} from './addresses';
+import {parseCoordinates} from './coordinates';
+import {type Candidate, rank} from './ranking';
+import type {Towns} from './towns';
+import {isEssential, plainWords, shorten, wordsOf} from './words';
+
+const MOST_WORDS = 14;
+const MOST_RESULTS = 8;
+const TOWN_REACH_M = 40_000;
+/** No key holds a flat's number, or the last four digits of a ZIP+4 code. */
+const FINER_THAN_A_BUILDING =
+  /(?:\b(?:apt|unit|suite)\b[.\s#]*|#\s*)[a-z]?\d*[a-z]?\b|(?<=\b\d{5})-\d{4}\b/gi;
+
+export async function searchPlaces(
+  {towns, db}: {towns: Towns; db: Db},
+  text: string,
+  near?: Point,
+): Promise<Place[]> {
+  const point = parseCoordinates(text);
+  if (point) return [{label: `${point.lat.toFixed(5)}, ${point.lng.toFixed(5)}`, ...point}];
+
+  const typed = plainWords(text.replace(FINER_THAN_A_BUILDING, ' ')).slice(0, MOST_WORDS);
+  if (typed.join('').length < 2) return [];
+  const named = await towns.search(typed, near);
+  // Where no address is imported, its town still brings the map close.
+  const containing = await towns.endingAddress(typed);
+  const foci = [...rank(containing, typed, near).slice(0, 1), ...(near ? [near] : [])];
+  const addresses = await searchAddresses(db, typed, foci);
+
+  const names = typed.map(shorten).filter(word => isEssential(word) && !/\d/.test(word));
+  // The same number and street in some other town is worse than no answer.
+  const isWhereAsked = (address: Candidate): boolean =>
+    containing.length === 0 ||
+    containing.some(town => distanceM(town, address) < TOWN_REACH_M) ||
+    (typed.at(-1)!.match(/^\D/) !== null &&
+      names.every(name => wordsOf(address.text).some(word => word.startsWith(name))));
+
+  const candidates = [
+    ...named,
+    ...addresses.filter(isWhereAsked),
+    // Above towns that merely share a word with the street.
+    ...containing.map(town => ({...town, weight: town.weight + 10})),
+  ];
+  return rank(candidates, typed, near).slice(0, MOST_RESULTS);
+}
