@@ -1,0 +1,20 @@
+import type {RadioAudio} from '@jobsite/core/radio';
+
+import {vibrate} from './haptics';
+import {toneSamples} from './tones';
+import {audioContext, playSamples, unlockSoundOnTouch} from './web/context';
+import {microphone} from './web/microphone';
+import {speaker} from './web/speaker';
+
+unlockSoundOnTouch();
+
+export const audio: RadioAudio = {
+  microphone,
+  speaker,
+  cue(cue) {
+    // Before the first touch a tone would wait, and then sound long after its cause.
+    if (!navigator.userActivation.hasBeenActive) return;
+    playSamples(toneSamples(cue), audioContext().destination);
+    vibrate(cue);
+  },
+};

@@ -1,0 +1,78 @@
+import {PACKET_MS} from '@jobsite/core/protocol';
+import {Hurrier, type Playback, SAMPLE_RATE, type Speaker} from '@jobsite/core/radio';
+import {showToast} from 'src/components/indicators/toast';
+
+import {OPUS, audioContext, playSamples} from './context';
+
+/** The audio thread works a little ahead of `currentTime`, and would cut into an earlier start. */
+const LEAD_SAMPLES = SAMPLE_RATE * 0.01;
+/** `resume()` never settles while the browser keeps the page silent. */
+const UNLOCK_WAIT_MS = 1500;
+/** Longer than anything that the jitter buffer leaves queued. */
+const DRAIN_MS = 1000;
+
+/** Decodes one call, and starts each packet on the sample after the last one's end. */
+class BrowserPlayback implements Playback {
+  private readonly output = new GainNode(audioContext());
+  private readonly hurrier = new Hurrier();
+  /** For each packet in the decoder, whether it is hurried. */
+  private inDecoder: boolean[] = [];
+  private decoder = this.createDecoder();
+  private packetCount = 0;
+  private nextSample = 0;
+
+  constructor() {
+    this.output.connect(audioContext().destination);
+  }
+
+  play(packet: Uint8Array, hurried: boolean): void {
+    // A damaged packet closes a decoder, and should cost that packet, not the rest of the call.
+    if (this.decoder.state === 'closed') this.decoder = this.createDecoder();
+    this.inDecoder.push(hurried);
+    const timestamp = this.packetCount++ * PACKET_MS * 1000;
+    this.decoder.decode(new EncodedAudioChunk({type: 'key', timestamp, data: packet}));
+  }
+
+  end(): void {
+    setTimeout(() => this.abort(), DRAIN_MS);
+  }
+
+  abort(): void {
+    this.output.disconnect();
+    if (this.decoder.state !== 'closed') this.decoder.close();
+  }
+
+  private createDecoder(): AudioDecoder {
+    const decoder = new AudioDecoder({
+      output: decoded => this.schedule(decoded),
+      error: () => (this.inDecoder = []),
+    });
+    decoder.configure(OPUS);
+    return decoder;
+  }
+
+  private schedule(decoded: AudioData): void {
+    const whole = new Float32Array(decoded.numberOfFrames);
+    decoded.copyTo(whole, {planeIndex: 0, format: 'f32-planar'});
+    decoded.close();
+    const samples = this.hurrier.apply(whole, this.inDecoder.shift() ?? false);
+
+    const nowSample = Math.round(audioContext().currentTime * SAMPLE_RATE);
+    if (this.nextSample <= nowSample) this.nextSample = nowSample + LEAD_SAMPLES;
+    playSamples(samples, this.output, this.nextSample / SAMPLE_RATE);
+    this.nextSample += samples.length;
+  }
+}
+
+export const speaker: Speaker = {
+  async open(speakerName) {
+    const context = audioContext();
+    const isRunning = (): boolean => context.state === 'running';
+    if (!isRunning()) {
+      await Promise.race([context.resume(), new Promise(done => setTimeout(done, UNLOCK_WAIT_MS))]);
+    }
+    if (isRunning()) return new BrowserPlayback();
+    showToast(`Your browser kept ${speakerName}'s call silent. Tap "Say again" to turn sound on.`);
+    throw new Error('The browser allows no sound until the page is touched');
+  },
+};
