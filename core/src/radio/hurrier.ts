@@ -4,8 +4,8 @@ import {PACKET_SAMPLES} from './ports';
 /** How long a hurried packet lasts, on average. Speech stays easy to follow at this pace. */
 export const HURRIED_PACKET_MS = 15;
 
-/** Voices repeat every 2.5 to 12.5 ms. */
-const SHORTEST_PERIOD = 120;
+/** Every voice repeats itself somewhere from 5 to 12.5 ms on, and a 5 ms cut keeps the pace. */
+const SHORTEST_PERIOD = 240;
 const LONGEST_PERIOD = 600;
 const FADE = PACKET_SAMPLES - LONGEST_PERIOD;
 /** Searching every fourth sample is close enough for speech, and cheap enough for Hermes. */

@@ -44,6 +44,8 @@ export class JitterBuffer {
   urgent = false;
   /** When the speaker runs out of what it has been given. Null while the cushion fills. */
   private dryAt: number | null = null;
+  /** When each packet that the speaker has yet to finish will end. */
+  private packetEnds: number[] = [];
   private fillingSince: number | null = null;
   private seenCount: number;
   private excessMs = 0;
@@ -75,9 +77,11 @@ export class JitterBuffer {
         const hurried = this.urgent || this.excessMs > 0;
         if (hurried) this.excessMs -= PACKET_MS - HURRIED_PACKET_MS;
         aheadMs += hurried ? HURRIED_PACKET_MS : PACKET_MS;
+        this.packetEnds.push(now + aheadMs);
         this.playback.play(tape.packets[tape.position++]!, hurried);
       }
       this.dryAt = now + aheadMs;
+      this.packetEnds = this.packetEnds.filter(end => end > now);
     }
 
     if (hasMore()) this.timer.set(aheadMs - FEED_AHEAD_MS / 2, () => this.update());
@@ -88,8 +92,8 @@ export class JitterBuffer {
   /** Silences the speaker, and winds the tape back to what has not been heard. */
   abort(): void {
     this.timer.clear();
-    const unheard = Math.ceil(this.aheadMs(this.clock.now()) / PACKET_MS);
-    this.tape.position = Math.max(0, this.tape.position - unheard);
+    const now = this.clock.now();
+    this.tape.position -= this.packetEnds.filter(end => end > now).length;
     this.playback.abort();
   }
 
