@@ -37,7 +37,14 @@ export function entryOf({number, street, town, region, postcode, lat, lng}: Addr
   const words = wordsOf(label);
   const spot = [lat, lng].map(degrees => degrees.toFixed(number ? 2 : 1));
   const hash = createHash('sha1').update([words, spot].join()).digest('base64url').slice(0, 7);
-  const start = [...words.filter(isEssential).join(' ')].slice(0, LONGEST_KEY).join('');
+  // "Crescent Road" has no essential word, so its first has to serve.
+  const name = wordsOf(street);
+  const essentials = [
+    ...wordsOf(number).filter(isEssential),
+    ...(name.some(isEssential) ? name.filter(isEssential) : name.slice(0, 1)),
+    ...wordsOf(`${town} ${region} ${postcode}`).filter(isEssential),
+  ];
+  const start = [...essentials.join(' ')].slice(0, LONGEST_KEY).join('');
   return {key: `${start} #${hash}`, cell: cellOf(lat, lng), label, lat, lng};
 }
 
@@ -64,14 +71,18 @@ export async function searchAddresses(
   typed: string[],
   foci: Point[],
 ): Promise<Candidate[]> {
-  const words = typed.map(shorten).filter(isEssential);
+  const words = typed.map(shorten);
   const numberAt = words.findIndex(word => /^\d{1,6}[a-z]?$/.test(word));
-  const street = words.filter((_, at) => at !== numberAt);
-  const attempts: [string[], number][] = [[street, 1]];
+  const rest = words.filter((_, at) => at !== numberAt);
+  const streets = [rest.filter(isEssential)];
+  if (rest[0] && !isEssential(rest[0])) streets.push([rest[0], ...streets[0]!]);
+
+  const attempts = streets.map((street): [string[], number] => [street, 1]);
   // The number leads the key, though much of the world writes it after the street.
-  if (numberAt >= 0) attempts.push([[words[numberAt]!, ...street], 2]);
+  for (const street of numberAt < 0 ? [] : streets)
+    attempts.push([[words[numberAt]!, ...street], 2]);
   // "County Road 20" is a street's whole name.
-  if (numberAt > 0) attempts.push([words, 2]);
+  if (numberAt > 0) attempts.push([words.filter(isEssential), 2]);
 
   const found: Place[] = [];
   for (const [attempt, fewest] of attempts) {

@@ -20,7 +20,7 @@ async function* readTowns(): AsyncGenerator<Town> {
 
   for (const {name, country, adminCode, population, loc} of cities) {
     const state = country === 'US' ? adminCode : undefined;
-    const label = `${name}, ${state ?? countries.of(country)}`;
+    const label = `${name.split(',')[0]}, ${state ?? countries.of(country)}`;
     const [lng, lat] = loc.coordinates;
     known.add(wordsOf(label).join());
     yield {key: name, label, region: regionWords(country, state), population, lat, lng};

@@ -11,6 +11,8 @@ import {isEssential, plainWords, shorten, wordsOf} from './words';
 const MOST_WORDS = 14;
 const MOST_RESULTS = 8;
 const TOWN_REACH_M = 40_000;
+/** Puts an address's town above larger ones that merely share a word with its street. */
+const ABOVE_NAMESAKES = 10;
 /** No key holds a flat's number, or the last four digits of a ZIP+4 code. */
 const FINER_THAN_A_BUILDING =
   /(?:\b(?:apt|unit|suite)\b[.\s#]*|#\s*)[a-z]?\d*[a-z]?\b|(?<=\b\d{5})-\d{4}\b/gi;
@@ -25,9 +27,12 @@ export async function searchPlaces(
 
   const typed = plainWords(text.replace(FINER_THAN_A_BUILDING, ' ')).slice(0, MOST_WORDS);
   if (typed.join('').length < 2) return [];
-  const named = await towns.search(typed, near);
-  // Where no address is imported, its town still brings the map close.
-  const containing = await towns.endingAddress(typed);
+  const hasStreetWord = !typed.slice(1).map(shorten).every(isEssential);
+  // In "12345 Main St" the number is no postcode.
+  const named = hasStreetWord && /^\d/.test(typed[0]!) ? [] : await towns.search(typed, near);
+  // "New York" is no street in York.
+  const mayBeAddress = hasStreetWord || /\d/.test(text) || named.length === 0;
+  const containing = mayBeAddress ? await towns.endingAddress(typed) : [];
   const foci = [...rank(containing, typed, near).slice(0, 1), ...(near ? [near] : [])];
   const addresses = await searchAddresses(db, typed, foci);
 
@@ -39,11 +44,11 @@ export async function searchPlaces(
     (typed.at(-1)!.match(/^\D/) !== null &&
       names.every(name => wordsOf(address.text).some(word => word.startsWith(name))));
 
-  const candidates = [
-    ...named,
-    ...addresses.filter(isWhereAsked),
-    // Above towns that merely share a word with the street.
-    ...containing.map(town => ({...town, weight: town.weight + 10})),
-  ];
+  const found = addresses.filter(isWhereAsked);
+  // Where no address is imported, its town still brings the map close.
+  const fallback = containing
+    .filter(town => found.length === 0 || found.some(one => distanceM(town, one) < TOWN_REACH_M))
+    .map(town => ({...town, weight: town.weight + ABOVE_NAMESAKES}));
+  const candidates = [...named, ...found, ...fallback];
   return rank(candidates, typed, near).slice(0, MOST_RESULTS);
 }

@@ -71,8 +71,13 @@ export class Towns {
   }
 
   private open(): Kysely<{towns: Town}> {
-    const file = createRequire(import.meta.url).resolve('#towns');
-    return (this.index ??= new Kysely({dialect: sqliteDialect({file, readonly: true})}));
+    this.index ??= new Kysely({
+      dialect: sqliteDialect({
+        file: createRequire(import.meta.url).resolve('#towns'),
+        readonly: true,
+      }),
+    });
+    return this.index;
   }
 
   /** The best known and the nearest, since a short start matches thousands. */

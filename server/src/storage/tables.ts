@@ -138,6 +138,8 @@ export interface Tables extends LiveRows {
   devices: DeviceRow;
   /** `id` is the contact's hash, so a stranger's address typed by mistake is never kept. */
   signInCodes: {id: string; codeHash: string; triesLeft: number; expiresAt: number};
+  /** When Apple signed its latest word on each refund. */
+  refundNews: {transactionId: string; signedAt: number};
   addresses: {key: string; cell: number; label: string; lat: number; lng: number};
   photos: {id: string; jpeg: Uint8Array};
 }

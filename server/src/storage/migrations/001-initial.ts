@@ -159,6 +159,10 @@ export async function initial(db: Kysely<unknown>, engine: Engine): Promise<void
       .addPrimaryKeyConstraint('purchases_key', ['store', 'transactionId']),
     index('purchases', 'buyerId'),
     schema
+      .createTable('refundNews')
+      .addColumn('transactionId', 'text', key)
+      .addColumn('signedAt', 'bigint', required),
+    schema
       .createTable('dayPasses')
       .addColumn('id', 'text', key)
       .addColumn('siteId', 'text', required)

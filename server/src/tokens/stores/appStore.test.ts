@@ -29,10 +29,11 @@ async function openShop(sandboxBuyers: string[] = []) {
     pool: async () => (await buyer.api('getWallet')).pool,
     post: (receipt, {api} = buyer, store: 'apple' | 'google' | 'local' = 'apple') =>
       api('verifyReceipt', {body: {store, receipt}}),
-    notify(notificationType, {sign = apple.sign, environment = 'Production'} = {}) {
+    notify(notificationType, {sign = apple.sign, environment = 'Production', signedDate = 1} = {}) {
       const signedTransactionInfo = sign(transaction({environment}));
       const signedPayload = sign({
         notificationType,
+        signedDate,
         data: {...APP, environment, signedTransactionInfo},
       });
       return nodeApi(url)('appStoreNotification', {body: {signedPayload}});
@@ -106,7 +107,10 @@ test('a refund takes the tokens back once, and its reversal returns them', async
 
   await Promise.all([notify('REFUND'), notify('REFUND')]);
   expect((await post(apple.sign(transaction()))).pool).toBe(250);
-  await Promise.all([notify('REFUND_REVERSED'), notify('REFUND_REVERSED')]);
+  await Promise.all([2, 2].map(signedDate => notify('REFUND_REVERSED', {signedDate})));
+  expect(await pool()).toBe(300);
+  // Apple retries for days, so the refund may come again after its reversal.
+  await notify('REFUND');
   expect(await pool()).toBe(300);
 });
 

@@ -7,14 +7,21 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 
-import {ApiError} from '../../http/apiError';
 import type {Settings} from '../../settings';
-import {type Purchase, type ReceiptVerifier, invalidReceipt, storeAway, tokensIn} from './purchase';
+import {
+  type Purchase,
+  type ReceiptVerifier,
+  invalidReceipt,
+  storeAway,
+  tokensIn,
+  wasRefunded,
+} from './purchase';
 
 export interface RefundNews {
   transactionId: string;
   /** False when Apple has taken an earlier refund back. */
   refunded: boolean;
+  signedAt: number;
 }
 
 /** Sandbox and production number their transactions apart, so one must not shadow the other. */
@@ -36,9 +43,7 @@ export class AppStore implements ReceiptVerifier {
 
   async verify(receipt: string): Promise<Purchase> {
     const transaction = await this.readTransaction(receipt);
-    if (transaction.revocationDate !== undefined) {
-      throw new ApiError(409, 'refunded', 'This purchase was refunded.');
-    }
+    if (transaction.revocationDate !== undefined) throw wasRefunded();
     return {
       transactionId: idOf(transaction),
       tokens: tokensIn(transaction.productId, transaction.quantity),
@@ -49,13 +54,15 @@ export class AppStore implements ReceiptVerifier {
 
   /** Null for a genuine notification about anything but a refund. */
   async readNotification(signedPayload: string): Promise<RefundNews | null> {
-    const {notificationType, data} = await this.decode(verifier =>
-      verifier.verifyAndDecodeNotification(signedPayload),
-    );
+    const {
+      notificationType,
+      data,
+      signedDate = 0,
+    } = await this.decode(verifier => verifier.verifyAndDecodeNotification(signedPayload));
     const refunded = notificationType === NotificationTypeV2.REFUND;
     if (!refunded && notificationType !== NotificationTypeV2.REFUND_REVERSED) return null;
     const transaction = await this.readTransaction(data?.signedTransactionInfo ?? '');
-    return {transactionId: idOf(transaction), refunded};
+    return {transactionId: idOf(transaction), refunded, signedAt: signedDate};
   }
 
   private readTransaction(jws: string): Promise<JWSTransactionDecodedPayload> {

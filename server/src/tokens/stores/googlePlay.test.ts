@@ -46,6 +46,10 @@ test('a refused purchase is neither credited nor consumed', async () => {
     ['unknown', 'invalid_receipt'],
     ['../../voidedpurchases', 'invalid_receipt'],
     [sell('cancelled', {purchaseState: 'CANCELLED'}), 'invalid_receipt'],
+    [
+      sell('refunded', {productLineItem: [{productOfferDetails: {refundableQuantity: 0}}]}),
+      'refunded',
+    ],
     [sell('hat', {productId: 'hat'}), 'unknown_pack'],
     [sell('theirs', {obfuscatedExternalAccountId: 'someone'}), 'wrong_account'],
     [sell('free', {testPurchaseContext: {fopType: 'TEST'}}), 'sandbox_purchase'],

@@ -7,7 +7,14 @@ import {SECOND_MS} from '@jobsite/core/protocol';
 import {ApiError} from '../../http/apiError';
 import {OperatorError} from '../../operations/operatorError';
 import type {Settings} from '../../settings';
-import {type Purchase, type ReceiptVerifier, invalidReceipt, storeAway, tokensIn} from './purchase';
+import {
+  type Purchase,
+  type ReceiptVerifier,
+  invalidReceipt,
+  storeAway,
+  tokensIn,
+  wasRefunded,
+} from './purchase';
 
 const API = 'https://androidpublisher.googleapis.com/androidpublisher/v3/applications';
 /** It goes into a path, so it may hold no slash and may not be `..`. */
@@ -19,7 +26,11 @@ interface ProductPurchaseV2 {
   purchaseStateContext?: {purchaseState?: string};
   productLineItem?: {
     productId?: string;
-    productOfferDetails?: {quantity?: number; consumptionState?: string};
+    productOfferDetails?: {
+      quantity?: number;
+      refundableQuantity?: number;
+      consumptionState?: string;
+    };
   }[];
   obfuscatedExternalAccountId?: string;
   testPurchaseContext?: object;
@@ -67,6 +78,7 @@ export class GooglePlay implements ReceiptVerifier {
     if (state !== 'PURCHASED' || !item || others.length > 0) throw invalidReceipt();
 
     const {productId, productOfferDetails: offer} = item;
+    if (offer?.refundableQuantity === 0) throw wasRefunded();
     return {
       transactionId: token,
       tokens: tokensIn(productId, offer?.quantity),

@@ -21,6 +21,9 @@ export interface ReceiptVerifier {
 export const invalidReceipt = (): ApiError =>
   new ApiError(400, 'invalid_receipt', 'The store did not confirm this purchase.');
 
+export const wasRefunded = (): ApiError =>
+  new ApiError(409, 'refunded', 'This purchase was refunded.');
+
 /** Not a refusal: the app keeps the purchase and posts it again. */
 export const storeAway = (cause: unknown): ApiError =>
   new ApiError(503, 'store_unavailable', 'The store is not answering. Try again shortly.', cause);

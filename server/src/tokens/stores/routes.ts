@@ -6,10 +6,10 @@ import type {Handlers} from '../../http/handlers';
 import {OperatorError} from '../../operations/operatorError';
 import type {Services} from '../../services';
 import type {Settings} from '../../settings';
-import {creditPurchase, refundPurchase, reverseRefund} from '../purchases';
+import {creditPurchase} from '../purchases';
 import {walletOf} from '../wallet';
-import type {GooglePlay} from './googlePlay';
 import type {ReceiptVerifier} from './purchase';
+import {applyRefundNews, takeBackVoided} from './refunds';
 import {standInStore} from './standIn';
 
 const storeNotSetUp = (): ApiError =>
@@ -21,15 +21,6 @@ function sandboxBuyersOf({sandboxBuyers, phoneRegion}: Settings): string[] {
     if (contact) return contact.address;
     throw new OperatorError(`SANDBOX_BUYERS holds "${typed}", which is not a contact.`);
   });
-}
-
-/** Each node reads the whole list, since a refund applied twice changes nothing. */
-async function takeBackVoided({live}: Services, play: GooglePlay): Promise<void> {
-  for await (const tokens of play.voidedTokens()) {
-    for (const transactionId of tokens) {
-      await live.change(draft => refundPurchase(draft, {store: 'google', transactionId}));
-    }
-  }
 }
 
 export async function storeRoutes(
@@ -47,7 +38,7 @@ export async function storeRoutes(
     google,
     local: isLocal ? standInStore : null,
   };
-  if (google) every(HOUR_MS, 'Google Play refunds', () => takeBackVoided(services, google));
+  if (google) every(HOUR_MS, 'Google Play refunds', () => takeBackVoided(live, google));
 
   return {
     async verifyReceipt({userId, body: {store, receipt}}) {
@@ -73,9 +64,7 @@ export async function storeRoutes(
     async appStoreNotification({body}) {
       if (!apple) throw storeNotSetUp();
       const news = await apple.readNotification(body.signedPayload);
-      if (!news) return;
-      const apply = news.refunded ? refundPurchase : reverseRefund;
-      await live.change(draft => apply(draft, {store: 'apple', transactionId: news.transactionId}));
+      if (news) await live.change(draft => applyRefundNews(draft, news));
     },
   };
 }
