@@ -3,10 +3,10 @@ import type {AvatarLook} from './avatar';
 export const DEMO_CONTACT = 'foreman@example.com';
 
 export const TRADE_COLOURS = {
-  Electrical: '#B7791F',
-  Plumbing: '#2563EB',
-  Framing: '#0F766E',
-  Drywall: '#7C3AED',
+  Electrical: '#946200',
+  Plumbing: '#1560C4',
+  Framing: '#74502F',
+  Drywall: '#6842C2',
 } as const;
 
 export interface Character {
