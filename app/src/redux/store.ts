@@ -6,12 +6,14 @@ import {linkSession} from 'src/apis/client';
 import {queries} from 'src/apis/queries';
 
 import {keychain} from './keychain';
+import map from './mapSlice';
 import {saved, transient} from './persistence';
 import radio from './radioSlice';
 import session, {signedOut} from './sessionSlice';
 import settings from './settingsSlice';
 import sites from './sitesSlice';
 import standing from './standingSlice';
+import target from './targetSlice';
 
 /** Each slice is `saved` or `transient`, and either way sign-out resets it. */
 export const rootReducer = combineReducers({
@@ -19,6 +21,8 @@ export const rootReducer = combineReducers({
   settings: saved('settings', settings),
   sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
   standing: saved('standing', standing),
+  map: saved('map', map, {whitelist: ['lastKnown']}),
+  target: saved('target', target),
   radio: transient(radio),
   queries: transient(queries.reducer),
 });

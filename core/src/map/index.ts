@@ -1,0 +1,7 @@
+export * from './camera';
+export * from './clusters';
+export * from './picking';
+export * from './positions';
+export * from './roster';
+export * from './search';
+export * from './targeting';

@@ -1,0 +1,55 @@
+import type {Group, Member, ServerEvent, Site, SiteMap} from '../protocol';
+import {mapIdOf} from '../rules';
+
+/** One person on a map, as their leading membership, however many of its fences they are in. */
+export interface Person extends Member {
+  memberships: Member[];
+}
+
+const isListed = ({state}: Member): boolean => state === 'pending' || state === 'approved';
+
+function upsert<Item extends Site | Group>(items: Item[], item: Item): Item[] {
+  return items.some(({id}) => id === item.id)
+    ? items.map(other => (other.id === item.id ? item : other))
+    : [...items, item];
+}
+
+/** The map after an event. An event about anything else returns the same object. */
+export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
+  switch (event.type) {
+    case 'member_update': {
+      if (event.siteId !== map.mapId && !map.sites.some(({id}) => id === event.siteId)) return map;
+      const removed = new Set(event.removedIds);
+      const bySlot = new Map(map.members.map(member => [member.slot, member]));
+      for (const member of event.members) bySlot.set(member.slot, member);
+      const members = [...bySlot.values()];
+      return {...map, members: members.filter(each => isListed(each) && !removed.has(each.userId))};
+    }
+    case 'site_update':
+      return mapIdOf(event.site) === map.mapId
+        ? {...map, sites: upsert(map.sites, event.site)}
+        : map;
+    case 'group_update':
+      return event.mapId === map.mapId ? {...map, groups: upsert(map.groups, event.group)} : map;
+    case 'group_removed':
+      return event.mapId === map.mapId
+        ? {...map, groups: map.groups.filter(({id}) => id !== event.groupId)}
+        : map;
+    default:
+      return map;
+  }
+}
+
+/** The membership that they are working under leads, and then one that waits for the foreman. */
+const rankOf = (member: Member): number =>
+  (member.onShift ? 2 : 0) + (member.state === 'pending' ? 1 : 0);
+
+export function peopleOf(members: readonly Member[]): Map<string, Person> {
+  const people = new Map<string, Person>();
+  for (const member of members) {
+    const known = people.get(member.userId);
+    const leading = known && rankOf(known) >= rankOf(member) ? known : member;
+    people.set(member.userId, {...leading, memberships: [...(known?.memberships ?? []), member]});
+  }
+  return people;
+}
