@@ -1,9 +1,27 @@
 import {defineConfig} from 'vitest/config';
 
+const CLUSTER_TESTS = 'server/**/*.cluster.test.ts';
+const PACKAGE_TESTS = 'scripts/*.package.test.ts';
+const globalSetup = 'scripts/testing/buildForTests.ts';
+
 export default defineConfig({
   test: {
-    include: ['{core,server,scripts}/**/*.test.ts'],
     testTimeout: 60_000,
     hookTimeout: 60_000,
+    expect: {poll: {timeout: 20_000}},
+    projects: [
+      {extends: true, test: {name: 'core', include: ['core/**/*.test.ts']}},
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['server/**/*.test.ts'],
+          exclude: [CLUSTER_TESTS, '**/node_modules/**'],
+          globalSetup,
+        },
+      },
+      {extends: true, test: {name: 'cluster', include: [CLUSTER_TESTS], globalSetup}},
+      {extends: true, test: {name: 'package', include: [PACKAGE_TESTS]}},
+    ],
   },
 });

@@ -6,6 +6,7 @@ import type {Broker} from './broker/broker';
 import {EmbeddedBroker} from './broker/embeddedBroker';
 import {Live} from './live/live';
 import {OperatorError} from './operations/operatorError';
+import {claimForMode, lockDataDir} from './operations/storeClaim';
 import type {Services} from './services';
 import type {Settings} from './settings';
 import {openStorage} from './storage/storage';
@@ -49,8 +50,10 @@ export async function openServices(
   }
 
   try {
+    if (!settings.databaseUrl) onClose(lockDataDir(settings.dataDir));
     const storage = await openStorage(settings);
     onClose(() => storage.close());
+    await claimForMode(storage, settings.mode);
     const broker = await openBroker(settings, log);
     onClose(() => broker.close());
     const live = await Live.open(storage, () => clock.now());

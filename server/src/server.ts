@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
-import Fastify from 'fastify';
+import Fastify, {type FastifyBaseLogger, LogController} from 'fastify';
 import type {AddressInfo} from 'node:net';
-import {pino} from 'pino';
 
 import type {Clock} from '@jobsite/core/radio';
 
@@ -12,6 +11,10 @@ import {serveApi} from './http/api';
 import {healthRoutes} from './http/healthRoutes';
 import {nodeClock} from './nodeClient';
 import {openServices} from './openServices';
+import {createLogger} from './operations/logger';
+import {serveMetrics} from './operations/metrics';
+import {originGuard} from './operations/originGuard';
+import {serveWebApp} from './operations/webApp';
 import {placeRoutes} from './places/routes';
 import {presenceRoutes} from './presence/routes';
 import {logRoutes} from './radio/log';
@@ -34,20 +37,31 @@ export async function startServer(
   settings: Settings,
   clock: Clock = nodeClock,
 ): Promise<RunningServer> {
-  const log = pino({level: settings.logLevel});
+  const log = createLogger(settings);
   const services = await openServices(settings, log, clock);
   const app = Fastify({
-    loggerInstance: log as never,
+    loggerInstance: log as FastifyBaseLogger,
+    logController: new LogController({disableRequestLogging: true}),
     trustProxy: settings.trustProxy,
     https: settings.tls,
     requestTimeout: 60_000,
   });
 
   try {
-    const realtime = startRealtime(app.server, services, () => undefined);
+    const checkOrigin = originGuard(settings);
+    app.addHook('onRequest', async ({raw}) => checkOrigin(raw));
+    app.addHook('onResponse', async ({method, routeOptions}, {statusCode, elapsedTime}) => {
+      log.info(
+        {method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime)},
+        'request',
+      );
+    });
+    const realtime = startRealtime(app.server, services, checkOrigin);
     app.addHook('preClose', realtime.close);
     await app.register(compress, {encodings: ['gzip'], globalDecompression: false});
-    serveApi(app as never, services, {
+    await serveMetrics(app, services, realtime);
+    await serveWebApp(app, settings);
+    serveApi(app, services, {
       ...healthRoutes(services),
       ...presenceRoutes(services),
       ...siteRoutes(services, realtime.scene),

@@ -127,7 +127,7 @@ export interface DeviceRow {
 
 export interface Tables extends LiveRows {
   /** One row. Updating it is the write lock. */
-  head: {revision: number; seq: number};
+  head: {revision: number; seq: number; mode: 'local' | 'serve' | null};
   /** The last minute's changes, for a node that missed their broadcast. */
   journal: {revision: number; at: number; changes: string};
   ledger: LedgerEntry;

@@ -19,7 +19,8 @@ export async function initial(db: Kysely<unknown>, engine: Engine): Promise<void
     schema
       .createTable('head')
       .addColumn('revision', 'bigint', required)
-      .addColumn('seq', 'bigint', required),
+      .addColumn('seq', 'bigint', required)
+      .addColumn('mode', 'text'),
     schema
       .createTable('journal')
       .addColumn('revision', 'bigint', key)

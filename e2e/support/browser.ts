@@ -1,0 +1,19 @@
+import {fileURLToPath} from 'node:url';
+
+import {findChromium} from '../../scripts/programs';
+
+/** What every page's microphone hears, on a loop. */
+export const SPEECH_WAV = fileURLToPath(new URL('../fixtures/speech.wav', import.meta.url));
+
+export const LAUNCH_OPTIONS = {
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    `--use-file-for-fake-audio-capture=${SPEECH_WAV}`,
+    '--disable-quic',
+  ],
+};
+
+export const PHONE = {viewport: {width: 390, height: 844}, deviceScaleFactor: 2, hasTouch: true};
+export const SMALL_PHONE = {...PHONE, viewport: {width: 360, height: 640}};
+export const LAPTOP = {viewport: {width: 1280, height: 800}, deviceScaleFactor: 1, hasTouch: false};

@@ -1,0 +1,40 @@
+import {build} from 'esbuild';
+import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {dirname, join} from 'node:path';
+
+import {ROOT} from './root.js';
+
+const ENTRY_POINTS = {
+  cli: 'server/src/cli/main.ts',
+  sqliteWorker: 'server/src/storage/sqliteWorker.ts',
+};
+
+/** Bundles the server with core, leaves libraries to npm, and returns the imports so left. */
+export async function buildServer(): Promise<string[]> {
+  const {outputFiles, metafile} = await build({
+    absWorkingDir: ROOT,
+    entryPoints: ENTRY_POINTS,
+    outdir: 'server/dist',
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    // A library that a setting turns on is then loaded only when it is on.
+    splitting: true,
+    chunkNames: '[name]-[hash]',
+    packages: 'external',
+    external: ['#*'],
+    alias: {'@jobsite/core': join(ROOT, 'core/src')},
+    metafile: true,
+    write: false,
+    logLevel: 'silent',
+  });
+  for (const {path, contents} of outputFiles) {
+    // A server or test that starts meanwhile must never load half a file.
+    const draft = `${path}.${process.pid}`;
+    await mkdir(dirname(path), {recursive: true});
+    await writeFile(draft, contents, {mode: 0o755});
+    await rename(draft, path);
+  }
+  return Object.values(metafile.outputs).flatMap(({imports}) => imports.map(({path}) => path));
+}

@@ -1,0 +1,18 @@
+import {statSync} from 'node:fs';
+import {join} from 'node:path';
+
+import {buildTownIndex} from '../server/src/places/buildTownIndex';
+import {ROOT} from './root.js';
+
+const INDEX = 'server/dist/towns.db';
+const INPUTS = ['server/src/places/buildTownIndex.ts', 'server/src/places/words.ts'];
+
+const changedAt = (path: string): number =>
+  statSync(join(ROOT, path), {throwIfNoEntry: false})?.mtimeMs ?? 0;
+
+/** Builds the bundled index of towns and postcodes, unless it is newer than what makes it. */
+export async function buildTowns(): Promise<void> {
+  if (INPUTS.every(input => changedAt(input) < changedAt(INDEX))) return;
+  console.log('Indexing towns and postcodes.');
+  await buildTownIndex(join(ROOT, INDEX));
+}

@@ -1,0 +1,64 @@
+import Sqlite from 'better-sqlite3';
+import {copyFileSync, existsSync, renameSync, rmSync, writeFileSync} from 'node:fs';
+
+import {SCHEMA_VERSION} from '../storage/migrate';
+import {sqliteFile} from '../storage/storage';
+import {OperatorError} from './operatorError';
+import {lockDataDir} from './storeClaim';
+
+function withDatabase<Result>(file: string, use: (db: Sqlite.Database) => Result): Result {
+  const db = new Sqlite(file, {readonly: true, fileMustExist: true});
+  try {
+    return use(db);
+  } finally {
+    db.close();
+  }
+}
+
+/** Writes the file under another name first, so that half of one is never taken for the whole. */
+function createWhole(file: string, fill: (draft: string) => void): void {
+  const draft = `${file}.partial`;
+  try {
+    writeFileSync(draft, '', {mode: 0o600});
+    fill(draft);
+    renameSync(draft, file);
+  } finally {
+    rmSync(draft, {force: true});
+  }
+}
+
+/** Copies the embedded store as of one moment, without holding up a running server. */
+export function backUp(dataDir: string, file: string): void {
+  if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
+  createWhole(file, draft =>
+    withDatabase(sqliteFile(dataDir), db => db.prepare('vacuum into ?').run(draft)),
+  );
+}
+
+function checkBackup(file: string): void {
+  let version: unknown;
+  try {
+    version = withDatabase(file, db => {
+      if (db.pragma('integrity_check', {simple: true}) !== 'ok') throw new Error('it is damaged');
+      return db.prepare('select max(version) from migrations').pluck().get();
+    });
+  } catch (error) {
+    throw new OperatorError(`${file} is not a whole backup: ${(error as Error).message}.`);
+  }
+  if (Number(version) > SCHEMA_VERSION) throw new OperatorError(`${file} is from a newer version.`);
+}
+
+/** Never replaces a store: what is there may be newer than the backup. */
+export function restore(file: string, dataDir: string): void {
+  checkBackup(file);
+  const unlock = lockDataDir(dataDir);
+  try {
+    const store = sqliteFile(dataDir);
+    if (existsSync(store) || existsSync(`${store}-wal`)) {
+      throw new OperatorError(`${dataDir} holds a store already. Restore into a new folder.`);
+    }
+    createWhole(store, draft => copyFileSync(file, draft));
+  } finally {
+    unlock();
+  }
+}
