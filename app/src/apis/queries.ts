@@ -3,6 +3,7 @@ import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 import type {
   LedgerRow,
   List,
+  Member,
   Place,
   ReplyOf,
   RequestOf,
@@ -38,6 +39,13 @@ export const queries = createApi({
     blocks: build.query<ReplyOf<'listBlocks'>, void>({query: () => () => api('listBlocks')}),
     places: build.query<List<Place>, RequestOf<'searchPlaces'>['query']>({
       query: query => () => api('searchPlaces', {query}),
+    }),
+    /** Everyone who has ever joined these sites, whether or not they are there now. */
+    members: build.query<Member[], string[]>({
+      query: siteIds => async () => {
+        const lists = await Promise.all(siteIds.map(id => api('listMembers', {id})));
+        return lists.flatMap(list => list.items);
+      },
     }),
     ledger: build.infiniteQuery<List<LedgerRow>, void, string | null>({
       providesTags: ['Wallet'],

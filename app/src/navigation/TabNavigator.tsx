@@ -8,6 +8,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Icon, type IconName} from 'src/components';
 import {COLORS, RADII, SCREENS, SIZES} from 'src/constants';
+import {useColumnMargin} from 'src/hooks/ui/useColumnMargin';
 
 import HomeScreen from './screens/home/HomeScreen';
 import SettingsScreen from './screens/settings/SettingsScreen';
@@ -29,14 +30,14 @@ function tab(label: string, icon: IconName): BottomTabNavigationOptions {
 
 export default function TabNavigator(): ReactElement {
   const {bottom} = useSafeAreaInsets();
+  const margin = useColumnMargin();
   return (
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
         tabBarShowLabel: false,
         tabBarLabelPosition: 'beside-icon',
-        tabBarStyle: {height: SIZES.glove + 4 + bottom, alignItems: 'center'},
-        tabBarItemStyle: {maxWidth: SIZES.column / 3},
+        tabBarStyle: {height: SIZES.glove + 4 + bottom, paddingHorizontal: margin},
       }}>
       <Tabs.Screen name={SCREENS.SITES} component={HomeScreen} options={tab('Sites', 'map-pin')} />
       <Tabs.Screen

@@ -1,5 +1,6 @@
 import {NavigationContainer} from '@react-navigation/native';
 import type {ReactElement} from 'react';
+import {enableScreens} from 'react-native-screens';
 
 import {useServerInfo} from 'src/hooks/auth/useServerInfo';
 import {type RootState, useAppSelector} from 'src/redux';
@@ -8,6 +9,9 @@ import MainNavigator from './MainNavigator';
 import SetupNavigator from './SetupNavigator';
 import SignInNavigator from './SignInNavigator';
 import {THEME} from './options';
+
+// Off by default on the web, which leaves a hidden tab's buttons in reach of the keyboard.
+enableScreens();
 
 const NAVIGATORS = {signIn: SignInNavigator, setup: SetupNavigator, main: MainNavigator};
 

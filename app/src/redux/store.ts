@@ -4,8 +4,11 @@ import {persistStore} from 'redux-persist';
 
 import {linkSession} from 'src/apis/client';
 import {queries} from 'src/apis/queries';
+import phone from 'src/phone/phoneSlice';
+import push from 'src/push/pushSlice';
 
 import {keychain} from './keychain';
+import location from './locationSlice';
 import map from './mapSlice';
 import {saved, transient} from './persistence';
 import radio from './radioSlice';
@@ -23,6 +26,9 @@ export const rootReducer = combineReducers({
   standing: saved('standing', standing),
   map: saved('map', map, {whitelist: ['lastKnown']}),
   target: saved('target', target),
+  location: saved('location', location, {whitelist: ['pretend', 'approachUntil']}),
+  phone: saved('phone', phone, {whitelist: ['endingShift']}),
+  push: saved('push', push),
   radio: transient(radio),
   queries: transient(queries.reducer),
 });

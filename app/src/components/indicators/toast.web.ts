@@ -5,7 +5,7 @@ const SHOWN_MS = 3500;
 // It stays in the page, because screen readers announce changes to a region that they already know.
 const region = document.body.appendChild(document.createElement('div'));
 region.setAttribute('role', 'status');
-region.style.cssText = `position: fixed; inset: 72px 16px auto; z-index: 10000; display: flex;
+region.style.cssText = `position: fixed; inset: 10px 16px auto; z-index: 10000; display: flex;
   justify-content: center; pointer-events: none`;
 
 export function showToast(message: string): void {

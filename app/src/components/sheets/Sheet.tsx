@@ -1,12 +1,13 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {ReactElement, ReactNode} from 'react';
-import {Modal, Pressable, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconButton from 'src/components/buttons/IconButton';
 import AppText from 'src/components/labels/AppText';
-import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
+import {COLORS, RADII, SPACING} from 'src/constants';
+import {useColumnMargin} from 'src/hooks/ui/useColumnMargin';
 
 interface Props {
   title: string;
@@ -31,7 +32,7 @@ export default function Sheet({
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
-  const {width} = useWindowDimensions();
+  const marginHorizontal = useColumnMargin();
   const content = (
     <View style={[tall && styles.fill, {paddingBottom: insets.bottom + SPACING.gutter}]}>
       <View style={styles.header}>
@@ -69,7 +70,7 @@ export default function Sheet({
           keyboardBlurBehavior="restore"
           topInset={insets.top}
           onClose={onClose}
-          style={[styles.sheet, {marginHorizontal: Math.max(0, (width - SIZES.column) / 2)}]}>
+          style={[styles.sheet, {marginHorizontal}]}>
           {tall ? (
             content
           ) : (

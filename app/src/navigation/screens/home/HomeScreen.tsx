@@ -2,18 +2,18 @@ import {useFocusEffect} from '@react-navigation/native';
 import {type ReactElement, useCallback} from 'react';
 
 import type {Site} from '@jobsite/core/protocol';
-import {Banner, Button, EmptyState, ErrorState, Header, LoadingState, Screen} from 'src/components';
+import {Button, ErrorState, Header, LoadingState, Screen} from 'src/components';
+import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
 import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
 import {SCREENS} from 'src/constants';
 import type {TabProps} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
-import {selectLink} from 'src/redux/radioSlice';
-import {selectIsLocalMode} from 'src/redux/sessionSlice';
 import {loadSites, selectSites} from 'src/redux/sitesSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
+import NoSites from './components/NoSites';
 import OwnPhoto from './components/OwnPhoto';
 import SiteRow from './components/SiteRow';
 import {useOpenOnShift} from './useOpenOnShift';
@@ -30,8 +30,6 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
   const sites = useAppSelector(selectSites);
   const {loaded, error} = useAppSelector(state => state.sites);
   const standing = useAppSelector(selectStanding);
-  const isLocalMode = useAppSelector(selectIsLocalMode);
-  const reconnecting = useAppSelector(state => selectLink(state) === 'reconnecting');
   const reload = useCallback(() => void dispatch(loadSites()), [dispatch]);
   useFocusEffect(reload);
   useOpenOnShift();
@@ -46,23 +44,7 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
 
   function content(): ReactElement | ReactElement[] {
     if (!loaded) return error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />;
-    if (sites.length === 0) {
-      return (
-        <EmptyState
-          icon="map-pin"
-          title="Create your first site"
-          message="Walk into a site to join"
-          action={{title: 'Create site', onPress: createSite}}>
-          {isLocalMode && (
-            <Button
-              kind="plain"
-              title="Place yourself on a map"
-              onPress={() => navigation.navigate(SCREENS.PRETEND_LOCATION)}
-            />
-          )}
-        </EmptyState>
-      );
-    }
+    if (sites.length === 0) return <NoSites />;
     return sites.map(site => (
       <SiteRow
         key={site.id}
@@ -78,7 +60,7 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
       scroll
       header={<Header title="Sites" right={<OwnPhoto />} />}
       footer={sites.length > 0 && <Button icon="plus" title="Create site" onPress={createSite} />}>
-      {reconnecting && <Banner message="Reconnecting. This is the last that was known." />}
+      <ReconnectingBanner />
       <LocationBanner />
       {sites
         .filter(site => site.outOfTokens)

@@ -13,7 +13,7 @@ export default function ProfileSetupScreen(): ReactElement {
     <OnboardingPage
       ground={COLORS.cream}
       title="Set up your pin"
-      message="This is how your crew finds you on the map."
+      message="How your crew sees you on the map."
       footer={
         <>
           <FieldError message={profile.save.error} />

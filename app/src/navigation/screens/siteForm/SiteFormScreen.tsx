@@ -87,7 +87,6 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
         <FenceEditor
           pin={lat === undefined ? null : {lat, lng}}
           radiusM={radiusM}
-          type={type}
           parent={mainSites.find(({id}) => id === parentSiteId)}
           onMove={point => {
             setValue('lat', point.lat, CHANGED);

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useEffect, useState} from 'react';
+import {type ReactElement, useEffect, useRef, useState} from 'react';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {errorMessage} from 'src/apis';
@@ -30,10 +30,12 @@ export default function WalletScreen({navigation, route}: TabProps<'Tokens'>): R
   const [chosenId, setChosenId] = useState<string>();
 
   // Site balances arrive live. When they have moved, so has the ledger.
+  const opened = useRef(false);
   const focused = useIsFocused();
   const balances = useDebounced(sites.map(site => site.tokenBalance).join(), SECOND_MS);
   useEffect(() => {
-    if (focused) dispatch(queries.util.invalidateTags(['Wallet']));
+    if (focused && opened.current) dispatch(queries.util.invalidateTags(['Wallet']));
+    opened.current = true;
   }, [dispatch, focused, balances]);
 
   const header = <Header title="Tokens" />;

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Avatar, Dot, Touchable} from 'src/components';
 import {COLORS, SCREENS} from 'src/constants';
+import {initialsOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
 import {selectUser} from 'src/redux/sessionSlice';
@@ -14,7 +15,9 @@ export default function OwnPhoto(): ReactElement | null {
   const onChannel = useAppSelector(state => selectStanding(state)?.status === 'on_channel');
   if (!user) return null;
   return (
-    <Touchable aria-label="Your profile" onPress={() => navigation.navigate(SCREENS.PROFILE)}>
+    <Touchable
+      aria-label={`${initialsOf(user.displayName)}, your profile`}
+      onPress={() => navigation.navigate(SCREENS.PROFILE)}>
       <Avatar person={user} size={44} />
       <View style={styles.dot}>
         <Dot outlined size={16} color={onChannel ? COLORS.green : COLORS.outline} />

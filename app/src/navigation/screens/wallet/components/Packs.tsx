@@ -47,12 +47,15 @@ export default function Packs(): ReactElement {
         {packs.map(pack => (
           <Touchable
             key={pack.id}
-            aria-label={`Buy ${countOf(pack.tokens, 'token')}, ${pack.price}`}
+            aria-label={`Buy ${countOf(pack.tokens, 'token')} ${pack.price}`}
             disabled={buy.busy}
             onPress={() => buy.run(pack)}
             style={styles.pack}>
             <AppText variant="heading">{pack.tokens.toLocaleString()}</AppText>
-            <AppText variant="caption">{pack.price}</AppText>
+            <AppText variant="caption">tokens</AppText>
+            <AppText variant="label" color={COLORS.accentDeep}>
+              {pack.price}
+            </AppText>
           </Touchable>
         ))}
       </View>
@@ -70,7 +73,7 @@ export default function Packs(): ReactElement {
 const styles = StyleSheet.create({
   packs: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   pack: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: 72,
     alignItems: 'center',
     paddingVertical: SPACING.md,

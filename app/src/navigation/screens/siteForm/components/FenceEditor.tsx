@@ -1,0 +1,92 @@
+import {type ReactElement, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Circle, Site} from '@jobsite/core/protocol';
+import type {Point} from '@jobsite/core/rules';
+import {AppText, Button, FieldError} from 'src/components';
+import PlaceSearch from 'src/components/inputs/PlaceSearch';
+import {MapCanvas} from 'src/components/map';
+import {COLORS, RADII, SPACING} from 'src/constants';
+import {useAction} from 'src/hooks/ui/useAction';
+import {currentFix} from 'src/location';
+import {useAppSelector} from 'src/redux';
+import {selectOwnFix} from 'src/redux/locationSlice';
+
+interface Props {
+  pin: Point | null;
+  radiusM: number;
+  /** An Off Site's Main Site, drawn for bearings. */
+  parent?: Site;
+  onMove: (point: Point) => void;
+}
+
+/** The camera stays put while the circle is between these shares of what it last framed. */
+const FRAMED = {least: 0.25, most: 1};
+const ROOM_TO_GROW = 1.5;
+
+export default function FenceEditor({pin, radiusM, parent, onMove}: Props): ReactElement {
+  const ownFix = useAppSelector(selectOwnFix);
+  const around = ({lat, lng}: Point): Circle[] => [{lat, lng, radiusM: radiusM * ROOM_TO_GROW}];
+  const [frame, setFrame] = useState<Circle[]>([]);
+  const [framedFor, setFramedFor] = useState<string>();
+
+  const share = radiusM / (frame[0]?.radiusM ?? 0);
+  if (pin) {
+    if (share < FRAMED.least || share > FRAMED.most) setFrame(around(pin));
+  } else if (parent && framedFor !== parent.id) {
+    setFramedFor(parent.id);
+    setFrame([parent]);
+  } else if (ownFix && frame.length === 0) setFrame(around(ownFix));
+
+  function jumpTo(point: Point): void {
+    onMove(point);
+    setFrame(around(point));
+  }
+  const locate = useAction(async () => jumpTo(await currentFix()));
+
+  return (
+    <View style={styles.editor}>
+      <PlaceSearch near={pin ?? parent ?? ownFix} onPick={jumpTo} />
+      <View style={styles.map}>
+        <MapCanvas
+          label="Map. Tap to place the pin."
+          circles={[
+            ...(parent ? [{...parent, dashed: true}] : []),
+            ...(pin ? [{id: 'fence', ...pin, radiusM}] : []),
+          ]}
+          dropped={pin}
+          frame={frame}
+          onPress={onMove}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View style={styles.below}>
+        <AppText testID="pin-place" variant="quiet" style={styles.place}>
+          {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'Tap the map to drop the pin'}
+        </AppText>
+        <Button
+          compact
+          kind="secondary"
+          icon="navigation"
+          title="Use my location"
+          busy={locate.busy}
+          onPress={locate.run}
+        />
+      </View>
+      <FieldError message={locate.error} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: {gap: SPACING.sm},
+  map: {
+    height: 220,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    borderColor: COLORS.hairline,
+    overflow: 'hidden',
+  },
+  below: {flexDirection: 'row', alignItems: 'center', gap: SPACING.sm},
+  place: {flex: 1},
+});

@@ -1,0 +1,151 @@
+import {distanceM} from '@jobsite/core/rules';
+
+import {expect, expectAccessible, test} from './support';
+import {openFromMap, press} from './support/controls';
+
+const SEARCH = 'Search an address, or paste coordinates';
+
+test('check 1: a new 200 m site with approval off is live on Home with no tokens', async ({
+  jobsite,
+  openApp,
+}) => {
+  const foreman = await jobsite.person('Dana');
+  const page = await openApp({as: foreman, at: jobsite.place});
+  await press(page, 'Create site');
+  await page.getByLabel('Site name').fill('Mill Road');
+  await expect(page.getByTestId('radius')).toHaveText('200 m');
+  await expect(page.getByRole('switch', {name: 'Approve new workers'})).toBeChecked();
+  await page.getByRole('switch', {name: 'Approve new workers'}).click();
+  await press(page, 'Use my location');
+  await expect(page.getByTestId('pin-place')).toContainText(jobsite.place.lat.toFixed(5));
+  await expectAccessible(page);
+  await press(page, 'Save site');
+
+  await expect(page.getByRole('heading', {name: 'Mill Road'})).toBeVisible();
+  await press(page, /^Back/);
+  await expect(page.getByTestId('site-row')).toHaveText(/Mill Road.*0 on shift · 0 tokens.*Live/);
+  const [site] = (await foreman.api('listSites')).items;
+  expect(site).toMatchObject({type: 'main', radiusM: 200, approvalRequired: false});
+  expect(distanceM(site!, jobsite.place)).toBeLessThan(1);
+  await expectAccessible(page);
+});
+
+test('the form needs a pin, finds a town, and asks before losing what was typed', async ({
+  jobsite,
+  openApp,
+}) => {
+  const foreman = await jobsite.person('Dana');
+  const page = await openApp({as: foreman});
+  await press(page, 'Create site');
+  await page.getByLabel('Site name').fill('Ferry dock');
+  await press(page, 'Save site');
+  await expect(page.getByRole('alert')).toContainText('Place the pin');
+
+  await press(page, 'Back');
+  await press(page, 'Keep editing');
+  await page.getByLabel(SEARCH).fill('vallejo ca');
+  await page
+    .getByRole('button', {name: /^Vallejo/})
+    .first()
+    .click();
+  await page.getByRole('slider').click();
+  await press(page, 'Save site');
+
+  await expect(page.getByRole('heading', {name: 'Ferry dock'})).toBeVisible();
+  const [site] = (await foreman.api('listSites')).items;
+  expect(distanceM(site!, {lat: 38.1, lng: -122.25})).toBeLessThan(10_000);
+  expect(Math.abs(site!.radiusM - 1025)).toBeLessThan(50);
+
+  await press(page, /^Back/);
+  await press(page, 'Create site');
+  await page.getByLabel('Site name').fill('Never mind');
+  await press(page, 'Back');
+  await press(page, 'Discard');
+  await expect(page.getByTestId('site-row')).toBeVisible();
+});
+
+test('an Off Site is placed by pasted coordinates and funded as it is saved', async ({
+  jobsite,
+  openApp,
+}) => {
+  const foreman = await jobsite.person('Dana');
+  const main = await jobsite.site(foreman, {name: 'Mill Road', tokens: 990});
+  const page = await openApp({as: foreman});
+  await press(page, 'Create site');
+  await page.getByRole('radio', {name: 'Off Site', exact: true}).click();
+  await page.getByLabel(SEARCH).fill('38.5012, -99.2534');
+  await press(page, /38\.5012/);
+  await press(page, 'Smaller');
+  await expect(page.getByText('close to GPS error')).toBeVisible();
+  await page.getByLabel('Site name').fill('North gate');
+  await page.getByRole('radio', {name: 'Both'}).click();
+
+  await page.getByLabel('Tokens to move here').fill('11');
+  await press(page, 'Save site');
+  await expect(page.getByRole('alert')).toHaveText('Your pool has only 10');
+  await page.getByLabel('Tokens to move here').fill('4');
+  await press(page, 'Save site');
+
+  await expect(page.getByRole('button', {name: 'Save site'})).toBeHidden();
+  expect((await foreman.api('listSites')).items.filter(site => site.type === 'off')).toMatchObject([
+    {
+      parentSiteId: main.id,
+      lat: 38.5012,
+      lng: -99.2534,
+      radiusM: 45,
+      offTargets: 'both',
+      tokenBalance: 4,
+    },
+  ]);
+});
+
+test('a site is renamed, paused and archived', async ({jobsite, openApp}) => {
+  const foreman = await jobsite.person('Dana');
+  await jobsite.site(foreman, {name: 'Mill Road', tokens: 20});
+  const page = await openApp({as: foreman});
+  await press(page, /Mill Road.*Live/);
+  await openFromMap(page, 'Edit site');
+  await page.getByLabel('Site name').fill('Mill Lane');
+  await press(page, /^Pause site/);
+  await press(page, 'Pause');
+  await expect(page.getByRole('button', {name: /^Resume site/})).toBeVisible();
+  await press(page, 'Save site');
+  await expect(page.getByRole('heading', {name: 'Mill Lane'})).toBeVisible();
+
+  await openFromMap(page, 'Edit site');
+  await press(page, /^Archive site/);
+  await expect(page.getByText('gets back its 20 tokens')).toBeVisible();
+  await press(page, 'Archive');
+  await expect(page.getByTestId('site-row')).toHaveText(/Mill Lane.*0 tokens.*Archived/);
+  expect((await foreman.api('getWallet')).pool).toBe(1000);
+});
+
+test("Home follows a site's crew, balance and pending list live", async ({jobsite, openApp}) => {
+  const foreman = await jobsite.person('Dana');
+  const site = await jobsite.site(foreman, {approvalRequired: true, tokens: 20});
+  const page = await openApp({as: foreman});
+  await expect(page.getByTestId('site-row')).toContainText('0 on shift · 20 tokens');
+  const worker = await jobsite.worker(site);
+  await expect(page.getByTestId('site-row')).toContainText('1 pending');
+  await foreman.decide(site, 'approve', worker);
+  await expect(page.getByTestId('site-row')).toHaveText(/1 on shift · 19 tokens.*Live$/);
+});
+
+test('in local mode a user at a desk walks into a fence and out again', async ({
+  jobsite,
+  openApp,
+}) => {
+  const {site} = await jobsite.open({name: 'Mill Road'});
+  const page = await openApp({as: await jobsite.person('Sam')});
+  await press(page, 'Place yourself on a map');
+  await page.getByLabel(SEARCH).fill(`${site.lat.toFixed(4)}, ${site.lng.toFixed(4)}`);
+  await page.getByRole('button', {name: new RegExp(site.lng.toFixed(1))}).click();
+  await press(page, 'Start shift');
+  const standing = page.getByTestId('standing').filter({visible: true}).last();
+  await expect(standing).toContainText('On the channel at Mill Road');
+  await expectAccessible(page);
+
+  await page.getByLabel(SEARCH).fill('10.1234, 10.1234');
+  await press(page, /10\.1234/);
+  await expect(standing).toContainText('outside every site');
+});

@@ -1,0 +1,10 @@
+import type {Page} from '@playwright/test';
+
+export const press = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).click();
+
+export const openTab = (page: Page, name: 'Sites' | 'Tokens' | 'Settings') =>
+  page.getByRole('tab', {name}).click();
+
+/** Opens one of the screens that the site map leads to. */
+export const openFromMap = (page: Page, name: string) => press(page, new RegExp(`^${name}`));
