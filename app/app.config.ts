@@ -1,0 +1,101 @@
+import type {ExpoConfig} from 'expo/config';
+
+const {env} = process;
+const APP_ID = env.APP_ID || 'com.example.jobsitepushtalk';
+
+const USAGE = {
+  microphone: 'Your crew hears you while you hold the talk button. Nothing is recorded.',
+  locationWhileOpen:
+    'Your location joins you to the site that you are on, and shows you on its map during your shift.',
+  locationAlways:
+    'Walking onto a site joins its radio with your phone in your pocket. Your crew sees where you are only on site and on shift.',
+  camera: 'Take the photo that your crew sees on your map pin.',
+  photos: 'Choose the photo that your crew sees on your map pin.',
+};
+
+const config: ExpoConfig = {
+  name: 'Jobsite Push Talk',
+  slug: 'jobsite-push-talk',
+  scheme: 'jobsite-ptt',
+  version: require('../package.json').version,
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icons/icon.png',
+  updates: {enabled: false},
+  web: {bundler: 'metro', output: 'single', favicon: './assets/icons/favicon.png'},
+
+  ios: {
+    bundleIdentifier: APP_ID,
+    appleTeamId: env.APPLE_TEAM_ID || undefined,
+    entitlements: {'com.apple.developer.push-to-talk': true},
+    infoPlist: {
+      UIBackgroundModes: ['push-to-talk'],
+      NSCameraUsageDescription: USAGE.camera,
+      NSPhotoLibraryUsageDescription: USAGE.photos,
+      ITSAppUsesNonExemptEncryption: false,
+    },
+  },
+
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/icons/adaptive.png',
+      monochromeImage: './assets/icons/monochrome.png',
+      backgroundColor: '#17181B',
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
+  },
+
+  plugins: [
+    [
+      'expo-build-properties',
+      // Android 10 is the first with an Opus encoder.
+      {ios: {enableSceneSupport: true}, android: {minSdkVersion: 29}},
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: USAGE.locationWhileOpen,
+        locationAlwaysAndWhenInUsePermission: USAGE.locationAlways,
+        locationAlwaysPermission: USAGE.locationAlways,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+      },
+    ],
+    [
+      'react-native-audio-api',
+      {
+        iosMicrophonePermission: USAGE.microphone,
+        // PushToTalk and the app's own service are what keep audio running.
+        iosBackgroundMode: false,
+        androidForegroundService: false,
+        androidPermissions: ['android.permission.RECORD_AUDIO'],
+        disableFFmpeg: true,
+        disableStaticExternalLibs: true,
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: env.GOOGLE_MAPS_IOS_KEY,
+        androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY,
+      },
+    ],
+    ['expo-notifications', {icon: './assets/icons/notification.png', color: '#D53A94'}],
+    ['expo-secure-store', {faceIDPermission: false}],
+    [
+      'expo-splash-screen',
+      {image: './assets/icons/splash.png', imageWidth: 120, backgroundColor: '#FFFFFF'},
+    ],
+  ],
+};
+
+export default config;

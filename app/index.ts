@@ -1,0 +1,10 @@
+import 'react-native-get-random-values';
+
+import {registerRootComponent} from 'expo';
+
+import App from 'src/App';
+import {startServices} from 'src/phone/services';
+
+// Outside React, because a push or a geofence starts the app with no screen.
+void startServices();
+registerRootComponent(App);

@@ -1,0 +1,2 @@
+/* global self */
+self.onmessage = ({data: {id, ms}}) => setTimeout(() => self.postMessage(id), ms);

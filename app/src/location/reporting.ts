@@ -1,0 +1,42 @@
+import {clock} from 'src/phone/clock';
+import {warn} from 'src/phone/follow';
+import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
+import {store} from 'src/redux';
+import {type Fix, fixTaken, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectStanding} from 'src/redux/standingSlice';
+import {radio} from 'src/socket';
+
+import {Reporter} from './reporter';
+import {readFix} from './source';
+
+let lastDelivery = Promise.resolve();
+
+/** Resolves once the newest report is sent or stored. A background task waits for it. */
+export const whenDelivered = (): Promise<void> => lastDelivery;
+
+export const reporter: Reporter = new Reporter({
+  clock,
+  situation: () => selectStanding(store.getState()),
+  askForFix() {
+    const pretend = selectPretendLocation(store.getState());
+    readFix().then(
+      fix => pretend === selectPretendLocation(store.getState()) && reporter.offer(fix),
+      // Indoors a reading often fails, and the reporter asks again.
+      () => {},
+    );
+  },
+  report(fix) {
+    lastDelivery = deliver(fix).catch(warn);
+    store.dispatch(fixTaken(fix));
+  },
+});
+
+function deliver({takenAt, ...estimate}: Fix): Promise<void> {
+  const state = store.getState();
+  const ageMs = Math.max(0, clock.now() - takenAt);
+  const at = new Date(radio.serverNow() - ageMs).toISOString();
+  return radio.sendPing(
+    {...estimate, at, offShift: !selectWorking(state)},
+    {background: !selectAppOpen(state)},
+  );
+}

@@ -1,0 +1,55 @@
+import {follow, warn} from 'src/phone/follow';
+import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
+import {endShift} from 'src/phone/shift';
+import {store} from 'src/redux';
+import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectToken} from 'src/redux/sessionSlice';
+import {selectStanding} from 'src/redux/standingSlice';
+import {radio} from 'src/socket';
+
+import {startBackgroundLocation} from './background';
+import {gps} from './gps';
+import {refreshLocationAccess} from './permission';
+import {onPermissionChange} from './permissionChanges';
+import {reporter} from './reporting';
+import {selectTracks, selectUsesGps} from './tracking';
+
+export function startLocation(): void {
+  followPermission();
+
+  follow(selectUsesGps, on => (on ? gps.watch(fix => reporter.offer(fix)) : undefined));
+  // Each of these changes what a fix means to the server, so it calls for a new one.
+  follow(
+    state => ({
+      tracks: selectTracks(state),
+      working: selectWorking(state),
+      appOpen: selectAppOpen(state),
+      pretend: selectPretendLocation(state),
+    }),
+    ({tracks}) => (tracks ? reporter.start() : reporter.stop()),
+  );
+  follow(selectStanding, () => reporter.review());
+  // Only now is the clock that dates fixes corrected by the server's.
+  radio.onEvent(({type}) => {
+    if (type === 'hello' && selectTracks(store.getState())) reporter.start();
+  });
+
+  startBackgroundLocation();
+}
+
+function followPermission(): void {
+  const refresh = (): void => void refreshLocationAccess().catch(warn);
+  follow(state => ({token: selectToken(state), appOpen: selectAppOpen(state)}), refresh);
+  onPermissionChange(refresh);
+
+  // Only a withdrawal ends the shift: a foreman may run one without ever granting location. The
+  // permission is saved, because a phone closes the app when it is taken away.
+  let wasGranted = false;
+  follow(
+    state => isGranted(selectLocationPermission(state)),
+    granted => {
+      if (wasGranted && !granted && selectWorking(store.getState())) endShift().catch(warn);
+      wasGranted = granted;
+    },
+  );
+}

@@ -1,0 +1,48 @@
+import {Platform} from 'react-native';
+
+import {type ServerEvent, platform} from '@jobsite/core/protocol';
+import type {Cancel} from '@jobsite/core/radio';
+import {api} from 'src/apis';
+import {store} from 'src/redux';
+
+import {type PushMessage, messagesFor} from './messages';
+import {pushChanged} from './pushSlice';
+
+export interface PushGateway {
+  /** Stores this device's push-to-talk token and push token on the server. */
+  register(deviceId: string): Promise<void>;
+  onMessage(handler: (message: PushMessage) => void): Cancel;
+}
+
+/** The gateway with no vendor behind it: the socket feeds it, and so can a test. */
+export class LocalPushGateway implements PushGateway {
+  private readonly handlers = new Set<(message: PushMessage) => void>();
+  private lastRegistration: Promise<unknown> = Promise.resolve();
+
+  async register(deviceId: string): Promise<void> {
+    // In turn, so that an old token never lands last.
+    const registration = this.lastRegistration.then(() => {
+      const {pttToken, pushToken} = store.getState().push;
+      const body = {id: deviceId, platform: platform.parse(Platform.OS), pttToken, pushToken};
+      return api('registerDevice', {body});
+    });
+    this.lastRegistration = registration.catch(() => {});
+    await registration;
+  }
+
+  onMessage(handler: (message: PushMessage) => void): Cancel {
+    this.handlers.add(handler);
+    return () => void this.handlers.delete(handler);
+  }
+
+  deliver(message: PushMessage): void {
+    for (const handler of this.handlers) handler(message);
+  }
+
+  receive(event: ServerEvent): void {
+    const before = store.getState().push.told;
+    const {messages, told} = messagesFor(event, before);
+    if (told !== before) store.dispatch(pushChanged({told}));
+    for (const message of messages) this.deliver(message);
+  }
+}

@@ -1,0 +1,23 @@
+import {follow, warn} from 'src/phone/follow';
+import {store} from 'src/redux';
+import {radio} from 'src/socket';
+
+import {LocalPushGateway} from './gateway';
+import {showNotification, startNotifications} from './notifications';
+
+export type {PushGateway} from './gateway';
+export type {PushMessage} from './messages';
+
+export const pushGateway = new LocalPushGateway();
+
+export function startPush(): void {
+  const register = (): void => {
+    const {deviceId} = store.getState().session;
+    if (deviceId && radio.state.link === 'online') pushGateway.register(deviceId).catch(warn);
+  };
+  follow(({push}) => ({pttToken: push.pttToken, pushToken: push.pushToken}), register);
+  radio.onEvent(event => (event.type === 'hello' ? register() : pushGateway.receive(event)));
+
+  pushGateway.onMessage(message => void showNotification(message).catch(warn));
+  startNotifications();
+}

@@ -1,0 +1,19 @@
+import {showToast} from 'src/components/indicators/toast';
+
+import type {PushMessage} from './messages';
+
+export function startNotifications(): void {}
+
+export async function askForNotifications(): Promise<void> {
+  // Safari on an iPhone has no notifications in a tab.
+  await globalThis.Notification?.requestPermission();
+}
+
+export async function showNotification({kind, siteId, title, body}: PushMessage): Promise<void> {
+  if (document.hidden && globalThis.Notification?.permission === 'granted') {
+    new Notification(title, {body, tag: `${kind}:${siteId}`}).onclick = () => window.focus();
+  } else if (kind === 'joined') {
+    // The other two have a badge and a banner on the page.
+    showToast(`${title}. ${body}`);
+  }
+}
