@@ -1,6 +1,7 @@
 export * from './camera';
 export * from './clusters';
 export * from './picking';
+export * from './pins';
 export * from './positions';
 export * from './roster';
 export * from './search';

@@ -1,0 +1,52 @@
+.map-layer,
+.map-layer.leaflet-container {
+  position: absolute;
+  inset: 0;
+  z-index: 0;
+  background-color: transparent;
+  outline-offset: -2px;
+  user-select: none;
+  -webkit-touch-callout: none;
+}
+
+.map-art {
+  position: absolute;
+  line-height: 0;
+}
+
+.map-touch {
+  position: absolute;
+  top: -28px;
+  left: -28px;
+  width: 56px;
+  height: 56px;
+  border: 0;
+  border-radius: 50%;
+  background: none;
+  cursor: pointer;
+  pointer-events: auto;
+}
+
+.map-touch:active {
+  background: #ffffff66;
+}
+
+.map-layer .leaflet-control-scale-line {
+  border-color: #5b6c89;
+  border-width: 0 1.5px 1.5px;
+  background: none;
+  color: #3d3e45;
+  font: 11px/16px Inter_500Medium;
+  text-shadow: none;
+}
+
+.map-layer .leaflet-bottom .leaflet-control-scale {
+  margin: 0 0 10px 16px;
+  pointer-events: none;
+}
+
+@media (prefers-reduced-motion) {
+  .map-pin {
+    transition: none !important;
+  }
+}
