@@ -3,13 +3,14 @@ import {HURRIED_PACKET_MS} from './hurrier';
 import type {Clock, Playback} from './ports';
 import {Timer} from './timer';
 
-export const SHORTEST_CUSHION_MS = 40;
+export const SHORTEST_CUSHION_MS = 20;
 const LONGEST_CUSHION_MS = 240;
 /** A longer gap is a stall. No cushion would have hidden it, so it teaches nothing. */
 const STALL_MS = 500;
 /** The delay is reviewed after each stretch of this much audio. */
 const REVIEW_MS = 1000;
 const CUSHION_KEPT_PER_REVIEW = 0.9;
+const TOLERATED_SPARE_MS = 10;
 /** The speaker gets no more than this ahead, so that a backlog can still be hurried. */
 const FEED_AHEAD_MS = 200;
 
@@ -18,7 +19,7 @@ export class Cushion {
   ms = SHORTEST_CUSHION_MS;
 
   ranDry(gapMs: number): void {
-    if (gapMs < STALL_MS) this.ms = Math.min(this.ms + gapMs, LONGEST_CUSHION_MS);
+    if (gapMs < STALL_MS) this.ms = Math.min(this.ms + gapMs / 2, LONGEST_CUSHION_MS);
   }
 
   heldUp(): void {
@@ -104,7 +105,8 @@ export class JitterBuffer {
 
   /** Bounded, since the device's clock may be set back in mid-call. */
   private aheadMs(now: number): number {
-    return Math.min(Math.max((this.dryAt ?? now) - now, 0), FEED_AHEAD_MS + PACKET_MS);
+    const queuedMs = this.playback.queuedMs?.() ?? (this.dryAt ?? now) - now;
+    return Math.min(Math.max(queuedMs, 0), FEED_AHEAD_MS + PACKET_MS);
   }
 
   private isFilled(now: number): boolean {
@@ -126,7 +128,7 @@ export class JitterBuffer {
     this.seenCount = this.tape.packets.length;
     if (this.dryAt === null) return;
 
-    if (unfedMs === 0 && now > this.dryAt) {
+    if (unfedMs === 0 && now > this.dryAt && this.aheadMs(now) === 0) {
       this.cushion.ranDry(now - this.dryAt);
       this.dryAt = null;
       this.excessMs = 0;
@@ -141,7 +143,7 @@ export class JitterBuffer {
     if (review.audioMs < REVIEW_MS) return;
     this.cushion.heldUp();
     const spareMs = review.leastInHandMs - this.cushion.ms;
-    this.excessMs = spareMs > PACKET_MS ? spareMs : 0;
+    this.excessMs = spareMs > TOLERATED_SPARE_MS ? spareMs : 0;
     this.review = {audioMs: 0, leastInHandMs: Infinity};
   }
 }

@@ -54,7 +54,9 @@ describe('the jitter buffer', () => {
     const rig = onlineRig();
     const jitter = (index: number) => (index % 25 === 24 ? 130 : 0);
     expect((await receive(rig, 1, 100, jitter)).gapCount).toBe(1);
-    expect((await receive(rig, 2, 100, () => 0)).delays[0]).toBeGreaterThan(100);
+    expect((await receive(rig, 2, 100, () => 0)).delays[0]).toBeGreaterThan(
+      2 * SHORTEST_CUSHION_MS,
+    );
     const {delays} = await receive(rig, 3, 900, () => 0);
     expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
   });
@@ -71,6 +73,20 @@ describe('the jitter buffer', () => {
       new Promise(done => rig.clock.after(700, () => done(open(name))));
     const {played, delays} = await receive(rig, 1, 400, () => 0);
     expect(played).toEqual(numbers(0, 400));
+    expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
+  });
+
+  test('wins back delay that only the speaker knows of', async () => {
+    const rig = onlineRig();
+    const {open} = rig.audio.speaker;
+    const heard = () => rig.audio.playbacks[0]!.heard;
+    rig.audio.speaker.open = async name => ({
+      ...(await open(name)),
+      queuedMs: () => (heard().at(-1)?.to ?? 0) - rig.clock.elapsedMs,
+    });
+    rig.clock.after(500, () => (heard().at(-1)!.to += 120));
+    const {delays} = await receive(rig, 1, 300, () => 0);
+    expect(Math.max(...delays)).toBeGreaterThan(120);
     expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
   });
 

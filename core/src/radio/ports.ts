@@ -32,6 +32,8 @@ export interface Playback {
    * `Hurrier`, which shortens those of a `hurried` packet so that a late call catches up.
    */
   play(packet: Uint8Array, hurried: boolean): void;
+  /** How much is still to be heard. Without it the jitter buffer reckons by the clock. */
+  queuedMs?(): number;
   /** Lets what is queued finish, then frees the decoder. */
   end(): void;
   /** Silences it at once. */

@@ -5,11 +5,13 @@ import {showToast} from 'src/components/indicators/toast';
 import {OPUS, audioContext, playSamples} from './context';
 
 /** The audio thread works a little ahead of `currentTime`, and would cut into an earlier start. */
-const LEAD_SAMPLES = SAMPLE_RATE * 0.01;
+const LEAD_SAMPLES = SAMPLE_RATE * 0.005;
 /** `resume()` never settles while the browser keeps the page silent. */
 const UNLOCK_WAIT_MS = 1500;
 /** Longer than anything that the jitter buffer leaves queued. */
 const DRAIN_MS = 1000;
+
+const currentSample = (): number => Math.round(audioContext().currentTime * SAMPLE_RATE);
 
 /** Decodes one call, and starts each packet on the sample after the last one's end. */
 class BrowserPlayback implements Playback {
@@ -31,6 +33,12 @@ class BrowserPlayback implements Playback {
     this.inDecoder.push(hurried);
     const timestamp = this.packetCount++ * PACKET_MS * 1000;
     this.decoder.decode(new EncodedAudioChunk({type: 'key', timestamp, data: packet}));
+  }
+
+  queuedMs(): number {
+    if (audioContext().state !== 'running') return 0;
+    const scheduled = Math.max(0, this.nextSample - currentSample() - LEAD_SAMPLES);
+    return (scheduled / SAMPLE_RATE) * 1000 + this.inDecoder.length * PACKET_MS;
   }
 
   end(): void {
@@ -57,7 +65,7 @@ class BrowserPlayback implements Playback {
     decoded.close();
     const samples = this.hurrier.apply(whole, this.inDecoder.shift() ?? false);
 
-    const nowSample = Math.round(audioContext().currentTime * SAMPLE_RATE);
+    const nowSample = currentSample();
     if (this.nextSample <= nowSample) this.nextSample = nowSample + LEAD_SAMPLES;
     playSamples(samples, this.output, this.nextSample / SAMPLE_RATE);
     this.nextSample += samples.length;
