@@ -5,12 +5,9 @@ import {persistStore} from 'redux-persist';
 import {linkSession} from 'src/apis/client';
 import {queries} from 'src/apis/queries';
 import phone from 'src/phone/phoneSlice';
-import phone from 'src/phone/phoneSlice';
-import push from 'src/push/pushSlice';
 import push from 'src/push/pushSlice';
 
 import {keychain} from './keychain';
-import location from './locationSlice';
 import location from './locationSlice';
 import map from './mapSlice';
 import {saved, transient} from './persistence';
@@ -29,9 +26,6 @@ export const rootReducer = combineReducers({
   standing: saved('standing', standing),
   map: saved('map', map, {whitelist: ['lastKnown']}),
   target: saved('target', target),
-  location: saved('location', location, {whitelist: ['pretend', 'approachUntil']}),
-  phone: saved('phone', phone, {whitelist: ['endingShift']}),
-  push: saved('push', push),
   location: saved('location', location, {whitelist: ['permission', 'pretend']}),
   phone: saved('phone', phone, {whitelist: ['endingShift']}),
   push: saved('push', push, {whitelist: ['told', 'pttToken']}),

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 
 import {LIMITS, type Site} from '@jobsite/core/protocol';
@@ -50,6 +50,7 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
     control,
     name: ['type', 'lat', 'lng', 'radiusM', 'approvalRequired', 'parentSiteId'],
   });
+  const pin = useMemo(() => (lat === undefined ? null : {lat, lng}), [lat, lng]);
   const guard = useDiscardGuard(formState.isDirty);
 
   function openMap({id}: Site): void {
@@ -85,7 +86,7 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
           />
         )}
         <FenceEditor
-          pin={lat === undefined ? null : {lat, lng}}
+          pin={pin}
           radiusM={radiusM}
           parent={mainSites.find(({id}) => id === parentSiteId)}
           onMove={point => {

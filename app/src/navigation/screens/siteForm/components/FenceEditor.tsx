@@ -1,4 +1,4 @@
-import {type ReactElement, useState} from 'react';
+import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Circle, Site} from '@jobsite/core/protocol';
@@ -38,6 +38,14 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
     setFrame([parent]);
   } else if (ownFix && frame.length === 0) setFrame(around(ownFix));
 
+  const circles = useMemo(
+    () => [
+      ...(parent ? [{...parent, dashed: true}] : []),
+      ...(pin ? [{id: 'fence', ...pin, radiusM}] : []),
+    ],
+    [parent, pin, radiusM],
+  );
+
   function jumpTo(point: Point): void {
     onMove(point);
     setFrame(around(point));
@@ -50,10 +58,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
       <View style={styles.map}>
         <MapCanvas
           label="Map. Tap to place the pin."
-          circles={[
-            ...(parent ? [{...parent, dashed: true}] : []),
-            ...(pin ? [{id: 'fence', ...pin, radiusM}] : []),
-          ]}
+          circles={circles}
           dropped={pin}
           frame={frame}
           onPress={onMove}
