@@ -31,10 +31,13 @@ export const keyUp = z
     recipientIds: ids.nullish(),
     groupId: id.nullish(),
   })
-  .refine(({targetKind, recipientIds}) => targetKind !== 'user' || recipientIds?.length === 1, {
-    path: ['recipientIds'],
-    error: 'A call to one user names exactly one',
-  });
+  .refine(
+    ({targetKind, recipientIds}) => targetKind !== 'user' || (recipientIds?.length ?? 0) <= 1,
+    {
+      path: ['recipientIds'],
+      error: 'A call to one user names no more than one',
+    },
+  );
 export type KeyUp = z.infer<typeof keyUp>;
 
 /** Who a press is for. */

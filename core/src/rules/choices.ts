@@ -45,7 +45,7 @@ export type Decision = 'approve' | 'reject' | 'mute' | 'unmute';
 
 function decided(person: Person, site: SiteFacts, decision: Decision, now: number): Person {
   const seat = person.seats[site.id];
-  if (seat?.role !== 'worker' || !seat.everShown) return person;
+  if (seat?.role !== 'worker' || !seat.everShown || seat.blocked) return person;
   const present = isOpen(seat) && !seat.hidden;
   const day = siteDay(site, now);
 

@@ -28,15 +28,37 @@ export interface ReportOutcome extends Outcome {
   history: Fix[];
 }
 
+/** Far above any real overlap. Without it, fences stacked on one spot would tax every ping there. */
+const MAX_FENCES_OF_A_KIND = 16;
+
+/** The untracked fences that the fix is inside, as far as there is room for them. */
+function fencesEntered(person: Person, fix: Fix, tracked: SiteFacts[], world: World): SiteFacts[] {
+  const {presence, seats} = person;
+  const entered = world
+    .sitesAround(fix)
+    .filter(site => !presence.fences[site.id] && site.status === 'live' && !seats[site.id]?.blocked)
+    .filter(site => judgeFix(fix, site) === 'inside');
+  // Each kind has its own room, so that free fences can never crowd out a real site.
+  const kindOf = (site: SiteFacts): string =>
+    seats[site.id]?.lastWorkedAt ? 'worked' : site.tokenBalance > 0 ? 'funded' : 'free';
+  const counts = new Map<string, number>();
+  const hasRoom = (site: SiteFacts): boolean => {
+    const count = (counts.get(kindOf(site)) ?? 0) + 1;
+    counts.set(kindOf(site), count);
+    return count <= MAX_FENCES_OF_A_KIND;
+  };
+  tracked.forEach(hasRoom);
+  return entered.filter(hasRoom);
+}
+
 function trackFences(before: Person, fix: Fix, world: World): Person {
   const {now} = world;
   let person = withPresence(before, {lastFixAt: fix.at});
   const tracked = sitesNamed(Object.keys(person.presence.fences), world);
-  const entering = now - fix.at <= FIX_FRESH_MS ? world.sitesAround(fix) : [];
+  const entered = now - fix.at <= FIX_FRESH_MS ? fencesEntered(person, fix, tracked, world) : [];
 
-  for (const site of new Set([...tracked, ...entering])) {
+  for (const site of [...tracked, ...entered]) {
     const track = person.presence.fences[site.id];
-    if (!track && (site.status !== 'live' || person.seats[site.id]?.blocked)) continue;
     const verdict = judgeFix(fix, site);
     if (verdict === 'inside') {
       const {fenceRevision} = site;
@@ -52,14 +74,14 @@ function trackFences(before: Person, fix: Fix, world: World): Person {
 }
 
 function movePin(person: Person, site: SiteFacts, fix: Fix, world: World): Person {
-  const verdict = judgeFix(fix, site);
   const seat = person.seats[site.id]!;
+  if (seat.hidden) return person;
+  const verdict = judgeFix(fix, site);
   const onThisMap =
     verdict === 'inside' ||
     world
       .sitesAround(fix)
       .some(other => mapIdOf(other) === mapIdOf(site) && judgeFix(fix, other) === 'inside');
-  if (seat.hidden) return person;
   if (onThisMap) return withPresence(person, {position: fix});
   if (seat.role === 'foreman') {
     return verdict === 'outside' ? withPresence(person, {position: null}) : person;

@@ -71,6 +71,7 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
   /** Publishing ignores the database's number, so two stores on one server need two names. */
   private readonly channel: string;
   private subscribed = false;
+  private probe: NodeJS.Timeout | undefined;
 
   constructor(url: string, log: Logger) {
     super();
@@ -110,6 +111,10 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
     this.subscriber.on('ready', () =>
       this.subscribe().catch(() => this.subscriber.disconnect(true)),
     );
+    // A subscriber only listens, so without this it would never notice a link that died silently.
+    this.probe = setInterval(() => {
+      if (this.subscribed) this.subscriber.ping().catch(() => this.subscriber.disconnect(true));
+    }, TIMEOUT_MS);
     return this;
   }
 
@@ -153,6 +158,7 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
   }
 
   async close(): Promise<void> {
+    clearInterval(this.probe);
     this.subscribed = false;
     this.subscriber.disconnect();
     await this.commands.quit().catch(() => this.commands.disconnect());

@@ -14,9 +14,6 @@ import type {State} from '../live/state';
 import type {SiteRow} from '../storage/tables';
 import {personOf} from './people';
 
-/** Enough for any real overlap, however many fences strangers draw over one spot. */
-const MAX_NEARBY_SITES = 20;
-
 function statusAt(site: SiteRow, seat: Seat, onShift: boolean): StandingStatus {
   if (seat.state === 'rejected') return 'rejected';
   if (site.status !== 'live') return 'paused';
@@ -47,8 +44,7 @@ export function standingOf(state: State, userId: string, now: number): Standing 
   const ownPick = pickedSiteId && seats[pickedSiteId]?.role === 'foreman' ? pickedSiteId : null;
   const sites = [...new Set([activeSiteId, ownPick, ...Object.keys(fences)])]
     .flatMap(id => (id && nearbySite(state, person, state.sites.get(id)!, now)) || [])
-    .sort((a, b) => Number(a.state === 'offered') - Number(b.state === 'offered'))
-    .slice(0, MAX_NEARBY_SITES);
+    .sort((a, b) => Number(a.state === 'offered') - Number(b.state === 'offered'));
 
   const onShift = isOnShift(presence);
   const [first] = sites;

@@ -46,6 +46,14 @@ test('malformed messages each get an error, and the call goes on', async () => {
   expect(await workers[0].heard()).toEqual(packets);
 });
 
+test('a press that cannot be read is denied, and one that names nobody never widens', async () => {
+  const {foreman, site, workers} = await (await testServer()).jobsite.open({crew: 2});
+  const answerTo = recipientIds =>
+    foreman.phone.answer(foreman.phone.press(site, {targetKind: 'user', recipientIds}));
+  expect((await answerTo(workers.map(({id}) => id))).reason).toBe('bad_request');
+  expect((await answerTo([])).reason).toBe('no_recipients');
+});
+
 test.each([
   [
     'floods messages',

@@ -1,4 +1,12 @@
-import {CLOSE, type ClientEvent, clientEvent, decodeAudioFrame} from '@jobsite/core/protocol';
+import * as z from 'zod';
+
+import {
+  CLOSE,
+  type ClientEvent,
+  clientEvent,
+  decodeAudioFrame,
+  keyUp,
+} from '@jobsite/core/protocol';
 
 import {ApiError} from '../http/apiError';
 import {iso} from '../http/paging';
@@ -15,6 +23,8 @@ export interface Desks {
   watchers: Watchers;
   pings: PingInbox;
 }
+
+const anyPress = z.object({type: keyUp.shape.type, pressId: keyUp.shape.pressId});
 
 function jsonIn(data: Buffer): unknown {
   try {
@@ -51,13 +61,25 @@ export function inboundHandler(
     }
   }
 
+  /** A press is always answered, even one that cannot be read. */
+  function eventIn(json: unknown): ClientEvent {
+    try {
+      return parse(clientEvent, json);
+    } catch (error) {
+      const pressId = anyPress.safeParse(json).data?.pressId;
+      if (pressId !== undefined)
+        connection.send({type: 'floor_denied', pressId, reason: 'bad_request'});
+      throw error;
+    }
+  }
+
   function onMessage(data: Buffer, isBinary: boolean): void {
     if (isBinary) {
       const frame = decodeAudioFrame(data);
       if (!frame) throw new ApiError(400, 'invalid', 'Not a whole audio frame.');
       if (afford(COST.audio)) floor.speak(connection, frame);
     } else {
-      const event = parse(clientEvent, jsonIn(data));
+      const event = eventIn(jsonIn(data));
       if (afford(COST[event.type])) onEvent(event);
     }
   }
