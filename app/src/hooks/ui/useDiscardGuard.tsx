@@ -3,6 +3,8 @@ import {type ReactElement, useRef, useState} from 'react';
 
 import {ConfirmSheet} from 'src/components';
 
+import {useUnloadGuard} from './useUnloadGuard';
+
 interface DiscardGuard {
   /** Render this: it is the question, while one is being asked. */
   question: ReactElement | null;
@@ -16,6 +18,7 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
   const released = useRef(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
+  useUnloadGuard(dirty);
   usePreventRemove(dirty, ({data: {action}}) =>
     released.current ? navigation.dispatch(action) : setHeld(action),
   );

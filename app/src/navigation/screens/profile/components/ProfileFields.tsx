@@ -7,7 +7,7 @@ import {errorMessage} from 'src/apis';
 import {Avatar, Chip, ChipChoice, FieldError, FormField} from 'src/components';
 import {SPACING, TRADES} from 'src/constants';
 
-import {PHOTO_SOURCES, type PhotoSource} from '../helpers/photoSources';
+import {PHOTO_SOURCES, type PhotoSource} from '../helpers/device';
 import {pickPhoto} from '../helpers/pickPhoto';
 import type {ProfileForm} from '../useProfileForm';
 

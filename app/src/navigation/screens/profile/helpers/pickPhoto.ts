@@ -1,7 +1,7 @@
 import {ImageManipulator, SaveFormat} from 'expo-image-manipulator';
 import {type ErrorCode, launchCamera, launchImageLibrary} from 'react-native-image-picker';
 
-import type {PhotoSource} from './photoSources';
+import {type PhotoSource, discardCopy} from './device';
 
 const SIDE_PX = 512;
 
@@ -26,8 +26,9 @@ async function shrink(uri: string): Promise<string | null> {
     })
     .resize({width: Math.min(side, SIDE_PX)})
     .renderAsync();
-  const {base64} = await square.saveAsync({format: SaveFormat.JPEG, compress: 0.8, base64: true});
-  return base64 ?? null;
+  const saved = await square.saveAsync({format: SaveFormat.JPEG, compress: 0.8, base64: true});
+  discardCopy(saved.uri);
+  return saved.base64 ?? null;
 }
 
 /** Resolves to null when the user backs out. */
@@ -38,7 +39,9 @@ export async function pickPhoto(source: PhotoSource): Promise<string | null> {
   if (errorCode) throw new Error(FAULTS[errorCode]);
   const uri = assets?.[0]?.uri;
   if (!uri) return null;
-  return shrink(uri).catch(() => {
-    throw new Error('That file is not a picture that this app can read. Try a JPEG or PNG.');
-  });
+  return shrink(uri)
+    .catch(() => {
+      throw new Error('That file is not a picture that this app can read. Try a JPEG or PNG.');
+    })
+    .finally(() => discardCopy(uri));
 }
