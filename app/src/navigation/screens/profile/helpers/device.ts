@@ -1,4 +1,4 @@
-import {File} from 'expo-file-system';
+import {File, Paths} from 'expo-file-system';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -6,9 +6,6 @@ export const PHOTO_SOURCES: PhotoSource[] = ['camera', 'library'];
 
 /** The picker and the shrinker each leave a copy of the photo, which would outlast sign-out. */
 export function discardCopy(uri: string): void {
-  try {
-    new File(uri).delete();
-  } catch {
-    // The OS clears what the app cannot.
-  }
+  // Some Android galleries hand over the original, which is not ours to delete.
+  if (uri.startsWith(Paths.cache.uri)) new File(uri).delete();
 }
