@@ -11,6 +11,7 @@ import {serveApi} from './http/api';
 import {healthRoutes} from './http/healthRoutes';
 import {nodeClock} from './nodeClient';
 import {openServices} from './openServices';
+import {drain} from './operations/drain';
 import {createLogger} from './operations/logger';
 import {serveMetrics} from './operations/metrics';
 import {originGuard} from './operations/originGuard';
@@ -85,7 +86,7 @@ export async function startServer(
     url: `${settings.tls ? 'https' : 'http'}://127.0.0.1:${port}`,
     services,
     async close() {
-      await app.close();
+      await drain(app);
       await services.close();
     },
   };

@@ -1,4 +1,5 @@
 import {type CountryCode, isSupportedCountry} from 'libphonenumber-js';
+import {X509Certificate, createPrivateKey} from 'node:crypto';
 import {existsSync, readFileSync} from 'node:fs';
 import {hostname} from 'node:os';
 import {resolve} from 'node:path';
@@ -150,6 +151,16 @@ function missingToServe(given: Given): string[] {
   return missing;
 }
 
+function readTls(certFile: string, keyFile: string): Settings['tls'] {
+  const tls = {cert: readFileSync(certFile, 'utf8'), key: readFileSync(keyFile, 'utf8')};
+  try {
+    if (new X509Certificate(tls.cert).checkPrivateKey(createPrivateKey(tls.key))) return tls;
+  } catch {
+    throw new OperatorError('TLS_CERT_FILE and TLS_KEY_FILE must be PEM, with no passphrase.');
+  }
+  throw new OperatorError('TLS_KEY_FILE is not the key of the first certificate in TLS_CERT_FILE.');
+}
+
 /** Flags win over the environment. Throws one error that names everything wrong or missing. */
 export function readSettings(
   purpose: Mode | 'administer',
@@ -191,12 +202,7 @@ export function readSettings(
     databaseUrl: env.DATABASE_URL ?? null,
     valkeyUrl: env.VALKEY_URL ?? null,
     tls:
-      env.TLS_CERT_FILE && env.TLS_KEY_FILE
-        ? {
-            cert: readFileSync(env.TLS_CERT_FILE, 'utf8'),
-            key: readFileSync(env.TLS_KEY_FILE, 'utf8'),
-          }
-        : null,
+      env.TLS_CERT_FILE && env.TLS_KEY_FILE ? readTls(env.TLS_CERT_FILE, env.TLS_KEY_FILE) : null,
     trustProxy: env.TRUST_PROXY ?? false,
     demoContact: mode === 'local' && flags.crew ? DEMO_CONTACT : null,
     logLevel: env.LOG_LEVEL ?? (mode === 'local' ? 'warn' : 'info'),

@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {networkInterfaces} from 'node:os';
 
 import {OperatorError} from '../operations/operatorError';
@@ -25,7 +24,8 @@ function welcome(url: string, {host, demoContact, dataDir, databaseUrl}: Setting
 
 /** Serves until SIGINT or SIGTERM, then drains. */
 export async function runServer(settings: Settings): Promise<void> {
-  const stopped = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+  // The listeners stay: npm passes on a signal that its process group has had already.
+  const stopped = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const server = await startServer(settings).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
     throw new OperatorError(`${error.message}. Choose another port with --port.`);

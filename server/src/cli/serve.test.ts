@@ -1,0 +1,139 @@
+import {execFileSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
+import type {IncomingMessage} from 'node:http';
+import {get} from 'node:https';
+import {join} from 'node:path';
+import {expect, test} from 'vitest';
+
+import {startPostOffice} from '../accounts/testing/postOffice';
+import {nodeApi} from '../nodeClient';
+import {Person} from '../testing/jobsite';
+import {Phone} from '../testing/phone';
+import {
+  localArgs,
+  localProcess,
+  refusal,
+  scratchFolder,
+  serverProcess,
+  succeeds,
+} from './testing/commands';
+
+const serveArgs = (dataDir = scratchFolder()) => ['serve', '--data', dataDir];
+
+async function serve(env = {}, dataDir?: string) {
+  const post = await startPostOffice();
+  const {smtpUrl, smsHook} = post.settings;
+  const couriers = {SMTP_URL: smtpUrl, SMS_HOOK_URL: smsHook.url, SMS_HOOK_SECRET: smsHook.secret};
+  const server = await serverProcess(serveArgs(dataDir), {...couriers, ...env});
+  return {server, url: server.url, post, couriers};
+}
+
+function selfSigned() {
+  const [cert, key] = ['cert.pem', 'key.pem'].map(name => join(scratchFolder(), name));
+  const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test';
+  const files = ['-addext', 'subjectAltName=IP:127.0.0.1', '-out', cert!, '-keyout', key!];
+  execFileSync('openssl', [...request.split(' '), ...files], {stdio: 'ignore'});
+  return {TLS_CERT_FILE: cert!, TLS_KEY_FILE: key!};
+}
+
+test('names every missing setting at once', async () => {
+  const output = await refusal([...serveArgs(), '--host', '0.0.0.0'], {
+    DATABASE_URL: 'postgres://127.0.0.1/ptt',
+  });
+  for (const name of ['SMTP_URL', 'TLS_CERT_FILE', 'TRUST_PROXY', 'VALKEY_URL']) {
+    expect(output).toContain(name);
+  }
+});
+
+test('has no fixed code, stand-in receipt or simulated crew', async () => {
+  const {url, post} = await serve();
+  const contact = 'ana@example.com';
+  expect(await nodeApi(url)('health')).toMatchObject({mode: 'serve', demoContact: null});
+  await expect(nodeApi(url)('verifyCode', {body: {contact, code: '000000'}})).rejects.toMatchObject(
+    {status: 401},
+  );
+
+  const {api} = await post.signIn(url, contact);
+  const body = {store: 'local', receipt: `tokens_50:${randomUUID()}`} as const;
+  await expect(api('verifyReceipt', {body})).rejects.toMatchObject({status: 400});
+  expect(await api('getWallet')).toEqual({pool: 0, sites: []});
+});
+
+test("each mode refuses the other's store, also after a backup and restore", async () => {
+  const [real, trial, restored] = [scratchFolder(), scratchFolder(), scratchFolder()];
+  const {server, couriers} = await serve({}, real);
+  await server.stop('SIGTERM');
+  await (await localProcess(trial)).stop('SIGTERM');
+  const backup = join(scratchFolder(), 'trial.sqlite');
+  await succeeds(['backup', backup, '--data', trial]);
+  await succeeds(['restore', backup, '--data', restored]);
+
+  expect(await refusal(localArgs(real), {PORT: '0'})).toContain('real service');
+  for (const dataDir of [trial, restored]) {
+    expect(await refusal(serveArgs(dataDir), {...couriers, PORT: '0'})).toContain('Local mode');
+  }
+});
+
+test('serves TLS itself, and names a key that does not fit', async () => {
+  const files = selfSigned();
+  const {url, couriers} = await serve(files);
+
+  const request = get(`${url}/health`, {ca: readFileSync(files.TLS_CERT_FILE), agent: false});
+  const [reply] = (await once(request, 'response')) as [IncomingMessage];
+  expect(reply.resume().statusCode).toBe(200);
+  expect(reply.headers['strict-transport-security']).toContain('max-age');
+
+  const mismatched = {...couriers, ...files, TLS_KEY_FILE: selfSigned().TLS_KEY_FILE, PORT: '0'};
+  expect(await refusal(serveArgs(), mismatched)).toContain('TLS_KEY_FILE');
+});
+
+test('believes forwarded headers only from the named proxy', async () => {
+  const takenForTls = async (env: object) => {
+    const {url} = await serve(env);
+    const reply = await fetch(`${url}/health`, {headers: {'x-forwarded-proto': 'https'}});
+    return reply.headers.has('strict-transport-security');
+  };
+  expect(await takenForTls({TRUST_PROXY: '127.0.0.1'})).toBe(true);
+  expect(await takenForTls({TRUST_PROXY: '127.0.0.2'})).toBe(false);
+  expect(await takenForTls({})).toBe(false);
+});
+
+test('logs JSON with no tokens, codes, contacts or positions, even at debug', async () => {
+  const {server, url, post} = await serve({LOG_LEVEL: 'debug'});
+  const place = {lat: 38.123456, lng: -98.654321};
+  const {token, id, api} = await post.signIn(url, 'ana@example.com');
+  const texted = await post.signIn(url, '+1 415 555 2671');
+  const code = await post.requestCode(url, 'ben@example.com');
+  await expect(post.requestCode(url, 'nobody@example.com')).rejects.toMatchObject({status: 502});
+
+  const ana = new Person(url, id, 'Ana', 'ana@example.com', token, Date.now);
+  const site = await api('createSite', {body: {type: 'main', name: 'A', radiusM: 99, ...place}});
+  const phone = await ana.connect();
+  await ana.shift(true, site);
+  await ana.ping(site);
+  await api('searchPlaces', {query: {q: 'Quarry Road', ...place}});
+  await api('registerDevice', {body: {id: randomUUID(), platform: 'ios', pttToken: 'f00dcafe'}});
+  phone.socket.send(`{"type":"ping","lat":${place.lat},`);
+  await phone.event('error');
+  await once(new Phone(url, `${token}x`).socket, 'error');
+  await fetch(`${url}/nowhere/ana@example.com?token=${token}`);
+  await fetch(`${url}/%zz/ana@example.com`);
+  await fetch(`${url}/auth/verify`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    body: `{"contact":ben@example.com,"code":"${code}"}`,
+  });
+  await server.stop('SIGTERM');
+
+  const lines = server.output.trim().split('\n');
+  const entries = lines.map(line => JSON.parse(line));
+  expect(entries).toContainEqual(expect.objectContaining({route: '/auth/code', status: 502}));
+  const logged = JSON.stringify(entries.map(({time, pid, hostname, ...rest}) => rest));
+  const contacts = ['@example.com', '4155552671'];
+  const whereabouts = ['38.123', '98.654', 'Quarry'];
+  for (const secret of [token, texted.token, 'f00dcafe', code, ...contacts, ...whereabouts]) {
+    expect(logged).not.toContain(secret);
+  }
+});
