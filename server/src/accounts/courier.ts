@@ -1,5 +1,3 @@
-import {createTransport} from 'nodemailer';
-
 import {SECOND_MS} from '@jobsite/core/protocol';
 
 import {postSigned} from '../hooks/signedHook';
@@ -12,14 +10,17 @@ export type Courier = (to: string, code: string, text: string) => Promise<unknow
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
 
 function mailCourier(url: string, from: string): Courier {
-  const transport = createTransport({
-    url,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-  });
-  return (to, _code, text) =>
-    transport.sendMail({from, to, subject: 'Your Jobsite Push Talk code', text});
+  // Loaded at start, but only by a server that sends mail.
+  const transport = import('nodemailer').then(({createTransport}) =>
+    createTransport({
+      url,
+      connectionTimeout: SMTP_TIMEOUT_MS,
+      greetingTimeout: SMTP_TIMEOUT_MS,
+      socketTimeout: SMTP_TIMEOUT_MS,
+    }),
+  );
+  return async (to, _code, text) =>
+    (await transport).sendMail({from, to, subject: 'Your Jobsite Push Talk code', text});
 }
 
 /** The operator's way to reach each kind of contact, or null where they have set none. */

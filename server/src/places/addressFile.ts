@@ -76,21 +76,24 @@ async function findDelimiter(path: string): Promise<string> {
 }
 
 function degrees(text: string, limit: number): number {
-  const plain = text.replace(',', '.').replace('−', '-');
+  const plain = text.normalize('NFKC').replace(',', '.').replace('−', '-');
   const value = /^[-+]?\d*\.?\d+(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : NaN;
   return Math.abs(value) <= limit ? value : NaN;
 }
 
+/** Undoes a spreadsheet's number format: "1,745" and "1745.0" are both house 1745. */
+const unformatted = (text: string): string =>
+  /^\d{1,3}[ ,.']\d{3}$/.test(text) ? text.replace(/\D/, '') : text.replace(/^(\d+)[.,]00?$/, '$1');
+
 function readRow(cells: string[], columns: Columns): {address: Address} | {problem: string} {
   const cell = (field: Field): string => clean(cells[columns[field]] ?? '');
-  const wholeNumber = (field: Field): string => cell(field).replace(/^(\d+)[.,]0+$/, '$1');
   const [lat, lng] = [degrees(cell('lat'), 90), degrees(cell('lng'), 180)];
   const text = {
-    number: wholeNumber('number'),
+    number: unformatted(cell('number')),
     street: cell('street'),
     town: cell('town'),
     region: cell('region'),
-    postcode: wholeNumber('postcode'),
+    postcode: unformatted(cell('postcode')),
   };
   const values = Object.values(text);
 

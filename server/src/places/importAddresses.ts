@@ -58,9 +58,10 @@ export async function importAddresses(
       continue;
     }
     listed.push(entryOf(row.address));
-    const street = entryOf({...row.address, number: ''});
-    if (!recentStreets.get(street.key)) implied.push(street);
-    recentStreets.set(street.key, true);
+    const {street, town, region, postcode, lat, lng} = row.address;
+    const stretch = [street, town, region, postcode, lat.toFixed(1), lng.toFixed(1)].join();
+    if (!recentStreets.get(stretch)) implied.push(entryOf({...row.address, number: ''}));
+    recentStreets.set(stretch, true);
     if (listed.length === BATCH_ROWS) await flush(row.fraction);
   }
   await flush(1);

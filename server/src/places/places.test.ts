@@ -112,6 +112,7 @@ describe('imported addresses', () => {
       `sep=;\n${CLEAN.replaceAll(',', ';').replaceAll('.', ',')}`,
       Buffer.from(`\ufeff${CLEAN.replaceAll(',', '\t')}`, 'utf16le'),
       `County addresses\n\n${CLEAN.toLowerCase().replaceAll(',', ' , ')}\n${HEADER}`,
+      CLEAN.replace('94591', '"94,591"').replace('37205', '37 205'),
       CLEAN.replace('01103', '1103').replace('640', '"640.0"').replaceAll('\n', '\r'),
     ];
     for (const file of saved) expect(await load(file)).toEqual({added: 0, known: 4, skipped: 0});

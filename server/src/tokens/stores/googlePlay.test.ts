@@ -16,7 +16,7 @@ async function openShop() {
     clock,
     pool: async () => (await buyer.api('getWallet')).pool,
     post: receipt => buyer.api('verifyReceipt', {body: {store: 'google', receipt}}),
-    sell(token, {purchaseState = 'PURCHASED', productId = 'tokens_50', ...rest}: any = {}) {
+    sell(token, {purchaseState = 'PURCHASED', productId = 'tokens_50', ...rest} = {}) {
       const offer = {quantity: 1, consumptionState: 'CONSUMPTION_STATE_YET_TO_BE_CONSUMED'};
       play.purchases.set(token, {
         purchaseStateContext: {purchaseState},

@@ -3,7 +3,7 @@ import {X509Certificate, generateKeyPairSync, sign} from 'node:crypto';
 
 import {listen} from '../../../hooks/testing/listen';
 
-const {KJUR} = jsrsasign as any;
+const {KJUR} = jsrsasign;
 const SIGALG = 'SHA256withECDSA';
 const stamp = days =>
   new Date(Date.now() + days * 86_400_000).toISOString().replace(/[-:T]|\.\d+/g, '');

@@ -28,7 +28,7 @@ function grantAccess(form: string) {
 /** Google's token endpoint and Play's purchase routes on loopback, with `fetch` sent to them. */
 export async function startPlayMock() {
   const play = {
-    purchases: new Map<string, any>(),
+    purchases: new Map(),
     voided: [] as string[],
     consumed: [] as string[],
     /** Requests whose path includes this get a 403. */
