@@ -74,7 +74,6 @@ describe('the connection', () => {
 
   test('tests an open link when the network changes, and keeps one that answers', async () => {
     const {radio, sockets, clock} = onlineRig();
-    await clock.advance(100);
     radio.checkLink();
     await clock.advance(20_000);
     expect(sockets.all).toHaveLength(1);

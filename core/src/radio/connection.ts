@@ -37,6 +37,7 @@ export class Connection {
   private failures = 0;
   private openedAt = 0;
   private lastMessageAt = 0;
+  private messageCount = 0;
   private heartbeatSentAt: number | null = null;
   private readonly retry: Timer;
   private readonly heartbeat: Timer;
@@ -82,8 +83,8 @@ export class Connection {
     if (!this.running) return;
     const now = this.ports.clock.now();
     if (this.online && now - this.lastMessageAt < LINK_DEAD_MS) {
-      this.beat();
       this.expectMessage(Math.min(PROBE_MS, this.lastMessageAt + LINK_DEAD_MS - now));
+      this.beat();
     } else if (this.online || !this.socket || now - this.openedAt >= PROBE_MS) {
       this.failures = 0;
       this.closeSocket();
@@ -122,6 +123,7 @@ export class Connection {
 
   private receive(data: unknown): void {
     this.lastMessageAt = this.ports.clock.now();
+    this.messageCount++;
     if (typeof data !== 'string') return this.owner.onBinary(new Uint8Array(data as ArrayBuffer));
     const event = parseJson(serverEvent, data);
     if (!event) return;
@@ -151,11 +153,11 @@ export class Connection {
     this.heartbeat.set(HEARTBEAT_MS, () => this.beat());
   }
 
-  /** Looks at the last message's time when it fires, so that audio does not reset a timer. */
+  /** Looks back when it fires, so that fifty packets a second do not each reset a timer. */
   private expectMessage(withinMs: number): void {
-    const before = this.lastMessageAt;
+    const before = this.messageCount;
     this.watchdog.set(withinMs, () => {
-      if (this.lastMessageAt === before) return this.retryLater();
+      if (this.messageCount === before) return this.retryLater();
       const silentMs = Math.max(0, this.ports.clock.now() - this.lastMessageAt);
       // After a suspended process or a changed clock, unread messages get a moment to arrive.
       this.expectMessage(Math.max(LINK_DEAD_MS - silentMs, FIRST_RETRY_MS));
