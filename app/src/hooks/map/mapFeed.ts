@@ -24,6 +24,7 @@ type News = ServerEvent | Move[];
 class MapFeed {
   readonly positions = new Positions();
   private readonly listeners = new Set<() => void>();
+  private version = 0;
   private viewers: {siteId: string}[] = [];
   private siteId: string | null = null;
   private subscriptions: Cancel[] = [];
@@ -32,10 +33,12 @@ class MapFeed {
   private retry?: ReturnType<typeof setTimeout>;
 
   /** Calls back whenever a position changes. */
-  subscribe(listener: () => void): Cancel {
+  readonly subscribe = (listener: () => void): Cancel => {
     this.listeners.add(listener);
     return () => void this.listeners.delete(listener);
-  }
+  };
+
+  readonly getVersion = (): number => this.version;
 
   /** Watches this site's map until cancelled. The newest viewer wins. */
   view(siteId: string): Cancel {
@@ -132,6 +135,7 @@ class MapFeed {
   }
 
   private notify(): void {
+    this.version += 1;
     for (const listener of this.listeners) listener();
   }
 }

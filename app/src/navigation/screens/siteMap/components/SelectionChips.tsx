@@ -1,0 +1,61 @@
+import type {ReactElement} from 'react';
+
+import type {Site} from '@jobsite/core/protocol';
+import {useAppDispatch, useAppSelector} from 'src/redux';
+import {selectSelection, selectionReplaced} from 'src/redux/targetSlice';
+
+import {useCrew} from '../hooks/useCrew';
+import {affectedBy, useDecision} from '../hooks/useDecision';
+import type {OpenSheet} from '../types';
+import GloveChip from './GloveChip';
+
+/** Clear, and for a foreman the likeliest decision and the way to the rest. */
+export default function SelectionChips({
+  site,
+  onOpen,
+}: {
+  site: Site;
+  onOpen: OpenSheet;
+}): ReactElement {
+  const dispatch = useAppDispatch();
+  const selection = useAppSelector(selectSelection);
+  const people = useCrew().filter(({userId}) => userId in selection);
+  const {run, busy} = useDecision(people);
+  const waiting = affectedBy('approve', people).length > 0;
+  const allMuted = people.every(person => person.mutedByForeman);
+  return (
+    <>
+      <GloveChip
+        label="Clear"
+        aria-label="Clear selection"
+        icon="x"
+        onPress={() => dispatch(selectionReplaced([]))}
+      />
+      {site.role === 'foreman' && people.length > 0 && (
+        <>
+          {waiting && people.length === 1 ? (
+            <GloveChip
+              label="Approve"
+              icon="check"
+              disabled={busy}
+              onPress={() => run('approve')}
+            />
+          ) : (
+            <GloveChip
+              label={allMuted ? 'Unmute' : 'Mute'}
+              icon={allMuted ? 'volume-2' : 'volume-x'}
+              disabled={busy}
+              onPress={() => run(allMuted ? 'unmute' : 'mute')}
+            />
+          )}
+          <GloveChip
+            label="More"
+            aria-label="More for the selection"
+            icon="more-horizontal"
+            onPress={() => onOpen({kind: 'actions', userIds: people.map(({userId}) => userId)})}
+          />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import type {Site, SiteMap} from '@jobsite/core/protocol';
+import {AppText, IconButton} from 'src/components';
+import {SCREENS, SIZES} from 'src/constants';
+import {countOf} from 'src/helpers/text';
+import {useAppNavigation} from 'src/navigation/types';
+
+import {pendingCountOf} from '../helpers/sites';
+
+interface Props {
+  site: Site | undefined;
+  map: SiteMap | null;
+  onMenu: () => void;
+}
+
+function summaryOf({status, tokenBalance, onShiftCount}: Site): string {
+  const tokens = countOf(tokenBalance, 'token');
+  if (status !== 'live') return `${status === 'paused' ? 'Paused' : 'Archived'} · ${tokens}`;
+  return `${tokens} · ${onShiftCount.toLocaleString()} on shift`;
+}
+
+export default function TopBar({site, map, onMenu}: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const waiting = map ? pendingCountOf(map) : 0;
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="arrow-left" label="Back" size={SIZES.glove} onPress={navigation.goBack} />
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" numberOfLines={1}>
+          {site?.name ?? 'Site'}
+        </AppText>
+        {site && (
+          <AppText testID="site-summary" variant="caption" numberOfLines={1}>
+            {summaryOf(site)}
+          </AppText>
+        )}
+      </View>
+      {site && waiting > 0 && (
+        <IconButton
+          icon="user-plus"
+          label={`${waiting} waiting for approval`}
+          size={SIZES.glove}
+          badge={waiting}
+          onPress={() => navigation.navigate(SCREENS.PENDING, {siteId: site.id})}
+        />
+      )}
+      {map && (
+        <IconButton icon="more-vertical" label="Site menu" size={SIZES.glove} onPress={onMenu} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {flexDirection: 'row', alignItems: 'center'},
+  text: {flex: 1},
+});

@@ -1,0 +1,46 @@
+import type {MouseEvent} from 'react';
+import type {ViewProps} from 'react-native';
+
+import type {Cancel} from '@jobsite/core/radio';
+import {showToast} from 'src/components';
+
+/** The space bar talks, except in a text field or a sheet. Enter still works every button. */
+export function onTalkKey(onDown: () => void, onUp: () => void): Cancel {
+  let held = false;
+  const onKey = (event: KeyboardEvent): void => {
+    if (event.code !== 'Space') return;
+    const down = event.type === 'keydown';
+    const elsewhere = (event.target as Element).closest?.('input, textarea, [aria-modal]');
+    if (!held && (elsewhere || !down || event.repeat)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    if (down === held) return;
+    held = down;
+    (down ? onDown : onUp)();
+  };
+  const stop = new AbortController();
+  const options = {capture: true, signal: stop.signal};
+  window.addEventListener('keydown', onKey, options);
+  window.addEventListener('keyup', onKey, options);
+  window.addEventListener('blur', () => (held = false), {signal: stop.signal});
+  return () => stop.abort();
+}
+
+/** The release of a key or a mouse button would go to another window. */
+export function onAttentionLost(listener: () => void): Cancel {
+  window.addEventListener('blur', listener);
+  return () => window.removeEventListener('blur', listener);
+}
+
+export const talkButtonProps = (onActivate: () => void): ViewProps =>
+  ({
+    onContextMenu: (event: MouseEvent) => event.preventDefault(),
+    // A click with no pointer comes from the Enter key or a screen reader.
+    onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
+    style: {touchAction: 'none', userSelect: 'none', cursor: 'pointer'},
+  }) as ViewProps;
+
+/** A page cannot open the browser's settings, only say where they are. */
+export async function openMicrophoneSettings(): Promise<void> {
+  showToast('Allow the microphone for this page, from the icon beside the address bar.');
+}
