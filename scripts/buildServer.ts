@@ -1,20 +1,27 @@
 import {build} from 'esbuild';
-import {mkdir, rename, writeFile} from 'node:fs/promises';
+import {mkdir, readdir, rename, rm, writeFile} from 'node:fs/promises';
 import {dirname, join} from 'node:path';
 
 import {ROOT} from './root.js';
 
+const OUTPUT = join(ROOT, 'server/dist');
 const ENTRY_POINTS = {
   cli: 'server/src/cli/main.ts',
   sqliteWorker: 'server/src/storage/sqliteWorker.ts',
 };
+
+/** A build leaves earlier chunks for any server still running, but a package must not hold them. */
+export async function removeServerBundles(): Promise<void> {
+  await mkdir(OUTPUT, {recursive: true});
+  for (const name of await readdir(OUTPUT)) if (name.endsWith('.js')) await rm(join(OUTPUT, name));
+}
 
 /** Bundles the server with core, leaves libraries to npm, and returns the imports so left. */
 export async function buildServer(): Promise<string[]> {
   const {outputFiles, metafile} = await build({
     absWorkingDir: ROOT,
     entryPoints: ENTRY_POINTS,
-    outdir: 'server/dist',
+    outdir: OUTPUT,
     bundle: true,
     platform: 'node',
     target: 'node20',

@@ -18,7 +18,7 @@ const STEPS: [name: string, command: string][] = [
   ['Prettier', 'npx prettier --check .'],
   ['ESLint', 'npx eslint --max-warnings 0 .'],
   ...TYPED.map((folder): [string, string] => [`Types of ${folder}`, `npx tsc --project ${folder}`]),
-  ['Core and server tests', 'npx vitest run --project core --project server'],
+  ['Core, server and docs tests', 'npx vitest run --project core --project server --project docs'],
   ['App tests', 'npm test --workspace app'],
   ['Phone builds', 'npm run test:native --workspace app'],
   ['Browser tests', 'npx playwright test --config e2e'],
