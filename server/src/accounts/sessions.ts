@@ -1,15 +1,21 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 
 import {LIMITS} from '@jobsite/core/protocol';
+import {chooseShift} from '@jobsite/core/rules';
 
 import {sessionIdOf} from '../http/authenticate';
 import type {Draft} from '../live/draft';
+import {applyRule} from '../presence/people';
 import type {SessionRow, UserRow} from '../storage/tables';
 
 /** The token stops working, its sockets close, and its device is no longer woken. */
 export function endSession(draft: Draft, {id, userId}: Pick<SessionRow, 'id' | 'userId'>): void {
   draft.remove('sessions', id);
   draft.write(db => db.deleteFrom('devices').where(row => row.and({userId, sessionId: id})));
+  // With no phone left to end it, the shift would show the last position for 16 hours.
+  if (draft.state.sessionsOfUser.get(userId).length === 0) {
+    applyRule(draft, userId, (person, world) => chooseShift(person, {onShift: false}, world));
+  }
 }
 
 /** Signs a user out everywhere, and returns how many sessions that was. */

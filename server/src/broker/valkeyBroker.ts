@@ -2,7 +2,7 @@ import {Valkey} from 'iovalkey';
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
 import type {Logger} from 'pino';
-import {RateLimiterValkey} from 'rate-limiter-flexible';
+import {RateLimiterRedis} from 'rate-limiter-flexible';
 
 import {
   type Broker,
@@ -145,7 +145,7 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
 
   limiter({name, points, seconds}: Limit): Limiter {
     const options = {storeClient: this.commands, keyPrefix: `ptt:limit:${name}`};
-    return limiterOn(new RateLimiterValkey({...options, points, duration: seconds}));
+    return limiterOn(new RateLimiterRedis({...options, points, duration: seconds}));
   }
 
   async checkReady(): Promise<void> {

@@ -19,7 +19,6 @@ export function erasePerson(draft: Draft, userId: string): void {
     }
   }
   archiveSites(draft, state.sitesOfOwner.get(userId));
-  for (const session of state.sessionsOfUser.get(userId)) draft.remove('sessions', session.id);
   draft.remove('users', userId);
 
   draft.write(db => db.updateTable('ledger').set({ownerId: null}).where('ownerId', '=', userId));

@@ -3,6 +3,7 @@ import {expect, test} from 'vitest';
 import {HOUR_MS} from '@jobsite/core/protocol';
 import {distanceM, offsetM} from '@jobsite/core/rules';
 
+import {signInLocally} from '../nodeClient';
 import {until} from '../testing/phone';
 import {testServer} from '../testing/testServer';
 
@@ -38,6 +39,17 @@ test('off-shift fixes, and fixes outside every fence, are neither stored nor sho
   expect((await foreman.member(site, worker)).position).toBeNull();
   const stored = await services.storage.reader.selectFrom('presences').select('position').execute();
   expect(stored.map(row => row.position)).toEqual([null, null]);
+});
+
+test('signing out of the last phone ends the shift and takes the pin away', async () => {
+  const {url, jobsite} = await testServer();
+  const {foreman, site, workers} = await jobsite.open({crew: 1});
+  const [worker] = workers;
+  const tablet = await signInLocally(url, worker.contact);
+  await worker.api('signOut');
+  expect((await foreman.member(site, worker)).onChannel).toBe(true);
+  await tablet.api('signOut');
+  expect(await foreman.member(site, worker)).toMatchObject({onShift: false, position: null});
 });
 
 test('location history is deleted after 24 hours', async () => {
