@@ -90,6 +90,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', {icon: './assets/icons/notification.png', color: '#D53A94'}],
+    './plugins/withBackgroundLaunch',
+    './plugins/withRadioManifest',
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',

@@ -1,6 +1,6 @@
 import {clock} from 'src/phone/clock';
-import {warn} from 'src/phone/follow';
 import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
+import {warn} from 'src/phone/warn';
 import {store} from 'src/redux';
 import {type Fix, fixTaken, selectPretendLocation} from 'src/redux/locationSlice';
 import {selectStanding} from 'src/redux/standingSlice';

@@ -1,6 +1,7 @@
-import {follow, warn} from 'src/phone/follow';
+import {follow} from 'src/phone/follow';
 import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
 import {endShift} from 'src/phone/shift';
+import {warn} from 'src/phone/warn';
 import {store} from 'src/redux';
 import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
 import {selectToken} from 'src/redux/sessionSlice';

@@ -10,7 +10,7 @@ export const selectCanJoin = (state: RootState): boolean => Boolean(selectUser(s
 export const selectTracksInPocket = (state: RootState): boolean =>
   selectCanJoin(state) &&
   selectLocationPermission(state) === 'always' &&
-  (selectWorking(state) || state.location.approachUntil !== null);
+  (selectWorking(state) || state.location.approach !== null);
 
 export const selectTracks = (state: RootState): boolean =>
   selectTracksInPocket(state) ||

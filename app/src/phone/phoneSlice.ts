@@ -9,9 +9,10 @@ export interface PhoneState {
   appOpen: boolean | null;
   /** The shift was ended here, and the server has yet to hear of it. */
   endingShift: boolean;
+  batteryAsked: boolean;
 }
 
-const initialState: PhoneState = {appOpen: null, endingShift: false};
+const initialState: PhoneState = {appOpen: null, endingShift: false, batteryAsked: false};
 
 const phoneSlice = createSlice({
   name: 'phone',
@@ -19,6 +20,9 @@ const phoneSlice = createSlice({
   reducers: {
     appOpenChanged(state, {payload}: PayloadAction<boolean>) {
       state.appOpen = payload;
+    },
+    batteryAsked(state) {
+      state.batteryAsked = true;
     },
     endingShiftChanged(state, {payload}: PayloadAction<boolean>) {
       state.endingShift = payload;
@@ -30,7 +34,7 @@ const phoneSlice = createSlice({
     }),
 });
 
-export const {appOpenChanged, endingShiftChanged} = phoneSlice.actions;
+export const {appOpenChanged, batteryAsked, endingShiftChanged} = phoneSlice.actions;
 export default phoneSlice.reducer;
 
 export const selectAppOpen = (state: RootState): boolean => state.phone.appOpen === true;

@@ -6,10 +6,11 @@ import {startPush} from 'src/push';
 import {store, whenRehydrated} from 'src/redux';
 import {radio, startRadio} from 'src/socket';
 
-import {follow, warn} from './follow';
+import {follow} from './follow';
 import {os} from './os';
 import {appOpenChanged} from './phoneSlice';
 import {endShift} from './shift';
+import {warn} from './warn';
 
 /** Starts everything that has to work in a pocket. None of it needs a screen. */
 export async function startServices(): Promise<void> {
@@ -19,7 +20,7 @@ export async function startServices(): Promise<void> {
   startLocation();
   startPush();
   startBilling();
-  os.start();
+  os.start(() => void endShift().catch(warn));
   radio.onEvent(event => {
     if (event.type === 'hello' && store.getState().phone.endingShift) endShift().catch(warn);
   });

@@ -1,4 +1,6 @@
-import {follow, warn} from 'src/phone/follow';
+import {follow} from 'src/phone/follow';
+import {startShift} from 'src/phone/shift';
+import {warn} from 'src/phone/warn';
 import {store} from 'src/redux';
 import {radio} from 'src/socket';
 
@@ -19,5 +21,5 @@ export function startPush(): void {
   radio.onEvent(event => (event.type === 'hello' ? register() : pushGateway.receive(event)));
 
   pushGateway.onMessage(message => void showNotification(message).catch(warn));
-  startNotifications();
+  startNotifications(startShift);
 }

@@ -6,6 +6,8 @@ export interface PushMessage {
   siteId: string;
   title: string;
   body: string;
+  /** Tapping it starts a shift on the site. */
+  startsShift?: boolean;
 }
 
 /** What the user has been told, by site. The server repeats itself on every connection. */
@@ -14,6 +16,8 @@ export interface Told {
   pendingCount: Record<string, number>;
   shortageSince: Record<string, string>;
 }
+
+export const TAP_TO_START = 'Tap to start your shift.';
 
 export const TOLD_NOTHING: Told = {joinedAt: {}, pendingCount: {}, shortageSince: {}};
 
@@ -58,11 +62,12 @@ export function messagesFor(event: ServerEvent, told: Told): {messages: PushMess
 function joinedMessage(site: NearbySite, {onShift}: Standing): PushMessage {
   const sentences = [`Its foreman is ${site.foremanName}.`];
   if (site.state === 'pending') sentences.push('You are waiting for approval.');
-  if (!onShift) sentences.push('Tap to start your shift.');
+  if (!onShift) sentences.push(TAP_TO_START);
   return {
     kind: 'joined',
     siteId: site.siteId,
     title: `You joined ${site.name}`,
     body: sentences.join(' '),
+    startsShift: !onShift,
   };
 }

@@ -1,6 +1,6 @@
 import {showToast} from 'src/components/indicators/toast';
 
-import type {PushMessage} from './messages';
+import {type PushMessage, TAP_TO_START} from './messages';
 
 export function startNotifications(): void {}
 
@@ -9,7 +9,10 @@ export async function askForNotifications(): Promise<void> {
   await globalThis.Notification?.requestPermission();
 }
 
-export async function showNotification({kind, siteId, title, body}: PushMessage): Promise<void> {
+export async function showNotification(message: PushMessage): Promise<void> {
+  const {kind, siteId, title} = message;
+  // A page starts a shift from its own button.
+  const body = message.body.replace(TAP_TO_START, '').trim();
   if (document.hidden && globalThis.Notification?.permission === 'granted') {
     new Notification(title, {body, tag: `${kind}:${siteId}`}).onclick = () => window.focus();
   } else if (kind === 'joined') {

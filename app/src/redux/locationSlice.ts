@@ -1,5 +1,6 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
+import type {Circle} from '@jobsite/core/protocol';
 import type {Estimate, Point} from '@jobsite/core/rules';
 
 import {selectIsLocalMode} from './sessionSlice';
@@ -21,11 +22,19 @@ export interface Fix extends Estimate {
   takenAt: number;
 }
 
+/** The circles that the OS watches off shift. They hold good within `area`. */
+export interface WakeRings {
+  circles: Circle[];
+  area: Circle;
+  fetchedAt: number;
+}
+
 export interface LocationState extends LocationAccess {
   fix: Fix | null;
   pretend: Point | null;
-  /** Set by a wake-up ring: until then, fixes are taken off shift and in the background. */
-  approachUntil: number | null;
+  rings: WakeRings | null;
+  /** When a ring last woke the app. Until this is cleared, fixes are taken in the background. */
+  approach: number | null;
 }
 
 const initialState: LocationState = {
@@ -34,7 +43,8 @@ const initialState: LocationState = {
   canAskAgain: true,
   fix: null,
   pretend: null,
-  approachUntil: null,
+  rings: null,
+  approach: null,
 };
 
 const locationSlice = createSlice({
@@ -49,12 +59,16 @@ const locationSlice = createSlice({
       state.pretend = payload;
     },
     approachChanged(state, {payload}: PayloadAction<number | null>) {
-      state.approachUntil = payload;
+      state.approach = payload;
+    },
+    ringsChanged(state, {payload}: PayloadAction<WakeRings | null>) {
+      state.rings = payload;
     },
   },
 });
 
-export const {accessChanged, fixTaken, pretendChanged, approachChanged} = locationSlice.actions;
+export const {accessChanged, fixTaken, pretendChanged, approachChanged, ringsChanged} =
+  locationSlice.actions;
 export default locationSlice.reducer;
 
 export const isGranted = (permission: LocationPermission): boolean =>

@@ -26,8 +26,10 @@ export const rootReducer = combineReducers({
   standing: saved('standing', standing),
   map: saved('map', map, {whitelist: ['lastKnown']}),
   target: saved('target', target),
-  location: saved('location', location, {whitelist: ['permission', 'pretend']}),
-  phone: saved('phone', phone, {whitelist: ['endingShift']}),
+  location: saved('location', location, {
+    whitelist: ['permission', 'pretend', 'rings', 'approach'],
+  }),
+  phone: saved('phone', phone, {whitelist: ['endingShift', 'batteryAsked']}),
   push: saved('push', push, {whitelist: ['told', 'pttToken']}),
   radio: transient(radio),
   queries: transient(queries.reducer),

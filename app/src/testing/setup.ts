@@ -19,3 +19,4 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async key => void keychain.delete(key)),
   };
 });
+require('src/phone/testing/mockNative');

@@ -1,7 +1,7 @@
 import {askForLocationOnce} from 'src/location/permission';
 import {askForNotifications} from 'src/push/notifications';
 
-import {warn} from '../follow';
+import {warn} from '../warn';
 import type {Os} from './types';
 
 export const os: Os = {

@@ -1,0 +1,26 @@
+const {AndroidConfig, withAndroidManifest} = require('expo/config-plugins');
+
+const {addMetaDataItemToMainApplication, ensureToolsAvailable, getMainApplicationOrThrow} =
+  AndroidConfig.Manifest;
+
+/** expo-notifications links Firebase's library. Without these two, none of it ever runs. */
+const FIREBASE_PARTS = {
+  provider: 'com.google.firebase.provider.FirebaseInitProvider',
+  service: 'expo.modules.notifications.service.ExpoFirebaseMessagingService',
+};
+
+module.exports = config =>
+  withAndroidManifest(config, mod => {
+    const application = getMainApplicationOrThrow(ensureToolsAvailable(mod.modResults));
+    for (const [tag, name] of Object.entries(FIREBASE_PARTS)) {
+      const others = (application[tag] ?? []).filter(({$}) => $['android:name'] !== name);
+      application[tag] = [...others, {$: {'android:name': name, 'tools:node': 'remove'}}];
+    }
+    // Lets Samsung's settings offer the XCover key to this app as a held button.
+    addMetaDataItemToMainApplication(
+      application,
+      'com.samsung.android.knox.intent.action.HARD_KEY_PRESS',
+      'true',
+    );
+    return mod;
+  });

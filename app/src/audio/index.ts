@@ -1,0 +1,14 @@
+import type {RadioAudio} from '@jobsite/core/radio';
+
+import {vibrate} from './haptics';
+import {microphone} from './native/microphone';
+import {playTone, speaker} from './native/speaker';
+
+export const audio: RadioAudio = {
+  microphone,
+  speaker,
+  cue(cue) {
+    vibrate(cue);
+    playTone(cue);
+  },
+};

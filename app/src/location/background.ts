@@ -1,0 +1,147 @@
+import * as Location from 'expo-location';
+import * as TaskManager from 'expo-task-manager';
+
+import {SECOND_MS} from '@jobsite/core/protocol';
+import {api} from 'src/apis';
+import {clock} from 'src/phone/clock';
+import {follow} from 'src/phone/follow';
+import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
+import {warn} from 'src/phone/warn';
+import {whenOnline} from 'src/phone/whenOnline';
+import {type RootState, persistor, store} from 'src/redux';
+import {type Fix, approachChanged, ringsChanged, selectOwnFix} from 'src/redux/locationSlice';
+import {selectStanding} from 'src/redux/standingSlice';
+import {radio} from 'src/socket';
+
+import {GPS_OPTIONS, toFix} from './gps';
+import {reporter, whenDelivered} from './reporting';
+import {selectCanJoin, selectTracksInPocket, selectUsesGps} from './tracking';
+import {APPROACH_LIMIT_MS, approachIsOver, needsNewRings, regionsOf} from './wakeRings';
+
+export const FIXES_TASK = 'jobsite.fixes';
+export const RINGS_TASK = 'jobsite.rings';
+/** iOS gives a woken app about ten seconds. */
+const LINK_WAIT_MS = 6 * SECOND_MS;
+
+const POCKET_OPTIONS: Location.LocationTaskOptions = {
+  ...GPS_OPTIONS,
+  // Documented as the default, but iOS pauses for good without it.
+  pausesUpdatesAutomatically: false,
+  showsBackgroundLocationIndicator: true,
+};
+
+let markStarted: () => void;
+const started = new Promise<void>(resolve => (markStarted = resolve));
+
+// The OS may start the app for these, so they are defined as the bundle loads.
+TaskManager.defineTask<{locations: Location.LocationObject[]}>(
+  FIXES_TASK,
+  async ({data, error}) => {
+    if (error) return;
+    await started;
+    for (const location of data.locations)
+      if (selectUsesGps(store.getState())) reporter.offer(toFix(location));
+    await finishTask();
+  },
+);
+
+TaskManager.defineTask(RINGS_TASK, async ({error}) => {
+  if (error) return;
+  await started;
+  const state = store.getState();
+  if (selectWatchesRings(state) && !selectWorking(state) && !selectAppOpen(state)) {
+    store.dispatch(approachChanged(clock.now()));
+  }
+  radio.checkLink();
+  await finishTask();
+});
+
+/** The OS may end the app with its task, and the news of a join comes over the socket. */
+async function finishTask(): Promise<void> {
+  await whenDelivered();
+  await new Promise<void>(resolve => whenOnline(LINK_WAIT_MS, resolve));
+  await persistor.flush();
+}
+
+const selectWatchesRings = (state: RootState): boolean =>
+  selectCanJoin(state) && state.location.permission === 'always';
+
+export function startBackgroundLocation(): void {
+  follow(
+    state => selectTracksInPocket(state) && selectUsesGps(state),
+    on =>
+      inTurn(() =>
+        on ? Location.startLocationUpdatesAsync(FIXES_TASK, POCKET_OPTIONS) : stop(FIXES_TASK),
+      ),
+  );
+  followRings();
+  followApproach();
+  markStarted();
+}
+
+let taskWork = Promise.resolve();
+
+/** A stop that overtook its start would leave the GPS running. */
+function inTurn(work: () => Promise<void>): void {
+  taskWork = taskWork.then(work).catch(warn);
+}
+
+async function stop(task: string): Promise<void> {
+  if (await TaskManager.isTaskRegisteredAsync(task)) await TaskManager.unregisterTaskAsync(task);
+}
+
+function followRings(): void {
+  let fetching = false;
+  follow(
+    state => (selectWatchesRings(state) ? selectOwnFix(state) : null),
+    fix => {
+      if (!fix || fetching || !needsNewRings(store.getState().location.rings, fix)) return;
+      fetching = true;
+      void fetchRings(fix)
+        .catch(warn)
+        .then(() => (fetching = false));
+    },
+  );
+
+  let atLaunch = true;
+  follow(
+    state => (selectWatchesRings(state) ? state.location.rings : null),
+    rings => {
+      // Registering reports the ring that the phone is in, so a wake-up must not do it again.
+      const mayKeep = atLaunch;
+      atLaunch = false;
+      inTurn(async () => {
+        if (!rings) return stop(RINGS_TASK);
+        if (mayKeep && (await TaskManager.isTaskRegisteredAsync(RINGS_TASK))) return;
+        await Location.startGeofencingAsync(RINGS_TASK, regionsOf(rings));
+      });
+    },
+  );
+}
+
+async function fetchRings(fix: Fix): Promise<void> {
+  // The centre is saved, and about 100 m is as exact as it needs to be.
+  const centre = {lat: Number(fix.lat.toFixed(3)), lng: Number(fix.lng.toFixed(3))};
+  const {rings: circles, refreshRadiusM} = await api('getWakeRings', {body: centre});
+  const area = {...centre, radiusM: refreshRadiusM};
+  store.dispatch(ringsChanged({circles, area, fetchedAt: fix.takenAt}));
+}
+
+function followApproach(): void {
+  const end = (): void => void store.dispatch(approachChanged(null));
+  follow(
+    state => ({
+      since: state.location.approach,
+      working: selectWorking(state),
+      fix: selectOwnFix(state),
+      rings: state.location.rings,
+      sites: selectStanding(state)?.sites,
+    }),
+    ({since, working, fix, rings, sites = []}) => {
+      if (since === null) return;
+      const leftMs = since + APPROACH_LIMIT_MS - clock.now();
+      const over = fix && fix.takenAt >= since && approachIsOver(fix, rings, sites);
+      return working || over || leftMs <= 0 ? end() : clock.after(leftMs, end);
+    },
+  );
+}

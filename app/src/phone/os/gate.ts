@@ -1,0 +1,4 @@
+import {channel} from './ios/channel';
+import type {AudioGate} from './types';
+
+export const gate: AudioGate = channel;

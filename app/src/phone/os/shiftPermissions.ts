@@ -1,0 +1,13 @@
+import {AudioManager} from 'react-native-audio-api';
+
+import {askForLocationOnce} from 'src/location/permission';
+import {askForNotifications} from 'src/push/notifications';
+
+import {warn} from '../warn';
+
+/** Asked while the app is open, because a locked phone can show no prompt. */
+export async function askForShiftPermissions(): Promise<void> {
+  await askForLocationOnce().catch(warn);
+  await AudioManager.requestRecordingPermissions().catch(warn);
+  await askForNotifications().catch(warn);
+}
