@@ -12,8 +12,6 @@ const ES_MODULES = [
   'react-redux',
   'immer',
   'uuid',
-  'supercluster',
-  'kdbush',
 ];
 
 module.exports = {

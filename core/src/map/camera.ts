@@ -1,5 +1,5 @@
 import type {Circle} from '../protocol';
-import {METRES_PER_DEGREE, type Point, offsetM} from '../rules';
+import {METRES_PER_DEGREE, type Point, distanceM, offsetM} from '../rules';
 
 /** A place on screen in pixels, or on the Web Mercator square from 0 to 1. */
 export interface XY {
@@ -54,6 +54,10 @@ export function toScreen(point: Point, {centre, zoom, width, height}: Viewport):
 export function metresPerPixel({centre, zoom}: Camera): number {
   return (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / worldPx(zoom);
 }
+
+/** Equal but for a map's rounding to whole pixels. */
+export const isSameView = (a: Camera, b: Camera): boolean =>
+  Math.abs(a.zoom - b.zoom) < 0.01 && distanceM(a.centre, b.centre) < 3 * metresPerPixel(a);
 
 /** The closest camera that shows every circle whole, with a margin in pixels. Needs one or more. */
 export function cameraFitting(circles: readonly Circle[], size: Size, margin: number): Camera {

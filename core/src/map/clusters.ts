@@ -1,87 +1,107 @@
-import {type Viewport, eastOf, mercatorX, mercatorY, worldPx} from './camera';
+import {type Viewport, type XY, eastOf, mercatorX, mercatorY, worldPx} from './camera';
 import type {Positions, Spot} from './positions';
 import type {Person} from './roster';
 
 /** People nearer than this on screen share a marker. It is also a marker's touch target. */
 export const PIN_SPACING_PX = 56;
 
-/** One person, or several drawn where the first of them stands. */
+/** One person, or several drawn where the first of them, their leader, stands. */
 export interface Cluster {
   spot: Spot;
   people: Person[];
 }
 
-interface Node extends Cluster {
-  x: number;
-  y: number;
-}
+type Node = Cluster & XY;
 
-/** Someone must walk this much further to leave a cluster than to join it, so none flickers. */
-const STICKINESS = 1.15;
+/** Someone must walk further to leave a cluster than to join it, so that none flickers. */
+const LEAVING_PX = 64;
 /** Markers just out of view are kept, so that a short pan reveals no gap. */
 const MARGIN_PX = 96;
-/** In a crowd, markers keep further apart, so that the site shows between them. */
-const CROWD = {people: 150, spacingPx: 72};
 const GRID_COLUMNS = 4096;
 
 /**
- * Gathers the people in view into markers that never overlap. It does one zoom level in one pass,
+ * Gathers the people in view into markers that never overlap. It does one zoom level at a time,
  * and remembers the last result, so that a cluster stays put while people mill about in it.
  */
 export class Clusterer {
-  private leaderOf = new Map<string, string>();
-  private zoom = NaN;
+  /** Each slot's leader's slot. */
+  private leaders: number[] = [];
+  private zoom = Infinity;
 
-  run(people: Iterable<Person>, positions: Positions, viewport: Viewport): Cluster[] {
+  run(people: readonly Person[], positions: Positions, viewport: Viewport): Cluster[] {
+    if (Math.abs(viewport.zoom - this.zoom) > 0.01) {
+      // Whoever comes first may stand at a crowd's edge, so a trial pass finds the middles.
+      this.zoom = viewport.zoom;
+      this.leaders = [];
+      const middles = this.gather(people, positions, viewport).map(each =>
+        middleOf(each, positions),
+      );
+      this.leaders = [];
+      for (const {slot} of middles) this.leaders[slot] = slot;
+    }
+    return this.gather(people, positions, viewport);
+  }
+
+  /** Runs for thousands each second with no JIT, so it allocates only for leaders. */
+  private gather(people: readonly Person[], positions: Positions, viewport: Viewport): Cluster[] {
     const {centre, zoom, width, height} = viewport;
     const [scale, originX, originY] = [worldPx(zoom), mercatorX(centre.lng), mercatorY(centre.lat)];
     const [reachX, reachY] = [width / 2 + MARGIN_PX, height / 2 + MARGIN_PX];
-    const before = Math.abs(zoom - this.zoom) < 0.01 ? this.leaderOf : new Map<string, string>();
+    const {leaders} = this;
+    const grid = new Grid();
+    const nodes = new Map<number | undefined, Node>();
 
-    const leaders: Node[] = [];
-    const followers: Node[] = [];
-    for (const person of people) {
-      const spot = positions.get(person.slot);
-      if (!spot) continue;
-      const x = eastOf(spot.x, originX) * scale;
+    const place = (person: Person): void => {
+      const {slot} = person;
+      const spot = positions.get(slot);
+      if (!spot) return;
       const y = (spot.y - originY) * scale;
-      if (x < -reachX || x > reachX || y < -reachY || y > reachY) continue;
-      const queue = before.get(person.userId) === person.userId ? leaders : followers;
-      queue.push({spot, people: [person], x: x + reachX, y: y + reachY});
-    }
+      if (y < -reachY || y > reachY) return;
+      const x = eastOf(spot.x, originX) * scale;
+      if (x < -reachX || x > reachX) return;
 
-    const crowded = leaders.length + followers.length > CROWD.people;
-    const spacing = crowded ? CROWD.spacingPx : PIN_SPACING_PX;
-    const grid = new Grid(spacing);
-    const placed = new Map<string, Node>();
-    this.leaderOf = new Map();
-    this.zoom = zoom;
-    for (const node of leaders.concat(followers)) {
-      const person = node.people[0]!;
-      const former = placed.get(before.get(person.userId) ?? '');
-      const stays = former && gapSquared(former, node) < (spacing * STICKINESS) ** 2;
-      const host = stays ? former : grid.nearest(node);
-      if (host) host.people.push(person);
-      else {
-        grid.add(node);
-        placed.set(person.userId, node);
+      let host = nodes.get(leaders[slot]);
+      if (!host || gapSquared(host, x, y) > LEAVING_PX * LEAVING_PX) host = grid.nearest(x, y);
+      if (!host) {
+        host = {spot, people: [], x, y};
+        grid.add(host);
+        nodes.set(slot, host);
       }
-      this.leaderOf.set(person.userId, (host ?? node).people[0]!.userId);
+      host.people.push(person);
+      leaders[slot] = host.spot.slot;
+    };
+
+    const followers: Person[] = [];
+    for (const person of people) {
+      if (leaders[person.slot] === person.slot) place(person);
+      else followers.push(person);
     }
-    return [...placed.values()];
+    followers.forEach(place);
+    return [...nodes.values()];
   }
 }
 
-const gapSquared = (a: Node, b: Node): number => (a.x - b.x) ** 2 + (a.y - b.y) ** 2;
+const gapSquared = (from: XY, x: number, y: number): number =>
+  (from.x - x) * (from.x - x) + (from.y - y) * (from.y - y);
+
+function middleOf({people, spot}: Cluster, positions: Positions): Spot {
+  if (people.length <= 2) return spot;
+  const spots = people.map(({slot}) => positions.get(slot)!);
+  const mean = (axis: keyof XY): number =>
+    spots.reduce((sum, each) => sum + each[axis], 0) / spots.length;
+  const [x, y] = [mean('x'), mean('y')];
+  return spots.reduce((a, b) => (gapSquared(b, x, y) < gapSquared(a, x, y) ? b : a));
+}
+
+const cellOf = (x: number, y: number): number =>
+  Math.floor(y / PIN_SPACING_PX) * GRID_COLUMNS + Math.floor(x / PIN_SPACING_PX);
 
 /** Each node is filed under its own cell and the eight round it, so a search reads one cell. */
 class Grid {
   private readonly cells = new Map<number, Node[]>();
 
-  constructor(private readonly reach: number) {}
-
   add(node: Node): void {
-    const home = this.cellOf(node);
+    const home = cellOf(node.x, node.y);
     for (const row of [-GRID_COLUMNS, 0, GRID_COLUMNS]) {
       for (let key = home + row - 1; key <= home + row + 1; key++) {
         const cell = this.cells.get(key);
@@ -91,19 +111,15 @@ class Grid {
     }
   }
 
-  nearest(node: Node): Node | undefined {
+  nearest(x: number, y: number): Node | undefined {
     let nearest: Node | undefined;
-    let least = this.reach ** 2;
-    for (const other of this.cells.get(this.cellOf(node)) ?? []) {
-      const gap = gapSquared(node, other);
+    let least = PIN_SPACING_PX * PIN_SPACING_PX;
+    for (const node of this.cells.get(cellOf(x, y)) ?? []) {
+      const gap = gapSquared(node, x, y);
       if (gap >= least) continue;
-      nearest = other;
+      nearest = node;
       least = gap;
     }
     return nearest;
-  }
-
-  private cellOf({x, y}: Node): number {
-    return Math.floor(y / this.reach) * GRID_COLUMNS + Math.floor(x / this.reach);
   }
 }

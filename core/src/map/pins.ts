@@ -86,7 +86,7 @@ export class PinBoard {
   private degreesPerPixel = 0;
 
   /** Call when people, positions or the view change, and then `draw`. */
-  arrange(people: Iterable<Person>, positions: Positions, viewport: Viewport): void {
+  arrange(people: readonly Person[], positions: Positions, viewport: Viewport): void {
     const clusters = this.clusterer.run(people, positions, viewport);
     this.clusters = new Map(clusters.map(cluster => [cluster.people[0]!.userId, cluster]));
     this.degreesPerPixel = metresPerPixel(viewport) / METRES_PER_DEGREE;

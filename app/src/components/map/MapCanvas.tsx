@@ -8,6 +8,7 @@ import {
   type Size,
   type Viewport,
   cameraFitting,
+  isSameView,
   markerAt,
 } from '@jobsite/core/map';
 import type {Circle} from '@jobsite/core/protocol';
@@ -32,7 +33,7 @@ interface Props {
 }
 
 const WORLD: Camera = {centre: {lat: 30, lng: -40}, zoom: MIN_ZOOM};
-const FRAME_MARGIN_PX = 28;
+const FRAME_MARGIN_PX = 16;
 const NO_PINS: Pin[] = [];
 const DROPPED = {kind: 'dropped'} as const;
 
@@ -50,12 +51,15 @@ export default function MapCanvas({
   style,
 }: Props): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
-  const [aimed, setAimed] = useState<{frame: Props['frame']; camera: Camera} | null>(null);
+  const [aimed, setAimed] = useState<{frame: Props['frame']; size: Size; camera: Camera} | null>(
+    null,
+  );
   const [seen, setSeen] = useState<Camera | null>(null);
-  // A change of size alone, as when a banner appears, must not undo the user's pan.
-  if (size && aimed?.frame !== frame) {
+  // A change of size, as when a banner appears, fits the frame again unless the user has panned.
+  const resized = aimed && aimed.size !== size && (!seen || isSameView(seen, aimed.camera));
+  if (size && (aimed?.frame !== frame || resized)) {
     const camera = frame.length > 0 ? cameraFitting(frame, size, FRAME_MARGIN_PX) : WORLD;
-    setAimed({frame, camera});
+    setAimed({frame, size, camera});
   }
 
   const camera = seen ?? aimed?.camera;

@@ -9,10 +9,10 @@ import Mark from './Mark';
 
 /** A deeper tint and a wider disc for a denser crowd, so that the map reads as a whole. */
 const TIERS = [
-  {from: 100, radius: 25, ground: '#9FAEF5'},
-  {from: 30, radius: 23, ground: '#BCC7FB'},
-  {from: 8, radius: 21, ground: COLORS.periwinkle},
-  {from: 0, radius: 19, ground: '#E9EDFF'},
+  {from: 100, radius: 24, ground: '#8E9FF2'},
+  {from: 30, radius: 22, ground: '#A5B3F7'},
+  {from: 8, radius: 20, ground: '#BAC5FB'},
+  {from: 0, radius: 19, ground: '#CDD5FE'},
 ];
 
 export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {

@@ -24,7 +24,7 @@ function LeafletPin({map, pin}: {map: L.Map; pin: Pin}): ReactElement {
   useLayoutEffect(() => {
     marker.addTo(map);
     // A zoom moves every marker at once, which must not look like walking.
-    const halt = (): void => marker.getElement()?.style.removeProperty('transition');
+    const halt = (): void => void marker.getElement()?.style.removeProperty('transition');
     map.on('zoomstart viewprereset', halt);
     return () => {
       map.off('zoomstart viewprereset', halt);

@@ -55,60 +55,61 @@ export default function CrewMap({site, map, frame, onShow, onOpen}: Props): Reac
   };
 
   return (
-    <View style={styles.fill}>
-      <MapCanvas
-        label={`Map of ${site.name}`}
-        style={styles.fill}
-        circles={circles}
-        frame={frame}
-        pins={[...landmarks, ...pins]}
-        onPinPress={key => tap(peopleAt(key))}
-        onPinLongPress={key => hold(peopleAt(key))}
-        onViewportChange={setViewport}
-      />
-      {drawing && <Lasso onDrawn={enclose} />}
-      {!drawing && (
-        <View pointerEvents="box-none" style={styles.top}>
-          {canSayAgain && (
-            <MapButton
-              icon="rotate-ccw"
-              label="Say again"
-              titled
-              onPress={() => radio.sayAgain()}
-              onLongPress={() => onOpen({kind: 'calls'})}
-            />
-          )}
-          <View pointerEvents="none" style={styles.fill} />
-          {others.length > 0 && (
-            <MapButton
-              icon="flag"
-              label={others.length === 1 ? `Go to ${others[0]!.name}` : 'Go to another site'}
-              onPress={() => (others.length === 1 ? onShow([...others]) : onOpen({kind: 'places'}))}
-            />
-          )}
-          <MapButton icon="maximize" label="Fit the site" onPress={() => onShow([site])} />
-        </View>
-      )}
-      <View pointerEvents="box-none" style={styles.bottom}>
-        {!drawing && (
-          <Dock people={unplaced} onPress={one => tap([one])} onLongPress={one => hold([one])} />
-        )}
-        <View pointerEvents="none" style={styles.gap} />
-        <MapButton
-          icon={drawing ? 'x' : 'edit-3'}
-          label={drawing ? 'Stop drawing' : 'Draw round people'}
-          active={drawing}
-          onPress={() => setDrawing(!drawing)}
+    <>
+      <View style={styles.fill}>
+        <MapCanvas
+          label={`Map of ${site.name}`}
+          style={styles.fill}
+          circles={circles}
+          frame={frame}
+          pins={[...landmarks, ...pins]}
+          onPinPress={key => tap(peopleAt(key))}
+          onPinLongPress={key => hold(peopleAt(key))}
+          onViewportChange={setViewport}
         />
+        {drawing && <Lasso onDrawn={enclose} />}
+        {!drawing && (
+          <View pointerEvents="box-none" style={styles.top}>
+            {canSayAgain && (
+              <MapButton
+                icon="rotate-ccw"
+                label="Say again"
+                titled
+                onPress={() => radio.sayAgain()}
+                onLongPress={() => onOpen({kind: 'calls'})}
+              />
+            )}
+            <View pointerEvents="none" style={styles.fill} />
+            {others.length > 0 && (
+              <MapButton
+                icon="flag"
+                label={others.length === 1 ? `Go to ${others[0]!.name}` : 'Go to another site'}
+                onPress={() =>
+                  others.length === 1 ? onShow([...others]) : onOpen({kind: 'places'})
+                }
+              />
+            )}
+            <MapButton icon="maximize" label="Fit the site" onPress={() => onShow([site])} />
+          </View>
+        )}
+        <View pointerEvents="box-none" style={styles.bottom}>
+          <MapButton
+            icon={drawing ? 'x' : 'edit-3'}
+            label={drawing ? 'Stop drawing' : 'Draw round people'}
+            active={drawing}
+            onPress={() => setDrawing(!drawing)}
+          />
+        </View>
+        <TalkNotice />
       </View>
-      <TalkNotice />
-    </View>
+      <Dock people={unplaced} onPress={one => tap([one])} onLongPress={one => hold([one])} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  gap: {flexGrow: 1},
+
   top: {
     position: 'absolute',
     top: SPACING.xs,
@@ -116,13 +117,6 @@ const styles = StyleSheet.create({
     right: SPACING.xs,
     flexDirection: 'row',
   },
-  // Clear of the scale bar, and of Google's logo and terms.
-  bottom: {
-    position: 'absolute',
-    bottom: SPACING.xl,
-    left: SPACING.sm,
-    right: SPACING.xs,
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-  },
+  // Clear of the link to Google's terms.
+  bottom: {position: 'absolute', bottom: SPACING.md, right: SPACING.xs},
 });

@@ -3,9 +3,8 @@ import {FlatList, StyleSheet, View} from 'react-native';
 
 import {type Person, lookOf} from '@jobsite/core/map';
 import {AppText} from 'src/components';
-import {RADII, SPACING} from 'src/constants';
+import {COLORS, SIZES, SPACING} from 'src/constants';
 
-import {FLOATING} from '../helpers/floating';
 import {useHighlights} from '../hooks/useCrew';
 import DockedPin, {DOCKED_WIDTH} from './DockedPin';
 
@@ -15,42 +14,50 @@ interface Props {
   onLongPress: (person: Person) => void;
 }
 
-/** Those with no position to show, as pins that work like any other. */
+/** Those with no position to show, along the map's foot, as pins that work like any other. */
 export default function Dock({people, onPress, onLongPress}: Props): ReactElement | null {
   const highlights = useHighlights();
   if (people.length === 0) return null;
   return (
     <View testID="dock" style={styles.dock}>
-      <AppText variant="caption" numberOfLines={1} style={styles.title}>
-        {people.length > 1 ? `No position · ${people.length.toLocaleString()}` : 'No position'}
-      </AppText>
-      <FlatList
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        data={people}
-        extraData={highlights}
-        initialNumToRender={6}
-        windowSize={2}
-        style={{width: Math.min(people.length, 3.5) * DOCKED_WIDTH}}
-        keyExtractor={({userId}) => userId}
-        getItemLayout={(_people, index) => ({
-          index,
-          length: DOCKED_WIDTH,
-          offset: index * DOCKED_WIDTH,
-        })}
-        renderItem={({item}) => (
-          <DockedPin
-            look={lookOf(item, highlights)}
-            onPress={() => onPress(item)}
-            onLongPress={() => onLongPress(item)}
-          />
-        )}
-      />
+      <View style={styles.column}>
+        <View style={styles.title}>
+          <AppText variant="caption">No position</AppText>
+          <AppText variant="label">{people.length.toLocaleString()}</AppText>
+        </View>
+        <FlatList
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          data={people}
+          extraData={highlights}
+          windowSize={2}
+          keyExtractor={({userId}) => userId}
+          getItemLayout={(_people, index) => ({
+            index,
+            length: DOCKED_WIDTH,
+            offset: index * DOCKED_WIDTH,
+          })}
+          renderItem={({item}) => (
+            <DockedPin
+              look={lookOf(item, highlights)}
+              onPress={() => onPress(item)}
+              onLongPress={() => onLongPress(item)}
+            />
+          )}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {...FLOATING, alignItems: 'center', borderRadius: RADII.button, overflow: 'hidden'},
-  title: {alignSelf: 'flex-start', paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs},
+  dock: {borderTopWidth: 1, borderColor: COLORS.hairline, backgroundColor: COLORS.fill},
+  column: {
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  title: {paddingLeft: SPACING.gutter, paddingRight: SPACING.sm},
 });

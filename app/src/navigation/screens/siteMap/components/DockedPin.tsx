@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import type {PersonLook} from '@jobsite/core/map';
 import {Touchable} from 'src/components';
@@ -11,7 +11,7 @@ interface Props {
   onLongPress: () => void;
 }
 
-export const DOCKED_WIDTH = 72;
+export const DOCKED_WIDTH = 64;
 
 export default function DockedPin({look, ...touch}: Props): ReactElement {
   return (
@@ -22,11 +22,14 @@ export default function DockedPin({look, ...touch}: Props): ReactElement {
       aria-label={describePin(look)}
       style={styles.pin}
       {...touch}>
-      <PinArt look={look} />
+      <View style={styles.art}>
+        <PinArt look={look} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  pin: {width: DOCKED_WIDTH, height: 76, alignItems: 'center', justifyContent: 'center'},
+  pin: {width: DOCKED_WIDTH, height: 62, alignItems: 'center', justifyContent: 'center'},
+  art: {transform: [{translateY: 1}, {scale: 0.84}]},
 });

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 
 import type {Chosen} from '@jobsite/core/map';
 import {IconButton} from 'src/components';
@@ -15,6 +15,7 @@ import SelectionChips from './SelectionChips';
 
 /** Everyone, the user's groups and the Off Sites, after what can be done with a selection. */
 export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenSheet}): ReactElement {
+  const {width} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {selection, chosen} = useAppSelector(selectAim);
@@ -26,7 +27,7 @@ export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenShee
 
   return (
     <View style={styles.edge}>
-      <View style={styles.row}>
+      <View style={[styles.row, {minWidth: Math.min(width, SIZES.column)}]}>
         <IconButton
           icon="search"
           label="Find people"
@@ -71,12 +72,6 @@ export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenShee
 
 const styles = StyleSheet.create({
   edge: {borderTopWidth: 1, borderColor: COLORS.hairline, paddingVertical: 2},
-  row: {
-    width: '100%',
-    maxWidth: SIZES.column,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    alignItems: 'center',
-  },
+  row: {maxWidth: '100%', alignSelf: 'center', flexDirection: 'row', alignItems: 'center'},
   chips: {paddingRight: SPACING.md},
 });

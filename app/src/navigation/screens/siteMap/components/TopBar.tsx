@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Site, SiteMap} from '@jobsite/core/protocol';
-import {AppText, IconButton} from 'src/components';
+import {AppText, Badge, IconButton} from 'src/components';
 import {SCREENS, SIZES} from 'src/constants';
 import {countOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
@@ -38,13 +38,18 @@ export default function TopBar({site, map, onMenu}: Props): ReactElement {
         )}
       </View>
       {site && waiting > 0 && (
-        <IconButton
-          icon="user-plus"
-          label={`${waiting} waiting for approval`}
-          size={SIZES.glove}
-          badge={waiting}
-          onPress={() => navigation.navigate(SCREENS.PENDING, {siteId: site.id})}
-        />
+        <View>
+          <IconButton
+            icon="user-plus"
+            label={`${waiting} waiting for approval`}
+            size={SIZES.glove}
+
+            onPress={() => navigation.navigate(SCREENS.PENDING, {siteId: site.id})}
+          />
+          <View aria-hidden pointerEvents="none" style={styles.badge}>
+            <Badge count={waiting} />
+          </View>
+        </View>
       )}
       {map && (
         <IconButton icon="more-vertical" label="Site menu" size={SIZES.glove} onPress={onMenu} />
@@ -56,4 +61,5 @@ export default function TopBar({site, map, onMenu}: Props): ReactElement {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', alignItems: 'center'},
   text: {flex: 1},
+  badge: {position: 'absolute', top: 4, right: -2},
 });
