@@ -24,7 +24,7 @@ declare const MediaStreamTrackProcessor: new (init: {
   maxBufferSize: number;
 }) => {readable: ReadableStream<AudioData>};
 
-type TappedWindow = typeof window & {tapped(): Tapped};
+export type TappedWindow = typeof window & {tapped(): Tapped};
 
 /** Runs in the page before the app, and listens in on the browser's own audio interfaces. */
 function installTap(levelMs: number) {

@@ -87,11 +87,16 @@ export function likeness(said: number[], heard: number[]): number {
 /** For each piece of speech, how long after it was said it was heard, up to `limitMs`. */
 export function delaysMs(mouth: Trace, ear: Trace, limitMs = 1000): number[] {
   const whole = smooth(ear.levels);
-  return spokenPieces(mouth.levels, PIECE / 4).map(({at, piece}) => {
-    const saidAt = mouth.times[at]!;
-    const from = ear.times.findIndex(time => time >= saidAt);
-    if (from < 0) return limitMs;
-    const fit = bestFitAtAnyPace(piece, whole, from, from + limitMs / LEVEL_MS);
-    return fit.correlation > RECOGNISABLE ? ear.times[fit.at]! - saidAt : limitMs;
-  });
+  // A piece that runs from the end of one call into the next was never said.
+  const inOneCall = ({at}: {at: number}) =>
+    mouth.times[at + PIECE - 1]! - mouth.times[at]! < (PIECE + 10) * LEVEL_MS;
+  return spokenPieces(mouth.levels, PIECE / 4)
+    .filter(inOneCall)
+    .map(({at, piece}) => {
+      const saidAt = mouth.times[at]!;
+      const from = ear.times.findIndex(time => time >= saidAt);
+      if (from < 0) return limitMs;
+      const fit = bestFitAtAnyPace(piece, whole, from, from + limitMs / LEVEL_MS);
+      return fit.correlation > RECOGNISABLE ? ear.times[fit.at]! - saidAt : limitMs;
+    });
 }

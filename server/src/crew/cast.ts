@@ -22,7 +22,7 @@ export interface Character {
 /** Nobody here is real, and each name says so. The posts keep their pins apart on a phone. */
 // prettier-ignore
 export const CAST: Character[] = [
-  {name: 'Radio Check (sim)', trade: 'Plays your call back', part: 'echo', post: [0, 0]},
+  {name: 'Radio-check (sim)', trade: 'Plays your call back', part: 'echo', post: [0, 0]},
   {name: 'Ana (sim)', trade: 'Electrical', part: 'worker', post: [0.74, -0.26], look: {skin: '#C68642', hat: '#FACC15', sky: '#DBE1FF'}},
   {name: 'Dev (sim)', trade: 'Electrical', part: 'worker', post: [0.74, 0.28], look: {skin: '#8D5524', hat: '#FFFFFF', sky: '#A5B4FC', beard: '#1F1A17'}},
   {name: 'Kim (sim)', trade: 'Electrical', part: 'worker', post: [0.38, 0.02]},
