@@ -46,6 +46,11 @@ test.each([
   [{VALKEY_URL: 'redis://127.0.0.1'}, 'DATABASE_URL is missing'],
   [{SMS_HOOK_URL: 'http://127.0.0.1/sms'}, 'SMS_HOOK_SECRET is missing'],
   [{TLS_CERT_FILE: '/no/such.pem'}, 'TLS_CERT_FILE names no file'],
+  [{TLS_CERT_FILE: 'package.json', TLS_KEY_FILE: 'package.json'}, 'must be PEM'],
+  [
+    {APP_STORE_BUNDLE_ID: 'a', APP_STORE_APP_ID: '1', APP_STORE_ROOT_CERTS: 'package.json'},
+    'not a certificate',
+  ],
   [{PHONE_REGION: 'UK'}, 'PHONE_REGION must be a two-letter country code'],
 ])('%o is refused by name', (variables, message) => {
   expect(() => readSettings('serve', {}, {...MAIL, ...variables})).toThrow(message);

@@ -161,6 +161,15 @@ function readTls(certFile: string, keyFile: string): Settings['tls'] {
   throw new OperatorError('TLS_KEY_FILE is not the key of the first certificate in TLS_CERT_FILE.');
 }
 
+function readRootCertificate(path: string): Buffer {
+  const bytes = readFileSync(path);
+  try {
+    return new X509Certificate(bytes).raw;
+  } catch {
+    throw new OperatorError(`APP_STORE_ROOT_CERTS holds ${path}, which is not a certificate.`);
+  }
+}
+
 /** Flags win over the environment. Throws one error that names everything wrong or missing. */
 export function readSettings(
   purpose: Mode | 'administer',
@@ -218,7 +227,7 @@ export function readSettings(
         ? {
             bundleId: env.APP_STORE_BUNDLE_ID,
             appAppleId: Number(env.APP_STORE_APP_ID),
-            rootCertificates: env.APP_STORE_ROOT_CERTS.map(path => readFileSync(path)),
+            rootCertificates: env.APP_STORE_ROOT_CERTS.map(readRootCertificate),
           }
         : null,
     googlePlay:

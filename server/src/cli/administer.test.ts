@@ -8,6 +8,7 @@ import {CLOSE} from '@jobsite/core/protocol';
 import {VERSION} from '../settings';
 import {sqliteFile} from '../storage/storage';
 import {until} from '../testing/phone';
+import {freePort} from '../testing/processes';
 import {auditStore} from './testing/books';
 import {
   follow,
@@ -94,6 +95,16 @@ test('backup and restore never replace a file, and a damaged backup is refused',
     expect(await refusal(['restore', file, '--data', empty])).toContain('not a whole backup');
   }
   expect(existsSync(sqliteFile(empty))).toBe(false);
+});
+
+test('names a store that it cannot open', async () => {
+  const dataDir = scratchFolder();
+  writeFileSync(sqliteFile(dataDir), 'not a database\n'.repeat(100));
+  expect(await refusal(localArgs(dataDir), {PORT: '0'})).toContain(sqliteFile(dataDir));
+  const DATABASE_URL = `postgres://127.0.0.1:${await freePort()}/ptt`;
+  expect(await refusal(['sessions', 'revoke', 'a@example.com'], {DATABASE_URL})).toContain(
+    'DATABASE_URL',
+  );
 });
 
 test('refuses a second server on one store, and a store from a newer version', async () => {

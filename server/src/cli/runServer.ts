@@ -38,4 +38,6 @@ export async function runServer(settings: Settings): Promise<void> {
   } finally {
     await server.close();
   }
+  // All is stored, and a recent call's catch-up timer would hold the process for 15 s more.
+  process.exit();
 }

@@ -31,7 +31,7 @@ export async function serveWebApp(app: FastifyInstance, {webDir, mode}: Settings
       reply.header('Strict-Transport-Security', 'max-age=31536000');
     }
   });
-  if (!existsSync(webDir)) return;
+  if (!existsSync(webDir)) return app.log.warn('WEB_DIR is missing, so only the API is served');
   await app.register(serveFiles, {
     root: webDir,
     preCompressed: true,

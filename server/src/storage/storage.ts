@@ -2,6 +2,7 @@ import {Kysely, PostgresDialect} from 'kysely';
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 
+import {OperatorError} from '../operations/operatorError';
 import type {Settings} from '../settings';
 import {migrate} from './migrate';
 import {sqliteDialect} from './sqliteDialect';
@@ -67,7 +68,9 @@ export async function openStorage({
     await migrate(writer, engine);
   } catch (error) {
     await close();
-    throw error;
+    const {message, code} = error as NodeJS.ErrnoException;
+    const store = databaseUrl ? 'DATABASE_URL' : sqliteFile(dataDir);
+    throw new OperatorError(`Cannot open ${store}: ${message || code}`, {cause: error});
   }
   return {engine, writer, reader, close};
 }
