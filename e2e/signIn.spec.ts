@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {expect, expectAccessible, test} from './support';
+import {expect, expectAccessible, signUp, test} from './support';
 import {openTab, press} from './support/controls';
 
 const newContact = () => `${randomUUID()}@example.com`;
@@ -8,7 +8,8 @@ const newContact = () => `${randomUUID()}@example.com`;
 test('a new user signs in, sets up a profile, refuses location and reaches Home', async ({
   openApp,
 }) => {
-  const page = await openApp();
+  // Granting the microphone alone would count as refusing location.
+  const page = await openApp({permissions: undefined});
   await press(page, 'Send code');
   await expect(page.getByRole('alert')).toHaveText('Enter a phone number or e-mail');
   await expectAccessible(page);
@@ -53,4 +54,21 @@ test('an unreachable server gives a spinner, then "Try again", which works', asy
   await page.unroute('**/auth/code');
   await press(page, 'Try again');
   await expect(page.getByText('Enter your code')).toBeVisible();
+});
+
+test.describe('with the simulated crew', () => {
+  test.use({crew: true});
+
+  test('one tap leads to the demo site, and sign-out offers it again', async ({openApp}) => {
+    const page = await openApp({permissions: undefined});
+    await press(page, 'Try the demo site');
+    await expect(page.getByTestId('talk-target')).toContainText('Everyone');
+
+    await press(page, 'Back');
+    await openTab(page, 'Settings');
+    await press(page, 'Sign out');
+    await expect(page.getByRole('button', {name: 'Try the demo site'})).toBeVisible();
+    await signUp(page, 'Sam');
+    await expect(page.getByText('Choose “Always”')).toBeVisible();
+  });
 });

@@ -7,4 +7,7 @@ export const openTab = (page: Page, name: 'Sites' | 'Tokens' | 'Settings') =>
   page.getByRole('tab', {name}).click();
 
 /** Opens one of the screens that the site map leads to. */
-export const openFromMap = (page: Page, name: string) => press(page, new RegExp(`^${name}`));
+export async function openFromMap(page: Page, name: string) {
+  await press(page, 'Site menu');
+  await press(page, new RegExp(`^${name}`));
+}

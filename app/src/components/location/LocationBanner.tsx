@@ -5,6 +5,7 @@ import {useAction} from 'src/hooks/ui/useAction';
 import {requestLocationPermission} from 'src/location';
 import {type RootState, useAppSelector} from 'src/redux';
 import {selectLocationPermission, selectLocationPrecision} from 'src/redux/locationSlice';
+import {selectStanding} from 'src/redux/standingSlice';
 
 import LocationReasons from './LocationReasons';
 import {openLocationSettings} from './openLocationSettings';
@@ -17,6 +18,10 @@ const WARNINGS = {
 };
 
 function selectProblem(state: RootState): keyof typeof WARNINGS | null {
+  // A foreman is on their own site's channel wherever they are.
+  const standing = selectStanding(state);
+  if (standing?.status === 'on_channel' && standing.sites[0]?.role === 'foreman') return null;
+
   const permission = selectLocationPermission(state);
   if (permission === 'denied' || permission === 'undetermined') return 'refused';
   if (selectLocationPrecision(state) === 'approximate') return 'approximate';

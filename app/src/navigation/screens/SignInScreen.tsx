@@ -29,7 +29,7 @@ export default function SignInScreen({
     <OnboardingPage
       ground={COLORS.periwinkle}
       title="Jobsite Push Talk"
-      message="Walk on site and you are on the radio. Tap a pin to talk."
+      message={'Walk on site and you are on the radio.\nTap a pin to talk.'}
       footer={
         <>
           <FormField

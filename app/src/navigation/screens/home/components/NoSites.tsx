@@ -22,7 +22,7 @@ export default function NoSites(): ReactElement {
         <EmptyState
           icon="log-in"
           title="Walk into a site to join"
-          message="Working on one? It appears here when you arrive.">
+          message="It appears here when you arrive.">
           {isLocalMode && (
             <Button
               compact

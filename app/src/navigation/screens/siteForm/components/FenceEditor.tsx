@@ -11,6 +11,7 @@ import {useAction} from 'src/hooks/ui/useAction';
 import {currentFix} from 'src/location';
 import {useAppSelector} from 'src/redux';
 import {selectOwnFix} from 'src/redux/locationSlice';
+import {selectSites} from 'src/redux/sitesSlice';
 
 interface Props {
   pin: Point | null;
@@ -25,7 +26,8 @@ const FRAMED = {least: 0.25, most: 1};
 const ROOM_TO_GROW = 1.5;
 
 export default function FenceEditor({pin, radiusM, parent, onMove}: Props): ReactElement {
-  const ownFix = useAppSelector(selectOwnFix);
+  // With no pin yet, the best guess is where the user is, or else their newest site.
+  const nearby = useAppSelector(state => selectOwnFix(state) ?? selectSites(state)[0] ?? null);
   const around = ({lat, lng}: Point): Circle[] => [{lat, lng, radiusM: radiusM * ROOM_TO_GROW}];
   const [frame, setFrame] = useState<Circle[]>([]);
   const [framedFor, setFramedFor] = useState<string>();
@@ -36,7 +38,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
   } else if (parent && framedFor !== parent.id) {
     setFramedFor(parent.id);
     setFrame([parent]);
-  } else if (ownFix && frame.length === 0) setFrame(around(ownFix));
+  } else if (nearby && frame.length === 0) setFrame(around(nearby));
 
   const circles = useMemo(
     () => [
@@ -54,7 +56,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
 
   return (
     <View style={styles.editor}>
-      <PlaceSearch near={pin ?? parent ?? ownFix} onPick={jumpTo} />
+      <PlaceSearch near={pin ?? parent ?? nearby} onPick={jumpTo} />
       <View style={styles.map}>
         <MapCanvas
           label="Map. Tap to place the pin."
@@ -67,7 +69,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
       </View>
       <View style={styles.below}>
         <AppText testID="pin-place" variant="quiet" style={styles.place}>
-          {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'Tap the map to drop the pin'}
+          {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'Or tap the map'}
         </AppText>
         <Button
           compact
