@@ -39,6 +39,7 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     allowBackup: false,
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     adaptiveIcon: {
       foregroundImage: './assets/icons/adaptive.png',
       monochromeImage: './assets/icons/monochrome.png',
@@ -91,7 +92,7 @@ const config: ExpoConfig = {
     ],
     ['expo-notifications', {icon: './assets/icons/notification.png', color: '#D53A94'}],
     './plugins/withBackgroundLaunch',
-    './plugins/withRadioManifest',
+    './plugins/withoutFirebase',
     ['expo-secure-store', {faceIDPermission: false}],
     [
       'expo-splash-screen',

@@ -124,7 +124,7 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
     },
     sentSpeech: () =>
       sockets.latest.sentAudio.flatMap(({packets}) => packets.map(([level]) => level)),
-    async walkTo(point: Point, ms = 3000) {
+    async walkTo(point: Point, ms = 4500) {
       await phone.pass(ms);
       phone.gps.at = {lat: point.lat, lng: point.lng};
       if (AppState.currentState === 'active')

@@ -50,7 +50,10 @@ export function audioApiStandIn() {
     clearOnError = nothing;
     onAudioReady = (_format: object, listener: typeof onAudio) => (onAudio = listener);
     clearOnAudioReady = () => (onAudio = undefined);
-    start = async () => ({status: (device.recording = true) && 'success'});
+    async start() {
+      device.recording = true;
+      return {status: 'success'};
+    }
     stop = async () => void (device.recording = false);
   }
 

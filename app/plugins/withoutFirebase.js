@@ -1,7 +1,6 @@
 const {AndroidConfig, withAndroidManifest} = require('expo/config-plugins');
 
-const {addMetaDataItemToMainApplication, ensureToolsAvailable, getMainApplicationOrThrow} =
-  AndroidConfig.Manifest;
+const {ensureToolsAvailable, getMainApplicationOrThrow} = AndroidConfig.Manifest;
 
 /** expo-notifications links Firebase's library. Without these two, none of it ever runs. */
 const FIREBASE_PARTS = {
@@ -16,11 +15,5 @@ module.exports = config =>
       const others = (application[tag] ?? []).filter(({$}) => $['android:name'] !== name);
       application[tag] = [...others, {$: {'android:name': name, 'tools:node': 'remove'}}];
     }
-    // Lets Samsung's settings offer the XCover key to this app as a held button.
-    addMetaDataItemToMainApplication(
-      application,
-      'com.samsung.android.knox.intent.action.HARD_KEY_PRESS',
-      'true',
-    );
     return mod;
   });
