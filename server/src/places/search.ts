@@ -17,6 +17,8 @@ const ABOVE_NAMESAKES = 10;
 const FINER_THAN_A_BUILDING =
   /(?:\b(?:apt|unit|suite)\b[.\s#]*|#\s*)[a-z]?\d*[a-z]?\b|(?<=\b\d{5})-\d{4}\b/gi;
 
+const isIn = (town: Point, address: Point): boolean => distanceM(town, address) < TOWN_REACH_M;
+
 export async function searchPlaces(
   {towns, db}: {towns: Towns; db: Db},
   text: string,
@@ -37,17 +39,21 @@ export async function searchPlaces(
   const addresses = await searchAddresses(db, typed, foci);
 
   const names = typed.map(shorten).filter(word => isEssential(word) && !/\d/.test(word));
+  const endsInPostcode = /^\d{5}$/.test(typed.at(-1)!);
   // The same number and street in some other town is worse than no answer.
-  const isWhereAsked = (address: Candidate): boolean =>
-    containing.length === 0 ||
-    containing.some(town => distanceM(town, address) < TOWN_REACH_M) ||
-    (typed.at(-1)!.match(/^\D/) !== null &&
-      names.every(name => wordsOf(address.text).some(word => word.startsWith(name))));
+  function isWhereAsked(address: Candidate): boolean {
+    if (containing.length === 0 || containing.some(town => isIn(town, address))) return true;
+    // In "100 N Washington" what looked like a town is the street.
+    const words = wordsOf(address.text);
+    return endsInPostcode
+      ? words.includes(typed.at(-1)!)
+      : names.every(name => words.some(word => word.startsWith(name)));
+  }
 
   const found = addresses.filter(isWhereAsked);
   // Where no address is imported, its town still brings the map close.
   const fallback = containing
-    .filter(town => found.length === 0 || found.some(one => distanceM(town, one) < TOWN_REACH_M))
+    .filter(town => found.length === 0 || found.some(one => isIn(town, one)))
     .map(town => ({...town, weight: town.weight + ABOVE_NAMESAKES}));
   const candidates = [...named, ...found, ...fallback];
   return rank(candidates, typed, near).slice(0, MOST_RESULTS);
