@@ -1,0 +1,197 @@
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Linking, Platform} from 'react-native';
+
+import {type SiteMap, encodePositionFrame} from '@jobsite/core/protocol';
+import {offsetM} from '@jobsite/core/rules';
+import {toLatLng} from 'src/components/map/native/coordinates';
+import {glides} from 'src/components/map/testing/mapsStandIn';
+import {store} from 'src/redux';
+import {settingsChanged} from 'src/redux/settingsSlice';
+import {selectTarget} from 'src/redux/targetSlice';
+import {radio} from 'src/socket';
+import {aStanding} from 'src/testing/records';
+
+import {
+  SITE,
+  aWorker,
+  closeMap,
+  develop,
+  markerOf,
+  microphone,
+  navigation,
+  openMap,
+  setAppState,
+  tapMarker,
+  touchTalk,
+  uuid,
+} from './testing/mapRig';
+
+jest.mock('react-native-maps', () => require('src/components/map/testing/mapsStandIn'));
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('src/socket/openSocket', () => ({openSocket: jest.fn()}));
+jest.mock('src/audio', () => ({audio: new (require('@jobsite/core/radio/testing').FakeAudio)()}));
+
+jest.setTimeout(180_000);
+afterEach(closeMap);
+
+const ana = aWorker(0, 'Ana', 100);
+const ben = aWorker(1, 'Ben', -100);
+const target = () => screen.getByTestId('talk-target');
+const moveOf = (slot: number, north: number) =>
+  encodePositionFrame([{slot, at: Date.now(), ...offsetM(SITE, north)}], Date.now());
+const microphoneCloses = () =>
+  waitFor(() => expect(microphone.microphoneIsOpen).toBe(false), {timeout: 30_000});
+
+describe("Google's map", () => {
+  test('has childless image markers, and a tap changes one picture and the target', async () => {
+    const {sockets} = await openMap([ana, ben]);
+    expect(screen.getByTestId('circle').props).toMatchObject({center: toLatLng(SITE), radius: 200});
+    const pictures = () => ['Ana', 'Ben'].map(name => markerOf(name).props.icon.uri);
+    const [anaBefore, benBefore] = pictures();
+    expect(anaBefore).toMatch(/^data:image\/png;base64,/);
+    expect(markerOf('Ana').children).toEqual([]);
+
+    tapMarker('Ana');
+    expect(target()).toHaveTextContent('Ana · 1');
+    expect(pictures()).toEqual([anaBefore, benBefore]);
+    await develop();
+    expect(pictures()).toEqual([expect.not.stringMatching(`${anaBefore}$`), benBefore]);
+
+    await touchTalk('Grant');
+    expect(sockets.latest.sentOf('key_up')).toMatchObject([
+      {siteId: SITE.id, targetKind: 'user', recipientIds: [ana.userId]},
+    ]);
+  });
+
+  test("turns the map's long-press into the nearest pin's sheet", async () => {
+    const {requests} = await openMap([ana, {...ben, state: 'pending', onChannel: false}]);
+    const longPress = (north: number) =>
+      fireEvent(screen.getByTestId('google-map'), 'longPress', {
+        nativeEvent: {coordinate: toLatLng(offsetM(SITE, north))},
+      });
+    longPress(-40);
+    expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+    longPress(-80);
+    await act(async () => fireEvent.press(screen.getByRole('button', {name: 'Approve'})));
+    expect(requests.at(-1)).toMatchObject({
+      call: `POST /sites/${SITE.id}/members/approve`,
+      body: {userIds: [ben.userId]},
+    });
+  });
+
+  test('on Android, glides only the marker that moved, with no store update', async () => {
+    const android = jest.replaceProperty(Platform, 'OS', 'android');
+    const {replay} = await openMap([ana, ben]);
+    const [{map}, benProps] = [store.getState(), markerOf('Ben').props];
+    await replay(moveOf(ana.slot, 50));
+    expect(glides.mock.calls).toHaveLength(1);
+    expect(glides.mock.calls[0][0].latitude).toBeCloseTo(offsetM(SITE, 50).lat, 5);
+    expect(markerOf('Ben').props).toBe(benProps);
+    expect(benProps.image.uri).toMatch(/^data:/);
+    expect(store.getState().map).toBe(map);
+    android.restore();
+  });
+});
+
+describe('the microphone', () => {
+  test.each([
+    ['the touch is taken away', () => touchTalk('Terminate')],
+    ['a phone call comes in front', () => setAppState('inactive')],
+    ['the app goes to the background', () => setAppState('background')],
+    ['the screen is left', () => act(async () => navigation.navigate('Log', {siteId: SITE.id}))],
+  ])('closes when %s, even when latched', async (_when, interrupt) => {
+    await openMap([ana]);
+    act(() => void store.dispatch(settingsChanged({latchTalk: true})));
+    await touchTalk('Grant');
+    await touchTalk('Release');
+    expect(radio.state.talk.phase).toBe('requesting');
+    expect(microphone.microphoneIsOpen).toBe(true);
+    await interrupt();
+    await microphoneCloses();
+  });
+
+  test("stays open for a headset's call when the phone is pocketed", async () => {
+    await openMap([ana]);
+    act(() => radio.press(SITE.id, {targetKind: 'all'}));
+    await setAppState('background');
+    expect(radio.state.talk.phase).toBe('requesting');
+  });
+
+  test('when denied, offers Settings', async () => {
+    await openMap([ana]);
+    await touchTalk('Grant');
+    act(() => microphone.capture.fail('denied'));
+    fireEvent.press(screen.getByRole('button', {name: 'Open Settings'}));
+    expect(Linking.openSettings).toHaveBeenCalled();
+  });
+});
+
+describe('the talk button', () => {
+  test('names the target that a call began with, and says who holds a busy floor', async () => {
+    const {sockets, replay} = await openMap([ana, ben]);
+    tapMarker('Ana');
+    await touchTalk('Grant');
+    tapMarker('Ben');
+    expect(target()).toHaveTextContent('Ana · 1');
+    const {pressId} = sockets.latest.sentOf('key_up')[0]!;
+    await replay({type: 'floor_busy', pressId, speakerName: 'Cy'});
+    expect(screen.getByText('Busy: Cy is talking')).toBeTruthy();
+    expect(target()).toHaveTextContent('Ana and Ben · 2');
+  });
+
+  test('keeps its target, and is disabled, when the active site changes', async () => {
+    const {replay} = await openMap([ana, ben]);
+    tapMarker('Ana');
+    await replay({type: 'standing', standing: aStanding({activeSiteId: uuid(3), sites: []})});
+    expect(screen.getByTestId('talk')).toBeDisabled();
+    expect(selectTarget(store.getState())).toEqual({
+      targetKind: 'user',
+      recipientIds: [ana.userId],
+    });
+  });
+
+  test('is disabled under a "Reconnecting" bar, with the pins left in place', async () => {
+    const {sockets} = await openMap([ana]);
+    act(() => sockets.latest.drop());
+    expect(screen.getByText(/^Reconnecting/)).toBeTruthy();
+    expect(screen.getByTestId('talk')).toBeDisabled();
+    expect(markerOf('Ana')).toBeTruthy();
+  });
+});
+
+describe('the feed', () => {
+  test('stops in the background, and saves the latest positions', async () => {
+    const {sockets, replay} = await openMap([ana]);
+    await replay(moveOf(ana.slot, 50));
+    await setAppState('background');
+    expect(sockets.latest.sentOf('watch').at(-1)?.siteId).toBeNull();
+    expect(store.getState().map.lastKnown?.members[0]?.position?.lat).toBeCloseTo(
+      offsetM(SITE, 50).lat,
+      5,
+    );
+    await setAppState('active');
+    expect(sockets.latest.sentOf('watch').at(-1)?.siteId).toBe(SITE.id);
+  });
+
+  test('does not let a slow, older snapshot undo a mute', async () => {
+    const {server, replay} = await openMap([ana, ben]);
+    const older = {...(server.map as SiteMap), members: [ana, ben, aWorker(2, 'Cy', 0)]};
+    let answer!: (map: SiteMap) => void;
+    server.map = new Promise(resolve => (answer = resolve));
+    await replay(
+      {type: 'watching', siteId: SITE.id},
+      {
+        type: 'member_update',
+        siteId: SITE.id,
+        members: [{...ben, mutedByForeman: true}],
+        removedIds: [],
+      },
+    );
+    expect(target()).toHaveTextContent('Everyone · 1, 1 muted');
+    await act(async () => answer(older));
+    expect(target()).toHaveTextContent('Everyone · 2, 1 muted');
+  });
+});
