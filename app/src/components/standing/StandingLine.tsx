@@ -34,6 +34,7 @@ export default function StandingLine({siteId}: {siteId?: string}): ReactElement 
   const {tone, state, next, start} = describeStanding(standing, {
     poorLocation,
     runsSites,
+    shownSiteId: siteId,
     ownSiteShown,
   });
 

@@ -45,3 +45,10 @@ test('a foreman looking at another of their sites is told where their radio is',
     start: {siteId: 'site-2'},
   });
 });
+
+test("a map's line names the site only when it is another one", () => {
+  const stateOn = (shownSiteId: string) =>
+    describeStanding(aStanding(), {...WORKER, shownSiteId}).state;
+  expect(stateOn('site-1')).toBe('On the channel');
+  expect(stateOn('site-2')).toBe('On the channel at Mill Road');
+});

@@ -14,6 +14,8 @@ export interface Circumstances {
   /** The latest fix is too blurry to place anyone in a fence. */
   poorLocation: boolean;
   runsSites: boolean;
+  /** The site whose map is on screen, which the header has named already. */
+  shownSiteId?: string;
   /** A live site of the user's own whose map is on screen, while their radio is elsewhere. */
   ownSiteShown?: {id: string; name: string};
 }
@@ -26,7 +28,7 @@ const POOR_LOCATION = {
 
 export function describeStanding(
   {status, onShift, muted, sites, activeSiteId}: Standing,
-  {poorLocation, runsSites, ownSiteShown}: Circumstances,
+  {poorLocation, runsSites, shownSiteId, ownSiteShown}: Circumstances,
 ): StandingSummary {
   const site = sites.find(({siteId}) => siteId === activeSiteId) ?? sites[0];
 
@@ -53,26 +55,27 @@ export function describeStanding(
   }
 
   const {name, foremanName} = site;
+  const [at, subject] = site.siteId === shownSiteId ? ['', 'This site'] : [` at ${name}`, name];
   const own = site.role === 'foreman';
   const start = onShift ? undefined : {title: 'Start shift'};
   switch (status) {
     case 'pending':
       return {
         tone: 'waiting',
-        state: `Waiting for approval at ${name}`,
+        state: `Waiting for approval${at}`,
         next: `${foremanName} has been asked to let you in.`,
         start,
       };
     case 'rejected':
       return {
         tone: 'stopped',
-        state: `Not approved at ${name}`,
+        state: `Not approved${at}`,
         next: `Talk to ${foremanName}, or come back tomorrow.`,
       };
     case 'paused':
       return {
         tone: 'waiting',
-        state: `${name} is paused`,
+        state: `${subject} is paused`,
         next: own
           ? 'Edit the site to resume it.'
           : `The radio is off until ${foremanName} resumes it.`,
@@ -80,7 +83,7 @@ export function describeStanding(
     case 'off_shift':
       return {
         tone: 'idle',
-        state: `Off shift at ${name}`,
+        state: `Off shift${at}`,
         next: own ? 'Start your shift to talk.' : `Start your shift to hear ${foremanName}’s crew.`,
         start,
       };
@@ -89,20 +92,20 @@ export function describeStanding(
         ? POOR_LOCATION
         : {
             tone: 'waiting',
-            state: `Finding you at ${name}`,
+            state: `Finding you${at}`,
             next: 'Keep the app open inside the fence.',
           };
     case 'out_of_tokens':
       return {
         tone: 'stopped',
-        state: `${name} is out of tokens`,
+        state: `${subject} is out of tokens`,
         next: `You are off the channel until ${foremanName} tops up.`,
       };
     case 'on_channel': {
       if (muted) {
         return {
           tone: 'waiting',
-          state: `Muted at ${name}`,
+          state: `Muted${at}`,
           next: `You can talk, but hear nothing until ${foremanName} unmutes you.`,
         };
       }
@@ -110,7 +113,7 @@ export function describeStanding(
       const foreman = own ? 'You are the foreman.' : `Foreman: ${foremanName}.`;
       return {
         tone: 'good',
-        state: `On the channel at ${name}`,
+        state: `On the channel${at}`,
         next: hadChoice ? `${foreman} You are inside another site too: tap to switch.` : foreman,
       };
     }
