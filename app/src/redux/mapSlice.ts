@@ -1,7 +1,8 @@
 import {type PayloadAction, createSelector, createSlice, original} from '@reduxjs/toolkit';
 
-import {applyEvent, peopleOf} from '@jobsite/core/map';
+import {applyEvent, isInsider, peopleOf} from '@jobsite/core/map';
 import type {Member, ServerEvent, SiteMap} from '@jobsite/core/protocol';
+import {serverEventReceived} from 'src/socket/actions';
 
 import type {RootState} from './store';
 
@@ -39,6 +40,16 @@ const mapSlice = createSlice({
     /** The user may no longer see it, so nothing of it is kept. */
     mapRefused: (_state, {payload}: PayloadAction<string>) => ({...initialState, error: payload}),
   },
+  extraReducers: builder =>
+    builder.addCase(serverEventReceived, (state, {payload: event}) => {
+      if (event.type !== 'standing') return;
+      // Someone who leaves with the map closed must not keep its crew on their phone.
+      for (const map of [state.current, state.lastKnown]) {
+        if (!map || map.sites.some(site => isInsider(site, event.standing))) continue;
+        map.members = [];
+        map.groups = [];
+      }
+    }),
 });
 
 export const {mapRequested, mapReceived, mapEventReceived, mapRemembered, mapFailed, mapRefused} =

@@ -1,4 +1,4 @@
-import type {Group, Member, ServerEvent, Site, SiteMap} from '../protocol';
+import type {Group, Member, ServerEvent, Site, SiteMap, Standing} from '../protocol';
 import {mapIdOf} from '../rules';
 
 /** One person on a map, as their leading membership, however many of its fences they are in. */
@@ -39,6 +39,11 @@ export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
       return map;
   }
 }
+
+/** Whether this user may see the crew of the map that a site is on. */
+export const isInsider = (site: Site, {sites}: Standing): boolean =>
+  site.role === 'foreman' ||
+  sites.some(({mapId, state}) => mapId === mapIdOf(site) && state === 'approved');
 
 /** The membership that they are working under leads, and then one that waits for the foreman. */
 const rankOf = (member: Member): number =>

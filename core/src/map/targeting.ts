@@ -41,10 +41,14 @@ export interface Audience {
   lost: boolean;
 }
 
+/** Past this, two names say less than the count does. */
+const MOST_NAMED = 9;
+
 const firstName = (name: string): string => name.split(' ')[0]!;
 
 function listOfNames(names: string[]): string {
   if (names.length === 1) return names[0]!;
+  if (names.length > MOST_NAMED) return 'Selection';
   const [first, second] = names.slice(0, 2).map(firstName);
   return names.length === 2 ? `${first} and ${second}` : `${first}, ${second} +${names.length - 2}`;
 }

@@ -19,6 +19,7 @@ export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {
   const {count, pendingCount, targetedCount, talking} = look;
   const {radius, ground} = TIERS.find(({from}) => count >= from)!;
   const whole = targetedCount === count;
+  const part = targetedCount > 0 && !whole;
   return (
     <G>
       {talking && <Circle r={32} fill={COLORS.green} opacity={0.25} />}
@@ -29,17 +30,22 @@ export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {
       <Circle r={radius + 2.5} fill={COLORS.white} />
       <Circle r={radius} fill={whole ? COLORS.black : ground} />
       <Text
-        y={5.5}
+        y={part ? 1 : 5.5}
         fill={whole ? COLORS.white : COLORS.black}
         fontFamily={FONTS.semibold}
         fontSize={15}
         textAnchor="middle">
-        {count}
+        {part ? targetedCount : count}
       </Text>
-      {targetedCount > 0 && !whole && (
-        <Label text={`${targetedCount} of ${count}`} y={30} ground={COLORS.black} />
+      {part && (
+        <Text
+          y={11.5}
+          fill={COLORS.black}
+          fontFamily={FONTS.medium}
+          fontSize={9.5}
+          textAnchor="middle">{`of ${count}`}</Text>
       )}
-      {whole && <Mark name="selected" x={19} y={-18} />}
+      {targetedCount > 0 && <Mark name="selected" x={19} y={-18} />}
       {pendingCount > 0 && <Label text={`! ${pendingCount}`} x={-17} y={-20} ground={COLORS.red} />}
       {talking && <Mark name="talking" x={23} y={8} />}
     </G>

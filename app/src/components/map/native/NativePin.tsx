@@ -44,6 +44,8 @@ function NativePin({pin: {key, lat, lng, look}, picture}: Props): ReactElement |
       anchor={{x: x / width, y: y / height}}
       zIndex={layerOf(look)}
       tracksViewChanges={false}
+      // iOS centres the map on a tapped marker, so there the map takes the tap and finds the pin.
+      tappable={Platform.OS !== 'ios'}
       // Android has only `image`. On iOS that makes a child view, and `icon` does not.
       {...(Platform.OS === 'ios' ? {icon: {uri}} : {image: {uri}})}
     />

@@ -34,7 +34,7 @@
 .map-layer .leaflet-control-scale-line {
   border-color: #5b6c89;
   border-width: 0 1.5px 1.5px;
-  background: none;
+  background: #eef1f6cc;
   color: #3d3e45;
   font: 11px/16px Inter_500Medium;
   text-shadow: none;

@@ -9,7 +9,7 @@ import {store} from 'src/redux';
 import {settingsChanged} from 'src/redux/settingsSlice';
 import {selectTarget} from 'src/redux/targetSlice';
 import {radio} from 'src/socket';
-import {aStanding} from 'src/testing/records';
+import {aNearbySite, aStanding} from 'src/testing/records';
 
 import {
   SITE,
@@ -92,6 +92,8 @@ describe("Google's map", () => {
     expect(markerOf('Ben').props).toBe(benProps);
     expect(benProps.image.uri).toMatch(/^data:/);
     expect(store.getState().map).toBe(map);
+    tapMarker('Ben');
+    expect(target()).toHaveTextContent('Ben · 1');
     android.restore();
   });
 });
@@ -174,6 +176,17 @@ describe('the feed', () => {
     );
     await setAppState('active');
     expect(sockets.latest.sentOf('watch').at(-1)?.siteId).toBe(SITE.id);
+  });
+
+  test('forgets the crew when a worker leaves with the map closed', async () => {
+    const {server, replay} = await openMap([ana]);
+    server.map = {...(server.map as SiteMap), sites: [{...SITE, role: 'worker'}]};
+    await replay({type: 'watching', siteId: SITE.id});
+    await setAppState('background');
+    await replay({type: 'standing', standing: aStanding({sites: [aNearbySite({mapId: SITE.id})]})});
+    expect(JSON.stringify(store.getState().map)).toContain(ana.userId);
+    await replay({type: 'standing', standing: aStanding({activeSiteId: null, sites: []})});
+    expect(JSON.stringify(store.getState().map)).not.toContain(ana.userId);
   });
 
   test('does not let a slow, older snapshot undo a mute', async () => {

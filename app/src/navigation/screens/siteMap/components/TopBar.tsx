@@ -1,11 +1,14 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {isInsider} from '@jobsite/core/map';
 import type {Site, SiteMap} from '@jobsite/core/protocol';
 import {AppText, Badge, IconButton} from 'src/components';
 import {SCREENS, SIZES} from 'src/constants';
 import {countOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
+import {useAppSelector} from 'src/redux';
+import {selectStanding} from 'src/redux/standingSlice';
 
 import {pendingCountOf} from '../helpers/sites';
 
@@ -23,6 +26,9 @@ function summaryOf({status, tokenBalance, onShiftCount}: Site): string {
 
 export default function TopBar({site, map, onMenu}: Props): ReactElement {
   const navigation = useAppNavigation();
+  const standing = useAppSelector(selectStanding);
+  // The server gives anyone else zeros, which are not true.
+  const insider = site && standing && isInsider(site, standing);
   const waiting = map ? pendingCountOf(map) : 0;
   return (
     <View style={styles.bar}>
@@ -31,7 +37,7 @@ export default function TopBar({site, map, onMenu}: Props): ReactElement {
         <AppText role="heading" variant="heading" numberOfLines={1}>
           {site?.name ?? 'Site'}
         </AppText>
-        {site && (
+        {site && insider && (
           <AppText testID="site-summary" variant="caption" numberOfLines={1}>
             {summaryOf(site)}
           </AppText>

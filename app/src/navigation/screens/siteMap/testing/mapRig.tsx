@@ -124,8 +124,9 @@ export function closeMap() {
 export const markerOf = (name: string) => screen.getByLabelText(new RegExp(`^${name},`));
 
 export function tapMarker(name: string) {
-  const {identifier: id, coordinate} = markerOf(name).props;
-  fireEvent(screen.getByTestId('google-map'), 'markerPress', {nativeEvent: {id, coordinate}});
+  const {identifier: id, coordinate, tappable} = markerOf(name).props;
+  const event = tappable ? 'markerPress' : 'press';
+  fireEvent(screen.getByTestId('google-map'), event, {nativeEvent: {id, coordinate}});
 }
 
 export const touchTalk = (event: 'Grant' | 'Release' | 'Terminate') =>
