@@ -7,16 +7,23 @@ export const SHORTEST_CUSHION_MS = 20;
 const LONGEST_CUSHION_MS = 240;
 /** A longer gap is a stall. No cushion would have hidden it, so it teaches nothing. */
 const STALL_MS = 500;
-/** The delay is reviewed after each stretch of this much audio. */
-const REVIEW_MS = 1000;
-const CUSHION_KEPT_PER_REVIEW = 0.9;
-const TOLERATED_SPARE_MS = 10;
+/** Nor does a gap this early in a call, while both ends start codecs and redraw their screens. */
+const WARM_UP_MS = 300;
+const REVIEW_MS_PER_CUSHION_MS = 25;
+const LONGEST_REVIEW_MS = 2000;
+const CUSHION_KEPT_PER_REVIEW = 0.8;
+const TOLERATED_SPARE_MS = 5;
 /** The speaker gets no more than this ahead, so that a backlog can still be hurried. */
 const FEED_AHEAD_MS = 200;
 
 /** How much audio to keep in hand on this link. It is learned across calls. */
 export class Cushion {
   ms = SHORTEST_CUSHION_MS;
+
+  /** How much audio to watch before cutting the delay. A rougher link gets a longer look. */
+  get reviewMs(): number {
+    return Math.min(this.ms * REVIEW_MS_PER_CUSHION_MS, LONGEST_REVIEW_MS);
+  }
 
   ranDry(gapMs: number): void {
     if (gapMs < STALL_MS) this.ms = Math.min(this.ms + gapMs / 2, LONGEST_CUSHION_MS);
@@ -129,7 +136,7 @@ export class JitterBuffer {
     if (this.dryAt === null) return;
 
     if (unfedMs === 0 && now > this.dryAt && this.aheadMs(now) === 0) {
-      this.cushion.ranDry(now - this.dryAt);
+      if (this.tape.position * PACKET_MS > WARM_UP_MS) this.cushion.ranDry(now - this.dryAt);
       this.dryAt = null;
       this.excessMs = 0;
       this.review = {audioMs: 0, leastInHandMs: Infinity};
@@ -140,7 +147,7 @@ export class JitterBuffer {
     const {review} = this;
     review.leastInHandMs = Math.min(review.leastInHandMs, this.aheadMs(now) + unfedMs);
     review.audioMs += arrivedMs;
-    if (review.audioMs < REVIEW_MS) return;
+    if (review.audioMs < this.cushion.reviewMs) return;
     this.cushion.heldUp();
     const spareMs = review.leastInHandMs - this.cushion.ms;
     this.excessMs = spareMs > TOLERATED_SPARE_MS ? spareMs : 0;

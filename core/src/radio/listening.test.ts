@@ -61,6 +61,13 @@ describe('the jitter buffer', () => {
     expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
   });
 
+  test('sheds a rough start within two seconds, and does not carry it into the next call', async () => {
+    const rig = onlineRig();
+    const {delays} = await receive(rig, 1, 100, index => (index === 2 ? 100 : 0));
+    expect(delays.at(-1)).toBe(SHORTEST_CUSHION_MS);
+    expect((await receive(rig, 2, 10, () => 0)).delays[0]).toBe(SHORTEST_CUSHION_MS);
+  });
+
   test('hurries less than it would take to run dry on steady jitter', async () => {
     const {gapCount} = await receive(onlineRig(), 1, 900, index => (index % 25 === 24 ? 130 : 0));
     expect(gapCount).toBe(1);
