@@ -149,3 +149,47 @@ test('in local mode a user at a desk walks into a fence and out again', async ({
   await press(page, /10\.1234/);
   await expect(standing).toContainText('outside every site');
 });
+
+test('a site whose reply is lost is made once when it is saved again', async ({
+  jobsite,
+  openApp,
+}) => {
+  const foreman = await jobsite.person('Dana');
+  const page = await openApp({as: foreman, at: jobsite.place});
+  await press(page, 'Create site');
+  await page.getByLabel('Site name').fill('Mill Road');
+  await press(page, 'Use my location');
+  await expect(page.getByTestId('pin-place')).toContainText(jobsite.place.lat.toFixed(5));
+  let isLost = true;
+  await page.route('**/sites', route =>
+    isLost && route.request().method() === 'POST'
+      ? route.fetch().then(() => route.abort())
+      : route.continue(),
+  );
+  await press(page, 'Save site');
+  await expect(page.getByRole('alert')).toContainText('did not answer');
+  isLost = false;
+  await press(page, 'Save site');
+  await expect(page.getByRole('heading', {name: 'Mill Road'})).toBeVisible();
+  expect((await foreman.api('listSites')).items).toHaveLength(1);
+});
+
+test("the browser's Back button goes back a screen, and asks before losing a form", async ({
+  jobsite,
+  openApp,
+}) => {
+  const foreman = await jobsite.person('Dana');
+  await jobsite.site(foreman, {name: 'Mill Road'});
+  const page = await openApp({as: foreman});
+  await page.getByTestId('site-row').click();
+  await openFromMap(page, 'Transmission log');
+  await expect(page.getByRole('heading', {name: 'Transmission log'})).toBeVisible();
+  await page.goBack();
+  await expect(page.getByTestId('talk')).toBeVisible();
+  await page.goBack();
+  await press(page, 'Create site');
+  await page.getByLabel('Site name').fill('Depot');
+  await page.goBack();
+  await press(page, 'Keep editing');
+  await expect(page.getByLabel('Site name')).toHaveValue('Depot');
+});

@@ -8,6 +8,7 @@ import {type RootState, useAppSelector} from 'src/redux';
 import MainNavigator from './MainNavigator';
 import SetupNavigator from './SetupNavigator';
 import SignInNavigator from './SignInNavigator';
+import {LINKING} from './linking';
 import {THEME} from './options';
 
 // Off by default on the web, which leaves a hidden tab's buttons in reach of the keyboard.
@@ -25,7 +26,7 @@ export default function AppNavigation(): ReactElement {
   const Navigator = NAVIGATORS[useAppSelector(selectStage)];
   useServerInfo();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{enabled: false}}>
+    <NavigationContainer theme={THEME} documentTitle={{enabled: false}} linking={LINKING}>
       <Navigator />
     </NavigationContainer>
   );

@@ -60,6 +60,13 @@ export type SiteInput = z.infer<typeof siteInput>;
 export const sitePatch = siteFields.extend({status: siteStatus}).partial();
 export type SitePatch = z.infer<typeof sitePatch>;
 
+const creation = {
+  newId: id
+    .optional()
+    .describe('The id to give it, so that repeating the call makes no second one'),
+};
+export const newSiteInput = siteInput.safeExtend(creation);
+
 export const userIdsInput = z.object({userIds: ids});
 
 export const groupInput = z.object({
@@ -68,6 +75,8 @@ export const groupInput = z.object({
   memberIds: ids,
 });
 export type GroupInput = z.infer<typeof groupInput>;
+
+export const newGroupInput = groupInput.extend(creation);
 
 export const receiptInput = z.object({store, receipt: z.string().min(1).max(LIMITS.receiptLength)});
 export type ReceiptInput = z.infer<typeof receiptInput>;

@@ -89,7 +89,7 @@ export const routes = {
   createSite: {
     call: 'POST /sites',
     summary: 'Create a site',
-    body: input.siteInput,
+    body: input.newSiteInput,
     reply: record.site,
   },
   listSites: {call: 'GET /sites', summary: 'My sites', reply: listOf(record.site)},
@@ -123,7 +123,7 @@ export const routes = {
   createGroup: {
     call: 'POST /sites/:id/groups',
     summary: 'Create a group',
-    body: input.groupInput,
+    body: input.newGroupInput,
     reply: record.group,
   },
   updateGroup: {

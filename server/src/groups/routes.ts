@@ -45,14 +45,16 @@ export function groupRoutes({
       return wholeList(groupsFor(live.state, mapIdOf(site), userId, access));
     },
 
-    createGroup: ({userId, id, body}) =>
+    createGroup: ({userId, id, body: {newId = randomUUID(), ...body}}) =>
       live.change(draft => {
         const mapId = mapIdOf(ownedSite(draft.state, userId, id));
+        if (draft.state.groups.get(newId))
+          return save(draft, ownedGroup(draft, userId, newId), body);
         if (draft.state.groupsOnMap.get(mapId).length >= LIMITS.groupsPerSite) {
           const message = `A site can have ${LIMITS.groupsPerSite} groups. Delete one first.`;
           throw new ApiError(409, 'too_many_groups', message);
         }
-        return save(draft, {id: randomUUID(), ownerId: userId, siteId: id, mapId}, body);
+        return save(draft, {id: newId, ownerId: userId, siteId: id, mapId}, body);
       }),
 
     updateGroup: ({userId, id, body}) =>

@@ -1,7 +1,13 @@
 import timeZoneAt from '@photostructure/tz-lookup';
 import {randomUUID} from 'node:crypto';
 
-import {LIMITS, type SiteInput, type SitePatch, siteInput} from '@jobsite/core/protocol';
+import {
+  type BodyOf,
+  LIMITS,
+  type SiteInput,
+  type SitePatch,
+  siteInput,
+} from '@jobsite/core/protocol';
 import {EMPTY_SEAT, settle} from '@jobsite/core/rules';
 
 import {ApiError} from '../http/apiError';
@@ -43,11 +49,20 @@ function settingsOf(
   };
 }
 
-export function createSite(draft: Draft, ownerId: string, input: SiteInput): string {
+/** Repeated with the same `newId`, it edits the site that the first call made. */
+export function createSite(
+  draft: Draft,
+  ownerId: string,
+  {newId: id = randomUUID(), ...input}: BodyOf<'createSite'>,
+): string {
   callerIn(draft, ownerId);
+  if (draft.state.sites.get(id)) {
+    updateSite(draft, ownerId, id, input);
+    return id;
+  }
   checkRoom(draft.state, ownerId, input.parentSiteId);
-  const {id} = draft.put('sites', {
-    id: randomUUID(),
+  draft.put('sites', {
+    id,
     ownerId,
     ...settingsOf(input),
     status: 'live',

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 
 import {LIMITS} from '@jobsite/core/protocol';
@@ -34,6 +35,24 @@ test('a bad site is refused with its cause, and nothing is stored', async () => 
   await expect(edit({name: 'New', radiusM: 500})).rejects.toThrow('An Off Site allows');
   await expect(edit({type: 'main'})).rejects.toThrow('are fixed');
   expect((await foreman.api('listSites')).items).toMatchObject([{id: site.id}, {name: 'Gate'}]);
+});
+
+test('a site or group created twice with one id is made once, and only by its owner', async () => {
+  const {jobsite} = await testServer();
+  const [foreman, stranger] = [await jobsite.person(), await jobsite.person()];
+  const fields = {newId: randomUUID(), tokens: 0};
+  await jobsite.site(foreman, fields);
+  const {id} = await jobsite.site(foreman, {...fields, name: 'Second try'});
+  await expect(jobsite.site(stranger, fields)).rejects.toMatchObject({status: 404});
+  expect((await foreman.api('listSites')).items).toMatchObject([{id, name: 'Second try'}]);
+
+  const body = {newId: randomUUID(), name: 'Roofing', colour: '#336699', memberIds: []};
+  for (const _ of [1, 2]) await foreman.api('createGroup', {id, body});
+  const own = await jobsite.site(stranger, {tokens: 0});
+  await expect(stranger.api('createGroup', {id: own.id, body})).rejects.toMatchObject({
+    status: 404,
+  });
+  expect((await foreman.api('listGroups', {id})).items).toMatchObject([{id: body.newId}]);
 });
 
 test('an edit changes only what it names, and the time zone follows the pin', async () => {

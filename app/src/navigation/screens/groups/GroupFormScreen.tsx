@@ -1,5 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {type ReactElement, useState} from 'react';
+import {v4 as uuid} from 'uuid';
 
 import type {GroupInput} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
@@ -19,6 +20,7 @@ export default function GroupFormScreen({route}: ScreenProps<'GroupForm'>): Reac
   // The form starts from the map as it first was, so that news never rewrites what is being typed.
   const [map, setMap] = useState(live.map);
   if (!map && live.map) setMap(live.map);
+  const [newId] = useState(uuid);
   const crew = queries.useMembersQuery(map?.sites.map(site => site.id) ?? skipToken);
 
   if (!map || !crew.data) {
@@ -36,7 +38,9 @@ export default function GroupFormScreen({route}: ScreenProps<'GroupForm'>): Reac
 
   const group = map.groups.find(({id}) => id === groupId);
   const save = (body: GroupInput): Promise<unknown> =>
-    group ? api('updateGroup', {id: group.id, body}) : api('createGroup', {id: map.mapId, body});
+    group
+      ? api('updateGroup', {id: group.id, body})
+      : api('createGroup', {id: map.mapId, body: {...body, newId}});
 
   return (
     <GroupForm

@@ -1,5 +1,7 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
 import {type UseFormReturn, useForm} from 'react-hook-form';
+import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
 
 import {type Site, type SiteType, siteInput} from '@jobsite/core/protocol';
@@ -48,6 +50,7 @@ export function useSiteForm(
 ): SiteForm {
   const dispatch = useAppDispatch();
   const moveTokens = useMoveTokens();
+  const [newId] = useState(uuid);
   const pool = queries.useWalletQuery().data?.pool;
   const form = useForm({
     resolver: zodResolver(siteForm),
@@ -63,7 +66,9 @@ export function useSiteForm(
     if (tokens && tokens > (pool ?? 0)) {
       return form.setError('tokens', {message: `Your pool has only ${pool}`}, {shouldFocus: true});
     }
-    const saved = await (site ? api('updateSite', {id: site.id, body}) : api('createSite', {body}));
+    const saved = await (site
+      ? api('updateSite', {id: site.id, body})
+      : api('createSite', {body: {...body, newId}}));
     dispatch(siteReceived(saved));
     // The site exists now, so a failed move must not invite saving it again.
     if (tokens) {
