@@ -108,6 +108,7 @@ describe('pins', () => {
     expect(draw({...PLAIN, selection: {[second!]: ''}, talkerId: third!})[0]!.look).toEqual({
       kind: 'cluster',
       count: 3,
+      names: null,
       pendingCount: 1,
       targetedCount: 1,
       talking: true,

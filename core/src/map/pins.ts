@@ -3,7 +3,7 @@ import {METRES_PER_DEGREE, type Point} from '../rules';
 import {type Viewport, metresPerPixel} from './camera';
 import {type Cluster, Clusterer} from './clusters';
 import type {Positions} from './positions';
-import type {Person} from './roster';
+import {type Person, firstName} from './roster';
 
 /** Why someone would not hear a call, if they would not. */
 export type Hindrance = 'pending' | 'muted' | 'off_channel' | 'unreachable';
@@ -21,6 +21,8 @@ export interface PersonLook extends Pick<Person, 'displayName' | 'photoUrl' | 't
 export interface ClusterLook {
   kind: 'cluster';
   count: number;
+  /** First names, for a pair only. */
+  names: string | null;
   pendingCount: number;
   /** Selected, or in the chosen group or Off Site. */
   targetedCount: number;
@@ -72,7 +74,9 @@ function clusterLook({people, spot}: Cluster, highlights: Highlights, now: numbe
     if (userId in selection || includedIds.has(userId)) targetedCount += 1;
     if (userId === talkerId) talking = true;
   }
-  return {kind: 'cluster', count: people.length, pendingCount, targetedCount, talking};
+  const names =
+    people.length === 2 ? people.map(each => firstName(each.displayName)).join(', ') : null;
+  return {kind: 'cluster', count: people.length, names, pendingCount, targetedCount, talking};
 }
 
 export const isSameLook = (a: PinLook, b: PinLook): boolean =>

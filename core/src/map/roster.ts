@@ -6,6 +6,8 @@ export interface Person extends Member {
   memberships: Member[];
 }
 
+export const firstName = (name: string): string => name.split(' ')[0]!;
+
 const isListed = ({state}: Member): boolean => state === 'pending' || state === 'approved';
 
 function upsert<Item extends Site | Group>(items: Item[], item: Item): Item[] {

@@ -1,5 +1,6 @@
 import type {Member, SiteMap, Target} from '../protocol';
 import {type MapSite, audienceOf} from '../rules';
+import {firstName} from './roster';
 
 /** A group or an Off Site. Its name is kept, to be shown even after it is deleted. */
 export interface Chosen {
@@ -43,8 +44,6 @@ export interface Audience {
 
 /** Past this, two names say less than the count does. */
 const MOST_NAMED = 9;
-
-const firstName = (name: string): string => name.split(' ')[0]!;
 
 function listOfNames(names: string[]): string {
   if (names.length === 1) return names[0]!;

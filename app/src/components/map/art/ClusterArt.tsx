@@ -16,7 +16,7 @@ const TIERS = [
 ];
 
 export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {
-  const {count, pendingCount, targetedCount, talking} = look;
+  const {count, names, pendingCount, targetedCount, talking} = look;
   const {radius, ground} = TIERS.find(({from}) => count >= from)!;
   const whole = targetedCount === count;
   const part = targetedCount > 0 && !whole;
@@ -45,6 +45,7 @@ export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {
           fontSize={9.5}
           textAnchor="middle">{`of ${count}`}</Text>
       )}
+      {names && <Label text={names} y={30} ground={whole ? COLORS.black : COLORS.white} />}
       {targetedCount > 0 && <Mark name="selected" x={19} y={-18} />}
       {pendingCount > 0 && <Label text={`! ${pendingCount}`} x={-17} y={-20} ground={COLORS.red} />}
       {talking && <Mark name="talking" x={23} y={8} />}

@@ -22,7 +22,7 @@ export default function Label({
   text,
   x = 0,
   y,
-  maxWidth = 74,
+  maxWidth = 86,
   ground = COLORS.white,
   ink = ground === COLORS.white ? COLORS.black : COLORS.white,
 }: Props): ReactElement {

@@ -1,7 +1,7 @@
 import {type ReactElement, useId} from 'react';
 import {Circle, ClipPath, Defs, G, Image, Text} from 'react-native-svg';
 
-import type {PersonLook} from '@jobsite/core/map';
+import {type PersonLook, firstName} from '@jobsite/core/map';
 import {photoUri} from 'src/apis';
 import {COLORS, FONTS, tradeColour} from 'src/constants';
 import {initialsOf} from 'src/helpers/text';
@@ -68,7 +68,7 @@ export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
       </G>
 
       <Label
-        text={displayName.split(' ')[0] || 'No name'}
+        text={firstName(displayName) || 'No name'}
         y={30}
         ground={talking ? COLORS.green : targeted ? COLORS.black : COLORS.white}
       />

@@ -4,7 +4,7 @@ import type {PinLook, Size, XY} from '@jobsite/core/map';
 export type Frame = Size & XY;
 
 export const LABEL_SIZE = 11;
-const CONTACT: Frame = {width: 76, height: 80, x: 38, y: 33};
+const CONTACT: Frame = {width: 88, height: 80, x: 44, y: 33};
 
 /** Inter's widths, near enough to size a label without measuring it. */
 export function textWidth(text: string, fontSize: number): number {

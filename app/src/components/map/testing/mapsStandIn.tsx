@@ -12,7 +12,7 @@ export default class MapView extends Component<MapViewProps> {
     (this.props.onRegionChangeComplete as () => void)();
   }
 
-  render() {
+  override render() {
     return <View {...this.props} testID="google-map" />;
   }
 }
@@ -22,7 +22,7 @@ export const glides = jest.fn();
 export class Marker extends Component<MapMarkerProps> {
   animateMarkerToCoordinate = glides;
 
-  render() {
+  override render() {
     return <View {...(this.props as ViewProps)} testID="marker" />;
   }
 }

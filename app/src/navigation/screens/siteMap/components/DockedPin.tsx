@@ -11,7 +11,7 @@ interface Props {
   onLongPress: () => void;
 }
 
-export const DOCKED_WIDTH = 64;
+export const DOCKED_WIDTH = 72;
 
 export default function DockedPin({look, ...touch}: Props): ReactElement {
   return (
