@@ -16,10 +16,10 @@ export const PALETTE = {
 export const TRADES = [
   {name: 'Electrical', pattern: /electri|spark/i, colour: PALETTE.Ochre},
   {name: 'Plumbing', pattern: /plumb|pipe/i, colour: PALETTE.Blue},
-  {name: 'Framing', pattern: /fram|carpent/i, colour: PALETTE.Brown},
+  {name: 'Framing', pattern: /fram|carpent/i, colour: PALETTE.Teal},
   {name: 'Drywall', pattern: /dry ?wall|plaster/i, colour: PALETTE.Violet},
   {name: 'Roofing', pattern: /roof/i, colour: PALETTE.Green},
-  {name: 'Concrete', pattern: /concret|mason/i, colour: PALETTE.Teal},
+  {name: 'Concrete', pattern: /concret|mason/i, colour: PALETTE.Brown},
   {name: 'Traffic', pattern: /traffic|flag|spotter/i, colour: PALETTE.Olive},
   {name: 'General', pattern: /general|labou?r/i, colour: PALETTE.Navy},
 ] as const;

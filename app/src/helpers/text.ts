@@ -3,7 +3,11 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString()} ${count === 1 ? one : many}`;
 }
 
+/** A note in brackets after a name, such as a firm, gives no initial. */
 export function initialsOf(name: string): string {
-  const letters = name.split(/\s+/).flatMap(word => /[\p{L}\p{N}]/u.exec(word) ?? []);
+  const letters = name
+    .replace(/\s\(.*\)$/, '')
+    .split(/\s+/)
+    .flatMap(word => /[\p{L}\p{N}]/u.exec(word) ?? []);
   return (letters.length > 1 ? `${letters[0]}${letters.at(-1)}` : (letters[0] ?? '')).toUpperCase();
 }
