@@ -21,7 +21,7 @@ export default defineConfig(
       '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],
       '@typescript-eslint/no-unused-vars': [
         'error',
-        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+        {argsIgnorePattern: '^_', varsIgnorePattern: '^_', ignoreRestSiblings: true},
       ],
     },
   },
