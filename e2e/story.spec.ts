@@ -104,7 +104,7 @@ test.describe('the demo site', () => {
     const user = await openRadio(openApp, {});
     await press(user.page, 'Try the demo site');
     await readyToTalk(user);
-    await pinOf(user.page, 'Radio-check').click();
+    await pinOf(user.page, 'Echo').click();
     await holdButton(user.page);
     await speakFor(user, 5000);
     await releaseAndHear(user, user);

@@ -5,7 +5,7 @@ export const DEMO_CONTACT = 'foreman@example.com';
 export const TRADE_COLOURS = {
   Electrical: '#946200',
   Plumbing: '#1560C4',
-  Framing: '#74502F',
+  Framing: '#08737F',
   Drywall: '#6842C2',
 } as const;
 
@@ -22,10 +22,10 @@ export interface Character {
 /** Nobody here is real, and each name says so. The posts keep their pins apart on a phone. */
 // prettier-ignore
 export const CAST: Character[] = [
-  {name: 'Radio-check (sim)', trade: 'Plays your call back', part: 'echo', post: [0, 0]},
+  {name: 'Echo (sim)', trade: 'Radio check: plays you back', part: 'echo', post: [0, 0]},
   {name: 'Ana (sim)', trade: 'Electrical', part: 'worker', post: [0.74, -0.26], look: {skin: '#C68642', hat: '#FACC15', sky: '#DBE1FF'}},
   {name: 'Dev (sim)', trade: 'Electrical', part: 'worker', post: [0.74, 0.28], look: {skin: '#8D5524', hat: '#FFFFFF', sky: '#A5B4FC', beard: '#1F1A17'}},
-  {name: 'Kim (sim)', trade: 'Electrical', part: 'worker', post: [0.38, 0.02]},
+  {name: 'Kim (sim)', trade: 'Electrical', part: 'worker', post: [0.44, 0.02]},
   {name: 'Luis (sim)', trade: 'Plumbing', part: 'worker', post: [0.34, 0.66], look: {skin: '#E0AC69', hat: '#2563EB', sky: '#FCF2E3', beard: '#3B2A20'}},
   {name: 'Bea (sim)', trade: 'Plumbing', part: 'worker', post: [-0.1, 0.76], look: {skin: '#F1C27D', hat: '#16A34A', sky: '#F6EDFF'}},
   {name: 'Omar (sim)', trade: 'Framing', part: 'worker', post: [0.34, -0.66], look: {skin: '#A86B3C', hat: '#F97316', sky: '#D1FAE5', beard: '#1F1A17'}},

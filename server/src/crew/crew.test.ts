@@ -55,7 +55,7 @@ describe('the simulated crew', () => {
     await expect.poll(() => hex(played)).toEqual(hex(said));
     await expect
       .poll(() => radio.state.recentCalls)
-      .toMatchObject([{speaker: {name: 'Radio-check (sim)'}, targetKind: 'user'}]);
+      .toMatchObject([{speaker: {name: 'Echo (sim)'}, targetKind: 'user'}]);
   });
 
   test("on a second start keeps its people and the user's decisions, and tops the site up", async () => {
