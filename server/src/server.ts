@@ -20,6 +20,7 @@ import {placeRoutes} from './places/routes';
 import {presenceRoutes} from './presence/routes';
 import {logRoutes} from './radio/log';
 import {startRealtime} from './realtime';
+import {mapRoute} from './roster/mapRoute';
 import type {Services} from './services';
 import type {Settings} from './settings';
 import {siteRoutes} from './sites/routes';
@@ -66,6 +67,7 @@ export async function startServer(
       ...healthRoutes(services),
       ...presenceRoutes(services),
       ...siteRoutes(services, realtime.scene),
+      ...mapRoute(realtime.scene),
       ...groupRoutes(services),
       ...logRoutes(services),
       ...walletRoutes(services),

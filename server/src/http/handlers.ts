@@ -1,4 +1,5 @@
 import type {FastifyReply, FastifyRequest} from 'fastify';
+import type {Readable} from 'node:stream';
 
 import type {BodyOf, QueryOf, ReplyOf, RouteName, Routes} from '@jobsite/core/protocol';
 
@@ -17,9 +18,11 @@ export type Call<Name extends RouteName> = {
   reply: FastifyReply;
 } & (Routes[Name] extends {open: true} ? unknown : Caller);
 
+type Bytes = Buffer | Readable;
+
 /** Returning nothing sends a 204. Bytes go out as they are, with the type set on `reply`. */
 export type Handler<Name extends RouteName> = (
   call: Call<Name>,
-) => ReplyOf<Name> | Buffer | Promise<ReplyOf<Name> | Buffer>;
+) => ReplyOf<Name> | Bytes | Promise<ReplyOf<Name> | Bytes>;
 
 export type Handlers<Names extends RouteName = RouteName> = {[Name in Names]: Handler<Name>};

@@ -39,7 +39,8 @@ export class Air {
     private readonly services: Services,
     private readonly switchboard: Switchboard,
   ) {
-    const {broker, live, every} = services;
+    const {broker, live, every, onClose} = services;
+    onClose(() => this.calls.forEach(call => call.cancelExpiry?.()));
     every(CHECK_MS, 'abandoned calls', () => this.endAbandoned());
     broker.on('call_start', start => this.begin(start));
     broker.on('call_audio', audio => this.carry(audio));
@@ -157,7 +158,9 @@ export class Air {
     for (const connection of call.bystanders) connection.write(ending);
     call.listeners.clear();
     call.bystanders.clear();
-    this.services.clock.after(CATCH_UP_MS, () => this.calls.delete(call.start.callId));
+    call.cancelExpiry = this.services.clock.after(CATCH_UP_MS, () =>
+      this.calls.delete(call.start.callId),
+    );
   }
 
   /** Ends the call for one socket. */

@@ -1,8 +1,9 @@
 import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
+import type {Cancel} from '@jobsite/core/radio';
 
 import type {CallStart} from '../broker/broker';
 import type {Connection} from '../socket/connection';
-import {type Frame, binaryFrame, eventFrame} from '../socket/frames';
+import {type Frame, binaryFrame, eventFrame, joined} from '../socket/frames';
 import {chunksOf} from '../storage/storage';
 
 /** One second of speech a message. */
@@ -33,10 +34,17 @@ export class Call {
   isOver = false;
   /** How many packets the listeners have been sent. */
   sentCount = 0;
+  /** Stops the timer that ends catch-up, which would keep a closing process alive. */
+  cancelExpiry: Cancel | undefined;
 
   private readonly packets: Uint8Array[] = [];
   private groupTimer: NodeJS.Timeout | undefined;
   private flushQueued = false;
+  /**
+   * A message's writes are followed by as long a rest. Node accepts one connection a turn of its
+   * loop, so a call that filled every turn would lock out the phones that are trying to join.
+   */
+  private restsUntil = 0;
 
   constructor(
     readonly start: CallStart,
@@ -60,7 +68,8 @@ export class Call {
   add(packets: Uint8Array[]): void {
     this.packets.push(...packets);
     const group = this.fixedPacketsPerMessage ?? packetsPerMessage(this.listeners.size);
-    if (this.packets.length - this.sentCount < group) {
+    const isFull = this.packets.length - this.sentCount >= group;
+    if (!isFull || performance.now() < this.restsUntil) {
       this.groupTimer ??= setTimeout(this.flush, (group - 1) * PACKET_MS + GROUP_SLACK_MS);
     } else if (!this.flushQueued) {
       // Whatever else has already arrived joins this message, so a busy node falls no further behind.
@@ -73,9 +82,12 @@ export class Call {
     clearTimeout(this.groupTimer);
     this.groupTimer = undefined;
     this.flushQueued = false;
-    const frames = this.audioFrames(this.sentCount, this.packets.length);
+    if (this.sentCount === this.packets.length) return;
+    const startedAt = performance.now();
+    const frame = joined(this.audioFrames(this.sentCount, this.packets.length));
     this.sentCount = this.packets.length;
-    for (const frame of frames) for (const listener of this.listeners) listener.write(frame);
+    for (const listener of this.listeners) listener.writeVoice(frame);
+    if (this.fixedPacketsPerMessage === null) this.restsUntil = 2 * performance.now() - startedAt;
   };
 
   /** The packets from `from` up to `to`, framed. */

@@ -6,14 +6,14 @@ import {type Scene, memberView, siteView} from '../sites/views';
 import {type Frame, eventFrame} from '../socket/frames';
 import {chunksOf} from '../storage/storage';
 import type {GroupRow, MembershipRow} from '../storage/tables';
+import {getOrSet} from './getOrSet';
 
 /** About one TLS record of JSON. */
 const MEMBERS_PER_FRAME = 32;
 
-function getOrSet<Key, Value>(cache: Map<Key, Value>, key: Key, make: () => Value): Value {
-  if (!cache.has(key)) cache.set(key, make());
-  return cache.get(key)!;
-}
+const mapOfRoster = new WeakMap<Frame, string>();
+export const isRosterOf = (frame: Frame, mapId: string): boolean =>
+  mapOfRoster.get(frame) === mapId;
 
 /** What has changed on one map since its last bulletin. Each frame is built once per audience. */
 export class MapNews {
@@ -50,12 +50,14 @@ export class MapNews {
 
   /** Everyone's changes, for someone who may see the roster. */
   rosterFrames(scene: Scene, access: Access): Frame[] {
-    return this.cached(`roster ${access}`, () =>
+    return getOrSet(this.frames, `roster ${access}`, () =>
       [...this.members].flatMap(([siteId, users]) => {
         const userIds = [...users.keys()].filter(userId => users.get(userId));
-        return [...chunksOf(userIds, MEMBERS_PER_FRAME)].map(ids =>
-          memberUpdate(scene, siteId, ids, access),
-        );
+        return [...chunksOf(userIds, MEMBERS_PER_FRAME)].map(ids => {
+          const frame = eventFrame(memberUpdate(scene, siteId, ids, access));
+          mapOfRoster.set(frame, this.mapId);
+          return frame;
+        });
       }),
     );
   }

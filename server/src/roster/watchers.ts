@@ -6,6 +6,7 @@ import {type Access, accessTo, knownSite} from '../sites/access';
 import type {Connection} from '../socket/connection';
 import {eventFrame} from '../socket/frames';
 import type {Switchboard} from '../socket/switchboard';
+import {isRosterOf} from './mapNews';
 
 interface Watch {
   siteId: string;
@@ -39,7 +40,11 @@ export class Watchers {
     this.set(connection, null);
     if (siteId === null) return;
     const {site, access} = knownSite(live.state, connection.userId, siteId, clock.now());
-    this.set(connection, {siteId, mapId: mapIdOf(site), access});
+    const mapId = mapIdOf(site);
+    // The phone is about to fetch the map, so `watching` need not wait behind older news of it.
+    // A foreman's phone also uses that news to tell them who is waiting.
+    if (access !== 'foreman') connection.unqueue(frame => isRosterOf(frame, mapId));
+    this.set(connection, {siteId, mapId, access});
   }
 
   /** Whether the socket wants other people's roster changes on this map. */

@@ -1,7 +1,6 @@
-import type {BodyOf, Site, SiteMap} from '@jobsite/core/protocol';
-import {type Decision, applyDecision, isCurrent, isOpen, mapIdOf} from '@jobsite/core/rules';
+import type {BodyOf, Site} from '@jobsite/core/protocol';
+import {type Decision, applyDecision, isCurrent, isOpen} from '@jobsite/core/rules';
 
-import {groupsFor} from '../groups/groups';
 import type {Caller, Handlers} from '../http/handlers';
 import {wholeList} from '../http/paging';
 import {applyRule} from '../presence/people';
@@ -11,7 +10,7 @@ import {createSite, updateSite} from './editing';
 import {type Scene, membersFor, siteView} from './views';
 
 type UserIds = BodyOf<'approveMembers'>;
-type SiteRoute = 'createSite' | 'listSites' | 'getSite' | 'updateSite' | 'getMap' | 'listMembers';
+type SiteRoute = 'createSite' | 'listSites' | 'getSite' | 'updateSite' | 'listMembers';
 
 export function siteRoutes(
   {live}: Services,
@@ -69,26 +68,6 @@ export function siteRoutes(
     async updateSite({userId, id, body}) {
       await live.change(draft => updateSite(draft, userId, id, body));
       return siteFor(userId, id);
-    },
-
-    getMap({userId, id}): SiteMap {
-      const {site, access} = knownSite(state, userId, id, scene().now);
-      const mapId = mapIdOf(site);
-      const outsider = access === 'outsider';
-      const sites = outsider
-        ? [site]
-        : state.sitesOnMap
-            .get(mapId)
-            .filter(other => other.status !== 'archived' || other === site);
-      const rows = outsider
-        ? [state.membership(id, userId)!].filter(isOpen)
-        : state.presentOnMap.get(mapId);
-      return {
-        mapId,
-        sites: sites.map(each => siteView(state, each, access)),
-        members: membersFor(scene(), rows, userId, access),
-        groups: groupsFor(state, mapId, userId, access),
-      };
     },
 
     listMembers({userId, id}) {

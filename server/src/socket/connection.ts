@@ -4,7 +4,7 @@ import {WebSocket} from 'ws';
 import {CLOSE, type ServerEvent} from '@jobsite/core/protocol';
 
 import type {Caller} from '../http/handlers';
-import {type Frame, eventFrame} from './frames';
+import {type Frame, eventFrame, joined} from './frames';
 import type {Pacer} from './pacer';
 
 /** More than a whole call. A phone this far behind does better to reconnect and catch up. */
@@ -13,10 +13,12 @@ const MAX_UNSENT_BYTES = 1024 * 1024;
 const MAX_BULK_BYTES = 8 * 1024 * 1024;
 /** One TLS record. Voice never waits behind more bulk than this. */
 const BULK_TURN_BYTES = 16 * 1024;
+/** A second of a full site's moves. It adds little to a write that is being made anyway. */
+const RIDE_BYTES = 4 * 1024;
 
 /**
  * One phone's socket, with two lanes. Voice and floor events are written at once. The roster and
- * positions queue as bulk, in order, and go out when the pacer gives this socket a turn.
+ * positions queue as bulk, in order, and go out with voice or when the pacer gives it a turn.
  */
 export class Connection implements Caller {
   readonly userId: string;
@@ -44,6 +46,14 @@ export class Connection implements Caller {
     else this.stream.write(frame);
   }
 
+  /** A write costs far more than its bytes do, so a short queue of bulk rides along. */
+  writeVoice(frame: Frame): void {
+    const {bulkBytes} = this;
+    if (bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.write(frame);
+    this.bulkBytes = 0;
+    this.write(joined([frame, ...this.bulk.splice(0)]));
+  }
+
   send(event: ServerEvent): void {
     this.write(eventFrame(event));
   }
@@ -56,6 +66,11 @@ export class Connection implements Caller {
     else this.pacer.request(this);
   }
 
+  unqueue(isStale: (frame: Frame) => boolean): void {
+    this.bulk = this.bulk.filter(frame => !isStale(frame));
+    this.bulkBytes = this.bulk.reduce((sum, {length}) => sum + length, 0);
+  }
+
   /** Writes one turn's bulk. Returns whether more is waiting. */
   takeTurn(): boolean {
     if (!this.isOpen) this.bulk = [];
@@ -63,10 +78,13 @@ export class Connection implements Caller {
     if (this.stream.writableLength > 0) return true;
     let count = 0;
     let bytes = 0;
-    while (count < this.bulk.length && bytes < BULK_TURN_BYTES) bytes += this.bulk[count++]!.length;
-    const frames = this.bulk.splice(0, count);
+    for (const {length} of this.bulk) {
+      if (count > 0 && bytes + length > BULK_TURN_BYTES) break;
+      count += 1;
+      bytes += length;
+    }
     this.bulkBytes -= bytes;
-    this.write(count === 1 ? frames[0]! : Buffer.concat(frames, bytes));
+    this.write(joined(this.bulk.splice(0, count)));
     return this.bulk.length > 0;
   }
 

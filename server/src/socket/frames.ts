@@ -21,3 +21,15 @@ export const eventFrame = (event: ServerEvent): Frame =>
   frame(Buffer.from(JSON.stringify(event)), TEXT);
 
 export const binaryFrame = (bytes: Uint8Array): Frame => frame(bytes, BINARY);
+
+let lastJoin: {parts: Frame[]; whole: Frame} | undefined;
+
+/** Several frames for one write. One socket after another asks for the same, so the last is kept. */
+export function joined(parts: Frame[]): Frame {
+  if (parts.length === 1) return parts[0]!;
+  const known = lastJoin?.parts;
+  if (known?.length !== parts.length || parts.some((part, at) => part !== known[at])) {
+    lastJoin = {parts, whole: Buffer.concat(parts)};
+  }
+  return lastJoin!.whole;
+}

@@ -1,4 +1,6 @@
 const TICK_MS = 4;
+/** While queues outlast their turns, as a large roster's do at shift start. */
+const BACKLOG_TICK_MS = 1;
 /** 4,000 writes a second: twice what a 2,000-person map needs, in slices of under a millisecond. */
 const TURNS_PER_TICK = 16;
 
@@ -29,6 +31,7 @@ export class Pacer {
     }
     for (const taker of unfinished) this.waiting.add(taker);
     this.running = this.waiting.size > 0;
-    if (this.running) setTimeout(this.tick, TICK_MS).unref();
+    const pauseMs = unfinished.length > 0 ? BACKLOG_TICK_MS : TICK_MS;
+    if (this.running) setTimeout(this.tick, pauseMs).unref();
   };
 }

@@ -1,0 +1,92 @@
+import {Readable} from 'node:stream';
+import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promises';
+
+import {SECOND_MS, type SiteMap} from '@jobsite/core/protocol';
+import {isOpen, mapIdOf} from '@jobsite/core/rules';
+
+import {groupsFor} from '../groups/groups';
+import type {Handlers} from '../http/handlers';
+import {type Access, knownSite} from '../sites/access';
+import {type Scene, membersFor, siteView} from '../sites/views';
+import type {SiteRow} from '../storage/tables';
+import {getOrSet} from './getOrSet';
+import {SharedJson} from './sharedJson';
+
+/** A round is followed by a pause this many times as long, so drawing takes a tenth of the loop. */
+const PAUSE_FACTOR = 9;
+/** A larger map ends its connection: a whole crew's idle ones would double the server's memory. */
+const KEEP_ALIVE_PIECES = 3;
+
+function mapView(
+  scene: Scene,
+  site: SiteRow,
+  userId: string,
+  access: Access,
+): Omit<SiteMap, 'groups'> {
+  const {state} = scene;
+  const mapId = mapIdOf(site);
+  const outsider = access === 'outsider';
+  const sites = outsider
+    ? [site]
+    : state.sitesOnMap.get(mapId).filter(other => other.status !== 'archived' || other === site);
+  const rows = outsider
+    ? [state.membership(site.id, userId)!].filter(isOpen)
+    : state.presentOnMap.get(mapId);
+  return {
+    mapId,
+    sites: sites.map(each => siteView(state, each, access)),
+    members: membersFor(scene, rows, userId, access),
+  };
+}
+
+/**
+ * At shift start, a whole crew asks for one map. The requests that wait together share one drawing
+ * of it. None is served a drawing made before it arrived, so a watcher misses nothing.
+ */
+export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
+  /** By map, its next round. A round holds that moment's drawings, by who may be sent them. */
+  const nextRounds = new Map<string, Promise<Map<string, SharedJson>>>();
+  const pauses = new Map<string, Promise<unknown>>();
+  let lastReply: Promise<unknown> = Promise.resolve();
+
+  async function openRound(mapId: string): Promise<Map<string, SharedJson>> {
+    await pauses.get(mapId);
+    nextRounds.delete(mapId);
+    const startedAt = performance.now();
+    const pause = async (): Promise<void> => {
+      await nextTurn();
+      await sleep(Math.min(SECOND_MS, (performance.now() - startedAt) * PAUSE_FACTOR));
+      pauses.delete(mapId);
+    };
+    pauses.set(mapId, pause());
+    return new Map();
+  }
+
+  return {
+    async getMap({userId, id, request, reply}) {
+      const {state} = scene();
+      const mapId = mapIdOf(knownSite(state, userId, id, scene().now).site);
+      const round = await getOrSet(nextRounds, mapId, () => openRound(mapId));
+
+      // The right to see it is judged now, at the moment that is drawn.
+      const {site, access} = knownSite(state, userId, id, scene().now);
+      const audience = `${id} ${access === 'outsider' ? userId : access}`;
+      const map = getOrSet(
+        round,
+        audience,
+        () => new SharedJson(mapView(scene(), site, userId, access)),
+      );
+      const own = {groups: groupsFor(state, mapId, userId, access)};
+
+      const wantsGzip = request.headers['accept-encoding']?.includes('gzip');
+      const finish = wantsGzip ? await map.gzipped() : map.plain;
+      // One reply a turn of the event loop, so that voice goes out between them.
+      await (lastReply = lastReply.then(() => nextTurn()));
+      reply.type('application/json; charset=utf-8').header('Vary', 'Accept-Encoding');
+      if (wantsGzip) reply.header('Content-Encoding', 'gzip');
+      const pieces = finish(own);
+      if (pieces.length > KEEP_ALIVE_PIECES) reply.header('Connection', 'close');
+      return Readable.from(pieces);
+    },
+  };
+}
