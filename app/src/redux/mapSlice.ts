@@ -65,7 +65,7 @@ export const showsSite = (map: SiteMap | null, siteId: string): map is SiteMap =
 export const selectMap = (state: RootState, siteId: string): SiteMap | null =>
   showsSite(state.map.current, siteId) ? state.map.current : null;
 
-export const selectMembers = (state: RootState): Member[] =>
+const selectMembers = (state: RootState): Member[] =>
   (state.map.current ?? state.map.lastKnown)?.members ?? NOBODY;
 
 export const selectPeople = createSelector(selectMembers, peopleOf);

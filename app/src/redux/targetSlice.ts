@@ -3,7 +3,6 @@ import {type PayloadAction, createSelector, createSlice} from '@reduxjs/toolkit'
 import {type Aim, type Chosen, EVERYONE, targetOf} from '@jobsite/core/map';
 import type {Member} from '@jobsite/core/protocol';
 
-import {selectMembers} from './mapSlice';
 import type {RootState} from './store';
 
 type People = readonly Pick<Member, 'userId' | 'displayName'>[];
@@ -43,4 +42,4 @@ export const selectAim = (state: RootState): Aim => state.target;
 export const selectSelection = (state: RootState): Aim['selection'] => state.target.selection;
 
 /** Who a press is for, from any talk button. */
-export const selectTarget = createSelector(selectAim, selectMembers, targetOf);
+export const selectTarget = createSelector(selectAim, targetOf);

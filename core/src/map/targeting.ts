@@ -1,4 +1,4 @@
-import type {Member, SiteMap, Target} from '../protocol';
+import type {SiteMap, Target} from '../protocol';
 import {type MapSite, audienceOf} from '../rules';
 import {firstName} from './roster';
 
@@ -19,15 +19,15 @@ export interface Aim {
 export const EVERYONE: Aim = {selection: {}, chosen: null};
 
 /** The selection, else the chosen group or Off Site, else everyone. */
-export function targetOf({selection, chosen}: Aim, members: readonly Member[]): Target {
+export function targetOf({selection, chosen}: Aim): Target {
   const recipientIds = Object.keys(selection);
   if (recipientIds.length > 0) {
     return {targetKind: recipientIds.length === 1 ? 'user' : 'selection', recipientIds};
   }
   if (!chosen) return {targetKind: 'all'};
   if (chosen.kind === 'group') return {targetKind: 'group', groupId: chosen.id};
-  const working = members.filter(member => member.siteId === chosen.id && member.onShift);
-  return {targetKind: 'selection', recipientIds: working.map(member => member.userId)};
+  // By site and not by name, since a locked phone's roster is out of date.
+  return {targetKind: 'selection', targetSiteId: chosen.id};
 }
 
 export interface Audience {
@@ -55,7 +55,7 @@ function listOfNames(names: string[]): string {
 /** Who would hear a press now, by the same rule that the server applies. */
 export function audienceFor(aim: Aim, map: SiteMap, speakerId: string, from: MapSite): Audience {
   const {selection, chosen} = aim;
-  const target = targetOf(aim, map.members);
+  const target = targetOf(aim);
   const group = map.groups.find(({id}) => id === target.groupId);
   const {recipients, mutedCount} = audienceOf(
     {speakerId, from, target, groupMemberIds: group?.memberIds},

@@ -30,6 +30,7 @@ export const keyUp = z
     targetKind,
     recipientIds: ids.nullish(),
     groupId: id.nullish(),
+    targetSiteId: id.nullish().describe("Makes a `selection` one site's whole channel"),
   })
   .refine(
     ({targetKind, recipientIds}) => targetKind !== 'user' || (recipientIds?.length ?? 0) <= 1,
@@ -41,7 +42,7 @@ export const keyUp = z
 export type KeyUp = z.infer<typeof keyUp>;
 
 /** Who a press is for. */
-export type Target = Pick<KeyUp, 'targetKind' | 'recipientIds' | 'groupId'>;
+export type Target = Pick<KeyUp, 'targetKind' | 'recipientIds' | 'groupId' | 'targetSiteId'>;
 
 export const clientEvent = z.discriminatedUnion('type', [
   ping.extend({type: z.literal('ping'), background: z.boolean().optional()}),

@@ -54,8 +54,8 @@ export class Talk {
     this.timer = new Timer(ports.clock);
   }
 
-  press(siteId: string, {targetKind, recipientIds, groupId}: Target): void {
-    const target = {targetKind, recipientIds: recipientIds && [...recipientIds], groupId};
+  press(siteId: string, aimed: Target): void {
+    const target = {...aimed, recipientIds: aimed.recipientIds && [...aimed.recipientIds]};
     if (!this.connection.online) return this.finish({kind: 'offline'});
     if (!this.current) return this.begin({siteId, target});
     if (this.current.stage === 'held' || this.waiting) return;

@@ -30,20 +30,25 @@ export interface Press {
   groupMemberIds?: readonly string[];
 }
 
+/** The test of whether a member is in the target, whether or not they can hear now. */
+function aimedAt({from, target, groupMemberIds}: Press): (member: Listener) => boolean {
+  const {targetKind, targetSiteId, recipientIds} = target;
+  if (targetKind === 'all') return ({siteId}) => broadcastReaches(from, siteId);
+  if (targetKind === 'selection' && targetSiteId) return ({siteId}) => siteId === targetSiteId;
+  const named = new Set(targetKind === 'group' ? groupMemberIds : recipientIds);
+  return ({userId}) => named.has(userId);
+}
+
 /** Who hears a press, among one map's members. The server and the talk button both ask this. */
 export function audienceOf<Member extends Listener>(
-  {speakerId, from, target, groupMemberIds}: Press,
+  press: Press,
   members: Iterable<Member>,
 ): {recipients: Member[]; mutedCount: number} {
-  const named =
-    target.targetKind === 'all'
-      ? null
-      : new Set(target.targetKind === 'group' ? groupMemberIds : target.recipientIds);
+  const isAimedAt = aimedAt(press);
   const recipients: Member[] = [];
   let mutedCount = 0;
   for (const member of members) {
-    if (!member.onChannel || member.userId === speakerId) continue;
-    if (named ? !named.has(member.userId) : !broadcastReaches(from, member.siteId)) continue;
+    if (!member.onChannel || member.userId === press.speakerId || !isAimedAt(member)) continue;
     if (member.mutedByForeman) mutedCount += 1;
     else recipients.push(member);
   }

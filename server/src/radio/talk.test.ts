@@ -84,6 +84,23 @@ describe('recipients', () => {
     ]);
   });
 
+  test('a call to an Off Site reaches whoever is on its channel now, and no other map', async () => {
+    const {jobsite} = await testServer();
+    const {foreman, site, workers} = await jobsite.open({crew: 1});
+    const gate = await jobsite.offSite(foreman, site);
+    const [relieved, relief] = [await jobsite.worker(gate), workers[0]];
+    for (const _ of [1, 2]) await Promise.all([relieved.ping(site), relief.ping(gate)]);
+    const packets = await foreman.phone.say(site, {targetKind: 'selection', targetSiteId: gate.id});
+    expect(await heardBy(relieved, relief)).toEqual([[], packets]);
+
+    const elsewhere = await jobsite.open({crew: 1, metresNorth: 9000});
+    const pressId = foreman.phone.press(site, {
+      targetKind: 'selection',
+      targetSiteId: elsewhere.site.id,
+    });
+    expect(await foreman.phone.answer(pressId)).toMatchObject({reason: 'no_recipients'});
+  });
+
   test("ids from another foreman's site are ignored", async () => {
     const {jobsite} = await testServer();
     const {foreman, site} = await jobsite.open({crew: 1});

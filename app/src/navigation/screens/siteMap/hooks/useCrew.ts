@@ -20,10 +20,10 @@ const selectIncludedIds = createSelector(
   (aim, target, crew, groups) => {
     if (Object.keys(aim.selection).length > 0) return new Set<string>();
     const group = groups?.find(({id}) => id === target.groupId);
-    const named = new Set(group?.memberIds ?? target.recipientIds);
-    const hearing = crew.filter(
-      each => named.has(each.userId) && each.onChannel && !each.mutedByForeman,
-    );
+    const named = new Set(group?.memberIds);
+    const hearing = crew
+      .filter(each => named.has(each.userId) || each.siteId === target.targetSiteId)
+      .filter(each => each.onChannel && !each.mutedByForeman);
     return new Set(hearing.map(each => each.userId));
   },
 );
