@@ -8,6 +8,7 @@ import {initialsOf} from 'src/helpers/text';
 
 import Label from './Label';
 import Mark from './Mark';
+import {usePinPhoto} from './usePinPhoto';
 
 interface Props {
   look: PersonLook;
@@ -21,7 +22,7 @@ const STALE_GREY = '#6F747E';
 export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
   const {displayName, hindrance, stale, selected, included, talking} = look;
   const clipId = `face${useId().replace(/\W/g, '')}`;
-  const photo = photoUri(look.photoUrl);
+  const photo = usePinPhoto(photoUri(look.photoUrl));
   const pending = hindrance === 'pending';
   const targeted = selected || included;
   const corner = talking ? 'talking' : hindrance;

@@ -1,5 +1,7 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Image} from 'expo-image';
 import {Linking, Platform} from 'react-native';
+import {Image as SvgImage} from 'react-native-svg';
 
 import {type SiteMap, encodePositionFrame} from '@jobsite/core/protocol';
 import {offsetM} from '@jobsite/core/rules';
@@ -64,6 +66,14 @@ describe("Google's map", () => {
     expect(sockets.latest.sentOf('key_up')).toMatchObject([
       {siteId: SITE.id, targetKind: 'user', recipientIds: [ana.userId]},
     ]);
+  });
+
+  test("draws a pin's photo from expo-image's cache", async () => {
+    const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+    jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue('/cache/ana');
+    await openMap([{...ana, photoUrl: '/photos/ana'}, ben]);
+    expect(prefetch.mock.calls).toEqual([[expect.stringMatching(/\/photos\/ana$/), 'disk']]);
+    expect(screen.UNSAFE_getByType(SvgImage).props.href).toEqual({uri: 'file:///cache/ana'});
   });
 
   test("turns the map's long-press into the nearest pin's sheet", async () => {
