@@ -10,6 +10,7 @@ test('each standing, muted and a poor location read differently, each with a nex
   const summaries = [
     ...standingStatus.options.map(status => describeStanding(aStanding({status}), WORKER)),
     describeStanding(aStanding({muted: true}), WORKER),
+    describeStanding(aStanding(), {...WORKER, reconnecting: true}),
     describeStanding(aStanding({status: 'needs_fix'}), BLURRY),
   ];
   expect(new Set(summaries.map(({state}) => state)).size).toBe(summaries.length);

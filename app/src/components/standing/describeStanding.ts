@@ -11,6 +11,8 @@ export interface StandingSummary {
 }
 
 export interface Circumstances {
+  /** The link is down, so the standing is only the last one known. */
+  reconnecting?: boolean;
   /** The latest fix is too blurry to place anyone in a fence. */
   poorLocation: boolean;
   runsSites: boolean;
@@ -20,6 +22,12 @@ export interface Circumstances {
   ownSiteShown?: {id: string; name: string};
 }
 
+const RECONNECTING = {
+  tone: 'waiting',
+  state: 'Reconnecting',
+  next: 'No radio for now. This may be out of date.',
+} as const;
+
 const POOR_LOCATION = {
   tone: 'waiting',
   state: 'Location too poor to join',
@@ -28,8 +36,9 @@ const POOR_LOCATION = {
 
 export function describeStanding(
   {status, onShift, muted, sites, activeSiteId}: Standing,
-  {poorLocation, runsSites, shownSiteId, ownSiteShown}: Circumstances,
+  {reconnecting, poorLocation, runsSites, shownSiteId, ownSiteShown}: Circumstances,
 ): StandingSummary {
+  if (reconnecting) return RECONNECTING;
   const site = sites.find(({siteId}) => siteId === activeSiteId) ?? sites[0];
 
   if (ownSiteShown) {

@@ -20,7 +20,7 @@ export default function GroupFormScreen({route}: ScreenProps<'GroupForm'>): Reac
   // The form starts from the map as it first was, so that news never rewrites what is being typed.
   const [map, setMap] = useState(live.map);
   if (!map && live.map) setMap(live.map);
-  const [newId] = useState(uuid);
+  const [newId] = useState(() => uuid());
   const crew = queries.useMembersQuery(map?.sites.map(site => site.id) ?? skipToken);
 
   if (!map || !crew.data) {

@@ -3,7 +3,6 @@ import {type ReactElement, useCallback} from 'react';
 
 import type {Site} from '@jobsite/core/protocol';
 import {Button, ErrorState, Header, LoadingState, Screen} from 'src/components';
-import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
 import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
@@ -60,7 +59,6 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
       scroll
       header={<Header title="Sites" right={<OwnPhoto />} />}
       footer={sites.length > 0 && <Button icon="plus" title="Create site" onPress={createSite} />}>
-      <ReconnectingBanner />
       <LocationBanner />
       {sites
         .filter(site => site.outOfTokens)

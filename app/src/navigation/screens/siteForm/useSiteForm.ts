@@ -50,7 +50,7 @@ export function useSiteForm(
 ): SiteForm {
   const dispatch = useAppDispatch();
   const moveTokens = useMoveTokens();
-  const [newId] = useState(uuid);
+  const [newId] = useState(() => uuid());
   const pool = queries.useWalletQuery().data?.pool;
   const form = useForm({
     resolver: zodResolver(siteForm),

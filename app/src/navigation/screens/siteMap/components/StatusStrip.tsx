@@ -26,9 +26,7 @@ export default function StatusStrip({
         <StandingLine siteId={site.id} />
         <TalkerLine />
       </View>
-      {reconnecting ? (
-        <Banner message="Reconnecting. Pins show where people last were." />
-      ) : (
+      {!reconnecting && (
         <>
           {error && <Banner message={`The map may be out of date. ${error}`} />}
           <OutOfTokensBanner site={short ?? site} />

@@ -30,7 +30,7 @@ export default function TalkerLine(): ReactElement | null {
   if (!shown) return null;
 
   const {id: userId, name: displayName} = shown.speaker;
-  const {title, detail} = describeTalker(shown);
+  const {doing, detail} = describeTalker(shown);
   const heard = talker !== null && talker.source !== 'others';
   const ink = heard ? COLORS.white : COLORS.black;
   return (
@@ -45,9 +45,14 @@ export default function TalkerLine(): ReactElement | null {
           ring={heard ? COLORS.white : undefined}
         />
         <View style={styles.text}>
-          <AppText variant="strong" color={ink} numberOfLines={1} ellipsizeMode="middle">
-            {talker ? title : `${displayName} called`}
-          </AppText>
+          <View style={styles.title}>
+            <AppText variant="strong" color={ink} numberOfLines={1} style={styles.name}>
+              {displayName}
+            </AppText>
+            <AppText variant="strong" color={ink} style={styles.doing}>
+              {talker ? doing : ' called'}
+            </AppText>
+          </View>
           <AppText variant="caption" color={ink} numberOfLines={1}>
             {detail}
           </AppText>
@@ -72,4 +77,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
   },
   text: {flex: 1, marginLeft: SPACING.sm},
+  title: {flexDirection: 'row'},
+  // A long name is cut, and never the verb.
+  name: {flexShrink: 1},
+  doing: {flexShrink: 0},
 });

@@ -70,18 +70,14 @@ export const ADDRESSEES: Record<TargetKind, string> = {
   all: 'To everyone',
 };
 
-export function describeTalker({speaker, source, targetKind}: Talker): {
-  title: string;
-  detail: string;
-} {
-  const titles = {
-    live: `${speaker.name} is talking`,
-    others: `${speaker.name} is talking`,
-    missed: `Missed call from ${speaker.name}`,
-    replay: `Replaying ${speaker.name}`,
-  };
-  return {
-    title: titles[source],
-    detail: source === 'others' ? 'To others' : ADDRESSEES[targetKind],
-  };
+const DOING = {
+  live: ' is talking',
+  others: ' is talking',
+  missed: ': missed call',
+  replay: ': replay',
+};
+
+/** `doing` follows the speaker's name. */
+export function describeTalker({source, targetKind}: Talker): {doing: string; detail: string} {
+  return {doing: DOING[source], detail: source === 'others' ? 'To others' : ADDRESSEES[targetKind]};
 }
