@@ -37,7 +37,6 @@ export const device = z.object({
   pushToken: z.string().nullable(),
   lastSeenAt: timestamp,
 });
-export type Device = z.infer<typeof device>;
 
 export const circle = z.object({lat: latitude, lng: longitude, radiusM: z.number()});
 export type Circle = z.infer<typeof circle>;
@@ -68,7 +67,6 @@ export const fix = z.object({
   accuracyM: z.number().min(0),
   at: timestamp,
 });
-export type Position = z.infer<typeof fix>;
 
 export const member = z.object({
   userId: id,
@@ -194,4 +192,3 @@ export const serverInfo = z.object({
 export type ServerInfo = z.infer<typeof serverInfo>;
 
 export const apiError = z.object({code: z.string(), message: z.string()});
-export type ApiErrorBody = z.infer<typeof apiError>;

@@ -23,6 +23,8 @@ function pushTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): v
 export class Batch implements DraftHost {
   private readonly touched = new Map<string, [LiveTable, string]>();
   private readonly unwritten = new Map<LogTable, object[]>();
+  /** A write of earlier changes' rows that failed inside a later change's `read`. */
+  private failure: unknown;
 
   constructor(
     private readonly tx: Db,
@@ -49,8 +51,6 @@ export class Batch implements DraftHost {
     for (const statement of draft.statements) await statement(await this.current()).execute();
     return {status: 'fulfilled', value};
   }
-
-  private failure: unknown;
 
   nextSeq(): number {
     return ++this.seq;

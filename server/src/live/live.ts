@@ -35,6 +35,8 @@ export class Live extends EventEmitter<{
   private readonly replica: Replica;
   private readonly queue: Waiting[] = [];
   private draining: Promise<void> | null = null;
+  /** The revision being written. SQLite has no journal, so reading it back would mean a reload. */
+  private committing: number | null = null;
 
   private constructor(
     private readonly storage: Storage,
@@ -73,7 +75,6 @@ export class Live extends EventEmitter<{
         .selectFrom('head')
         .selectAll()
         .executeTakeFirstOrThrow();
-      // This node's own commit is about to be applied, and must not set off a reload.
       if (head.revision !== this.committing) await this.replica.catchUpTo(head.revision);
     } catch (error) {
       throw unavailable(error);
@@ -93,8 +94,6 @@ export class Live extends EventEmitter<{
   async idle(): Promise<void> {
     await this.draining;
   }
-
-  private committing: number | null = null;
 
   private async drain(): Promise<void> {
     await nextTurn();
