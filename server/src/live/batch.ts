@@ -1,3 +1,4 @@
+import {getOrSet} from '../getOrSet';
 import {type Db, chunksOf} from '../storage/storage';
 import type {Edit} from './changes';
 import {Draft, type DraftHost, type LogTable} from './draft';
@@ -13,10 +14,6 @@ function toColumns(row: object): never {
     if (value && typeof value === 'object') columns[name] = JSON.stringify(value);
   }
   return columns as never;
-}
-
-function pushTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
-  if (!lists.get(key)?.push(value)) lists.set(key, [value]);
 }
 
 /** Many changes in one transaction, so that a rush at shift start shares its disk syncs. */
@@ -47,7 +44,7 @@ export class Batch implements DraftHost {
     } finally {
       for (const [table, id] of draft.undo) this.touched.set(table + id, [table, id]);
     }
-    for (const [table, row] of draft.appended) pushTo(this.unwritten, table, row);
+    for (const [table, row] of draft.appended) getOrSet(this.unwritten, table, () => []).push(row);
     for (const statement of draft.statements) await statement(await this.current()).execute();
     return {status: 'fulfilled', value};
   }
@@ -89,8 +86,8 @@ export class Batch implements DraftHost {
     const deleted = new Map<LiveTable, string[]>();
     const saved = new Map<LiveTable, object[]>();
     for (const [table, id, row] of edits) {
-      if (row) pushTo(saved, table, row);
-      else pushTo(deleted, table, id);
+      if (row) getOrSet(saved, table, () => []).push(row);
+      else getOrSet(deleted, table, () => []).push(id);
     }
     // Deletions go first: a new row may take a deleted one's unique value.
     for (const [table, ids] of deleted) {

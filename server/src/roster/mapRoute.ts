@@ -4,12 +4,12 @@ import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promise
 import {SECOND_MS, type SiteMap} from '@jobsite/core/protocol';
 import {isOpen, mapIdOf} from '@jobsite/core/rules';
 
+import {getOrSet} from '../getOrSet';
 import {groupsFor} from '../groups/groups';
 import type {Handlers} from '../http/handlers';
 import {type Access, knownSite} from '../sites/access';
 import {type Scene, membersFor, siteView} from '../sites/views';
 import type {SiteRow} from '../storage/tables';
-import {getOrSet} from './getOrSet';
 import {SharedJson} from './sharedJson';
 
 /** A round is followed by a pause this many times as long, so drawing takes a tenth of the loop. */

@@ -1,5 +1,6 @@
 import {type Move, SECOND_MS, encodePositionFrame} from '@jobsite/core/protocol';
 
+import {getOrSet} from '../getOrSet';
 import type {Services} from '../services';
 import {seesPositions} from '../sites/access';
 import {binaryFrame} from '../socket/frames';
@@ -24,8 +25,7 @@ export function startPositionFeed({live, clock, every}: Services, watchers: Watc
       const {activeSiteId, position} = state.presences.get(userId) ?? {};
       if (!activeSiteId || !position) continue;
       const {mapId, slot} = state.membership(activeSiteId, userId)!;
-      const moves = movesByMap.get(mapId) ?? [];
-      movesByMap.set(mapId, moves);
+      const moves = getOrSet(movesByMap, mapId, () => []);
       moves.push({slot, lat: position.lat, lng: position.lng, at: position.at});
     }
     movedIds.clear();

@@ -1,6 +1,7 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {mapIdOf} from '@jobsite/core/rules';
 
+import {getOrSet} from '../getOrSet';
 import {type Changes, type RowChange, differs, rowOf} from '../live/changes';
 import {isPresent} from '../live/state';
 import type {Services} from '../services';
@@ -74,8 +75,7 @@ export class RosterFeed {
   }
 
   private newsOf(mapId: string): MapNews {
-    const news = this.unsent.get(mapId) ?? new MapNews(mapId);
-    this.unsent.set(mapId, news);
+    const news = getOrSet(this.unsent, mapId, () => new MapNews(mapId));
     if (!this.scheduled.has(mapId)) {
       this.scheduled.add(mapId);
       setImmediate(() => this.publish(mapId));

@@ -1,5 +1,6 @@
 import {mapIdOf} from '@jobsite/core/rules';
 
+import {getOrSet} from '../getOrSet';
 import {rowOf} from '../live/changes';
 import type {Services} from '../services';
 import {type Access, accessTo, knownSite} from '../sites/access';
@@ -73,7 +74,7 @@ export class Watchers {
     if (before && peers?.delete(connection) && peers.size === 0) this.byMap.delete(before.mapId);
     this.watches.set(connection, watch);
     if (!watch) return;
-    this.byMap.set(watch.mapId, (this.byMap.get(watch.mapId) ?? new Set()).add(connection));
+    getOrSet(this.byMap, watch.mapId, () => new Set()).add(connection);
     connection.queue(eventFrame({type: 'watching', siteId: watch.siteId}));
   }
 }
