@@ -2,6 +2,7 @@ import {readFileSync} from 'node:fs';
 
 import {LEVEL_MS, type Trace} from './audioTap';
 import {SPEECH_WAV} from './browser';
+import {percentile} from './percentile';
 
 /** The file is one sentence from espeak-ng, as 16-bit mono. */
 const WAV_HEADER_BYTES = 44;
@@ -17,9 +18,6 @@ export const SAME_SPEECH = 0.92;
 
 const sum = (values: number[]) => values.reduce((total, value) => total + value, 0);
 const range = (length: number) => Array.from({length: Math.max(0, length)}, (_, at) => at);
-
-export const percentile = (values: number[], share: number) =>
-  values.toSorted((a, b) => a - b)[Math.ceil(values.length * share) - 1]!;
 
 export function wavLevels(): number[] {
   const wav = readFileSync(SPEECH_WAV);
