@@ -83,11 +83,13 @@ export class Air {
           connection.write(call.talkerFrame('bystander'));
           call.bystanders.add(connection);
         }
-      } else if (!call.isOver || (!isPast && from < call.sentCount)) {
+      } else if (!call.isOver) {
         connection.write(call.talkerFrame('listener'));
-        for (const frame of call.audioFrames(from, call.sentCount)) connection.write(frame);
-        if (call.isOver) this.dismiss(call, connection);
-        else call.listeners.add(connection);
+        call.audio.join(connection, from);
+      } else if (!isPast && from < call.audio.packetCount) {
+        connection.write(call.talkerFrame('listener'));
+        for (const frame of call.audio.framesFrom(from)) connection.write(frame);
+        this.dismiss(call, connection);
       }
     }
   }
@@ -113,7 +115,7 @@ export class Air {
       call.recipients.set(row.userId, row.id);
       if (this.switchboard.isConnected(row.userId)) call.reachedIds.add(row.userId);
       for (const connection of this.switchboard.connectionsOf(row.userId)) {
-        call.listeners.add(connection);
+        call.audio.join(connection);
         connection.write(listening);
       }
     }
@@ -141,22 +143,22 @@ export class Air {
     if (!call || call.isOver) return;
     this.onAir.set(call, 0);
     const audio = frame && decodeAudioFrame(frame);
-    if (audio) call.add(audio.packets);
+    if (audio) call.audio.add(audio.packets);
   }
 
   private end(call: Call | undefined): void {
     if (!call || call.isOver) return;
     this.onAir.delete(call);
-    call.flush();
+    call.audio.flush();
     call.isOver = true;
-    const {cursor} = call;
+    const cursor = call.cursorAfter(call.audio.packetCount);
     const ending = call.talkerFrame('end');
-    for (const connection of call.listeners) {
+    for (const connection of call.audio.listeners()) {
+      call.audio.leave(connection);
       if (cursor && connection.isOpen) this.cursors.set(connection, cursor);
       connection.write(ending);
     }
     for (const connection of call.bystanders) connection.write(ending);
-    call.listeners.clear();
     call.bystanders.clear();
     call.cancelExpiry = this.services.clock.after(CATCH_UP_MS, () =>
       this.calls.delete(call.start.callId),
@@ -165,7 +167,8 @@ export class Air {
 
   /** Ends the call for one socket. */
   private dismiss(call: Call, connection: Connection): void {
-    if (call.cursor) this.cursors.set(connection, call.cursor);
+    const cursor = call.cursorAfter(call.audio.packetCount);
+    if (cursor) this.cursors.set(connection, cursor);
     connection.write(call.talkerFrame('end'));
   }
 
@@ -180,7 +183,7 @@ export class Air {
         if (call.recipients.has(userId)) continue;
         const staysOnFloor = this.isOnFloor(call, userId);
         for (const connection of this.switchboard.connectionsOf(userId)) {
-          if (call.listeners.delete(connection)) this.dismiss(call, connection);
+          if (call.audio.leave(connection)) this.dismiss(call, connection);
           else if (!staysOnFloor && call.bystanders.delete(connection)) {
             connection.write(call.talkerFrame('end'));
           }
@@ -190,14 +193,17 @@ export class Air {
   }
 
   private liveCursor(connection: Connection): string {
-    const current = [...this.onAir.keys()].find(call => call.listeners.has(connection));
-    return current?.cursor ?? this.cursors.get(connection)!;
+    for (const call of this.onAir.keys()) {
+      const cursor = call.cursorAfter(call.audio.sentCountOf(connection));
+      if (cursor) return cursor;
+    }
+    return this.cursors.get(connection)!;
   }
 
   private forget(connection: Connection): void {
     const cursor = this.liveCursor(connection);
     for (const call of this.onAir.keys()) {
-      call.listeners.delete(connection);
+      call.audio.leave(connection);
       call.bystanders.delete(connection);
     }
     if (!this.calls.has(cursor.split(':')[0]!)) return;
