@@ -9,6 +9,7 @@ import {signInRoutes} from './accounts/signInRoutes';
 import {groupRoutes} from './groups/routes';
 import {serveApi} from './http/api';
 import {healthRoutes} from './http/healthRoutes';
+import {startTlsOnHello} from './http/leanTls';
 import {nodeClock} from './nodeClient';
 import {openServices} from './openServices';
 import {drain} from './operations/drain';
@@ -48,6 +49,8 @@ export async function startServer(
     https: settings.tls,
     requestTimeout: 60_000,
   });
+
+  if (settings.tls) startTlsOnHello(app.server);
 
   try {
     const checkOrigin = originGuard(settings);

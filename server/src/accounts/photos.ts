@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import sharp from 'sharp';
+import type Sharp from 'sharp';
 
 import {ApiError} from '../http/apiError';
 import type {Draft} from '../live/draft';
@@ -11,13 +11,12 @@ const MOST_MEGAPIXELS = 25;
 // eslint-disable-next-line no-control-regex
 const SIGNATURE = /^(\xff\xd8\xff|\x89PNG\r\n\x1a\n|RIFF.{4}WEBP)/s;
 
-sharp.cache(false);
-sharp.concurrency(1);
-
 const notAnImage = (): ApiError =>
   new ApiError(400, 'not_an_image', 'Choose a JPEG, PNG or WebP photo.');
 
-async function reencode(file: Buffer): Promise<Buffer> {
+async function reencode(sharp: typeof Sharp, file: Buffer): Promise<Buffer> {
+  sharp.cache(false);
+  sharp.concurrency(1);
   const image = sharp(file, {limitInputPixels: false, autoOrient: true, failOn: 'error'});
   // This reads the header alone, so a small file that unpacks to gigabytes is never unpacked.
   const {width, height} = await image.metadata();
@@ -40,7 +39,9 @@ let lastTurn: Promise<unknown> = Promise.resolve();
 /** An upright square JPEG without metadata. Photos take turns, which bounds memory and CPU. */
 export async function toProfilePhoto(file: Buffer): Promise<Buffer> {
   if (!SIGNATURE.test(file.toString('latin1', 0, 12))) throw notAnImage();
-  const turn = lastTurn.then(() => reencode(file));
+  // Loaded by the first upload, since it takes 12 MB and most days have none.
+  const {default: sharp} = await import('sharp');
+  const turn = lastTurn.then(() => reencode(sharp, file));
   lastTurn = turn.catch(() => undefined);
   return turn.catch((error: unknown) => {
     throw error instanceof ApiError ? error : notAnImage();

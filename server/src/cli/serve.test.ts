@@ -3,7 +3,8 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import type {IncomingMessage} from 'node:http';
-import {get} from 'node:https';
+import {get, request} from 'node:https';
+import {connect} from 'node:net';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
 
@@ -32,9 +33,9 @@ async function serve(env = {}, dataDir?: string) {
 
 function selfSigned() {
   const [cert, key] = ['cert.pem', 'key.pem'].map(name => join(scratchFolder(), name));
-  const request = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test';
+  const command = 'req -x509 -newkey ec -pkeyopt ec_paramgen_curve:P-256 -nodes -subj /CN=test';
   const files = ['-addext', 'subjectAltName=IP:127.0.0.1', '-out', cert!, '-keyout', key!];
-  execFileSync('openssl', [...request.split(' '), ...files], {stdio: 'ignore'});
+  execFileSync('openssl', [...command.split(' '), ...files], {stdio: 'ignore'});
   return {TLS_CERT_FILE: cert!, TLS_KEY_FILE: key!};
 }
 
@@ -76,12 +77,37 @@ test("each mode refuses the other's store, also after a backup and restore", asy
   }
 });
 
+test('outlives connections that never start TLS, and reads a body of many records', async () => {
+  const files = selfSigned();
+  const {url} = await serve(files);
+  const dial = async () => {
+    const socket = connect(Number(new URL(url).port), '127.0.0.1').on('error', () => undefined);
+    await once(socket, 'connect');
+    return socket.resume();
+  };
+  const [silent, leaving, resetting, plain] = await Promise.all([dial(), dial(), dial(), dial()]);
+  resetting.resetAndDestroy();
+  plain.write('GET /health HTTP/1.1\r\n\r\n');
+  await Promise.all([once(leaving.end(), 'close'), once(plain, 'close')]);
+
+  const body = `${' '.repeat(300_000)}${JSON.stringify({contact: 'someone@example.com'})}`;
+  const posting = request(`${url}/auth/code`, {
+    method: 'POST',
+    headers: {'content-type': 'application/json'},
+    ca: readFileSync(files.TLS_CERT_FILE),
+    agent: false,
+  });
+  const [reply] = (await once(posting.end(body), 'response')) as [IncomingMessage];
+  expect(reply.resume().statusCode).toBeLessThan(300);
+  silent.destroy();
+});
+
 test('serves TLS itself, and names a key that does not fit', async () => {
   const files = selfSigned();
   const {url, couriers} = await serve(files);
 
-  const request = get(`${url}/health`, {ca: readFileSync(files.TLS_CERT_FILE), agent: false});
-  const [reply] = (await once(request, 'response')) as [IncomingMessage];
+  const asking = get(`${url}/health`, {ca: readFileSync(files.TLS_CERT_FILE), agent: false});
+  const [reply] = (await once(asking, 'response')) as [IncomingMessage];
   expect(reply.resume().statusCode).toBe(200);
   expect(reply.headers['strict-transport-security']).toContain('max-age');
 

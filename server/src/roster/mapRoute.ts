@@ -7,6 +7,7 @@ import {isOpen, mapIdOf} from '@jobsite/core/rules';
 import {getOrSet} from '../getOrSet';
 import {groupsFor} from '../groups/groups';
 import type {Handlers} from '../http/handlers';
+import {oneATurn} from '../oneATurn';
 import {type Access, knownSite} from '../sites/access';
 import {type Scene, membersFor, siteView} from '../sites/views';
 import type {SiteRow} from '../storage/tables';
@@ -47,7 +48,7 @@ export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
   /** By map, its next round. A round holds that moment's drawings, by who may be sent them. */
   const nextRounds = new Map<string, Promise<Map<string, SharedJson>>>();
   const pauses = new Map<string, Promise<unknown>>();
-  let lastReply: Promise<unknown> = Promise.resolve();
+  const replyTurn = oneATurn();
 
   async function openRound(mapId: string): Promise<Map<string, SharedJson>> {
     await pauses.get(mapId);
@@ -80,8 +81,7 @@ export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
 
       const wantsGzip = request.headers['accept-encoding']?.includes('gzip');
       const finish = wantsGzip ? await map.gzipped() : map.plain;
-      // One reply a turn of the event loop, so that voice goes out between them.
-      await (lastReply = lastReply.then(() => nextTurn()));
+      await replyTurn();
       reply.type('application/json; charset=utf-8').header('Vary', 'Accept-Encoding');
       if (wantsGzip) reply.header('Content-Encoding', 'gzip');
       const pieces = finish(own);
