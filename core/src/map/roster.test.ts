@@ -40,6 +40,16 @@ describe('the roster', () => {
     );
   });
 
+  test('marks who can be reached by slot, on its own map, and keeps the others as they are', () => {
+    const reach = (mapId: string, reachableSlots: number[], unreachableSlots: number[]) =>
+      ({type: 'reach', mapId, reachableSlots, unreachableSlots}) as const;
+    const dropped = applyEvent(MAP, reach(MAIN.id, [ana.slot], [ben.slot, flo.slot, 99]));
+    expect(dropped.members.map(member => member.reachable)).toEqual([true, false, false]);
+    expect(dropped.members[0]).toBe(ana);
+    expect(applyEvent(dropped, reach(MAIN.id, [ben.slot, flo.slot], []))).toEqual(MAP);
+    expect(applyEvent(MAP, reach('elsewhere', [], [ana.slot]))).toBe(MAP);
+  });
+
   test('shows someone in two fences once, as the membership they are working under', () => {
     const idle = {...flo, slot: 9, siteId: MAIN.id, onShift: false};
     for (const members of [

@@ -27,6 +27,16 @@ export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
       const members = [...bySlot.values()];
       return {...map, members: members.filter(each => isListed(each) && !removed.has(each.userId))};
     }
+    case 'reach': {
+      if (event.mapId !== map.mapId) return map;
+      const [gained, lost] = [new Set(event.reachableSlots), new Set(event.unreachableSlots)];
+      const members = map.members.map(member =>
+        (member.reachable ? lost : gained).has(member.slot)
+          ? {...member, reachable: !member.reachable}
+          : member,
+      );
+      return {...map, members};
+    }
     case 'site_update':
       return mapIdOf(event.site) === map.mapId
         ? {...map, sites: upsert(map.sites, event.site)}

@@ -112,6 +112,12 @@ export const serverEvent = z.discriminatedUnion('type', [
     members: z.array(member),
     removedIds: z.array(id).describe('Users whose accounts are gone'),
   }),
+  z.object({
+    type: z.literal('reach'),
+    mapId: id,
+    reachableSlots: z.array(z.int()),
+    unreachableSlots: z.array(z.int()),
+  }),
   z.object({type: z.literal('site_update'), site}),
   z.object({type: z.literal('group_update'), mapId: id, group}),
   z.object({type: z.literal('group_removed'), mapId: id, groupId: id}),

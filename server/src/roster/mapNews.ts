@@ -3,22 +3,27 @@ import type {ServerEvent} from '@jobsite/core/protocol';
 import {getOrSet} from '../getOrSet';
 import {groupView, mayUseGroup} from '../groups/groups';
 import type {Access} from '../sites/access';
-import {type Scene, memberView, siteView} from '../sites/views';
+import {type Scene, isReachable, memberView, siteView} from '../sites/views';
 import {type Frame, eventFrame} from '../socket/frames';
 import {chunksOf} from '../storage/storage';
 import type {GroupRow, MembershipRow} from '../storage/tables';
 
 /** About one TLS record of JSON. */
 const MEMBERS_PER_FRAME = 32;
+const SLOTS_PER_FRAME = 2000;
 
 const mapOfRoster = new WeakMap<Frame, string>();
 export const isRosterOf = (frame: Frame, mapId: string): boolean =>
   mapOfRoster.get(frame) === mapId;
 
+/** Narrowest first: news for the member alone, only their phone's link, or anything else. */
+const MEMBER_CHANGES = ['private', 'reach', 'public'] as const;
+export type MemberChange = (typeof MEMBER_CHANGES)[number];
+
 /** What has changed on one map since its last bulletin. Each frame is built once per audience. */
 export class MapNews {
-  /** By site, the users whose membership changed, and whether anyone but them may know. */
-  private readonly members = new Map<string, Map<string, boolean>>();
+  /** By site, the users whose membership changed, each with the widest of its changes. */
+  private readonly members = new Map<string, Map<string, MemberChange>>();
   private readonly siteIds = new Set<string>();
   /** The sites whose name, fence or status changed, and not just a count. */
   private readonly editedIds = new Set<string>();
@@ -28,10 +33,14 @@ export class MapNews {
 
   constructor(readonly mapId: string) {}
 
-  noteMember({siteId, userId}: MembershipRow, isPublic: boolean): void {
-    const users = getOrSet(this.members, siteId, () => new Map<string, boolean>());
-    users.set(userId, isPublic || Boolean(users.get(userId)));
-    if (isPublic) this.siteIds.add(siteId);
+  noteMember({siteId, userId}: MembershipRow, change: MemberChange): void {
+    const users = getOrSet(this.members, siteId, () => new Map<string, MemberChange>());
+    const known = users.get(userId) ?? change;
+    users.set(
+      userId,
+      MEMBER_CHANGES.findLast(each => each === known || each === change)!,
+    );
+    if (change === 'public') this.siteIds.add(siteId);
   }
 
   noteSite(siteId: string, isEdited: boolean): void {
@@ -48,18 +57,19 @@ export class MapNews {
     return [...this.members.values()].flatMap(users => [...users.keys()]);
   }
 
-  /** Everyone's changes, for someone who may see the roster. */
-  rosterFrames(scene: Scene, access: Access): Frame[] {
-    return getOrSet(this.frames, `roster ${access}`, () =>
-      [...this.members].flatMap(([siteId, users]) => {
-        const userIds = [...users.keys()].filter(userId => users.get(userId));
-        return [...chunksOf(userIds, MEMBERS_PER_FRAME)].map(ids => {
-          const frame = eventFrame(memberUpdate(scene, siteId, ids, access));
-          mapOfRoster.set(frame, this.mapId);
-          return frame;
-        });
-      }),
-    );
+  /**
+   * Everyone's changes, for someone who may see the roster. A watcher holds the whole map, so a
+   * slot is enough to tell it who has dropped out or come back.
+   */
+  rosterFrames(scene: Scene, access: Access, isWatching: boolean): Frame[] {
+    return getOrSet(this.frames, `roster ${access} ${isWatching}`, () => {
+      const events = isWatching
+        ? [...this.memberUpdates(scene, access, ['public']), ...this.reachEvents(scene)]
+        : this.memberUpdates(scene, access, ['public', 'reach']);
+      const frames = events.map(eventFrame);
+      for (const frame of frames) mapOfRoster.set(frame, this.mapId);
+      return frames;
+    });
   }
 
   /** The user's own changes, for someone who is not sent the roster. */
@@ -98,6 +108,33 @@ export class MapNews {
       if (!before || !mayUseGroup(before, userId, access)) return [];
       return this.cached(`gone ${groupId}`, () => [{type: 'group_removed', mapId, groupId}]);
     });
+  }
+
+  private userIdsBySite(changes: MemberChange[]): [siteId: string, userIds: string[]][] {
+    return [...this.members].map(([siteId, users]) => [
+      siteId,
+      [...users.keys()].filter(userId => changes.includes(users.get(userId)!)),
+    ]);
+  }
+
+  private memberUpdates(scene: Scene, access: Access, changes: MemberChange[]): ServerEvent[] {
+    return this.userIdsBySite(changes).flatMap(([siteId, userIds]) =>
+      [...chunksOf(userIds, MEMBERS_PER_FRAME)].map(ids =>
+        memberUpdate(scene, siteId, ids, access),
+      ),
+    );
+  }
+
+  private reachEvents(scene: Scene): ServerEvent[] {
+    const rows = this.userIdsBySite(['reach']).flatMap(([siteId, userIds]) =>
+      userIds.flatMap(userId => scene.state.membership(siteId, userId) ?? []),
+    );
+    return [...chunksOf(rows, SLOTS_PER_FRAME)].map(chunk => ({
+      type: 'reach',
+      mapId: this.mapId,
+      reachableSlots: chunk.filter(row => isReachable(scene, row)).map(row => row.slot),
+      unreachableSlots: chunk.filter(row => !isReachable(scene, row)).map(row => row.slot),
+    }));
   }
 
   private cached(key: string, makeEvents: () => ServerEvent[]): Frame[] {

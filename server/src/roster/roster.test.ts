@@ -39,6 +39,29 @@ test('a socket ping joins, and the foreman and the crew are told', async () => {
   await workers[0].phone.event('member_update', event => event.removedIds.includes(newcomer.id));
 });
 
+test('a watcher is told by slot who drops out and comes back, and a closed map is not', async () => {
+  const {jobsite} = await testServer();
+  const {foreman, site, workers} = await jobsite.open({crew: 3});
+  const [watcher, pocketed, roamer] = workers;
+  const {slot} = await foreman.member(site, roamer);
+  await watcher.phone.event('member_update', about(roamer, {reachable: true}));
+  pocketed.phone.send({type: 'watch', siteId: null});
+  await Promise.all([watcher.phone.watch(site), pocketed.phone.drain()]);
+
+  await roamer.disconnect();
+  await watcher.phone.event('reach', event => event.unreachableSlots.includes(slot));
+  watcher.phone.events = [];
+  await roamer.connect();
+  expect(await watcher.phone.event('reach')).toEqual({
+    type: 'reach',
+    mapId: site.id,
+    reachableSlots: [slot],
+    unreachableSlots: [],
+  });
+  await pocketed.phone.watch(site);
+  expect([watcher.phone.all('member_update'), pocketed.phone.all('reach')]).toEqual([[], []]);
+});
+
 test('positions go to phones that show the map and may see it, across its sites', async () => {
   const {jobsite, clock} = await testServer();
   const {foreman, site, workers} = await jobsite.open({crew: 4, approvalRequired: true});

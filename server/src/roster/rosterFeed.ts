@@ -9,7 +9,7 @@ import {accessTo} from '../sites/access';
 import type {Scene} from '../sites/views';
 import type {Switchboard} from '../socket/switchboard';
 import type {MembershipRow, SiteRow} from '../storage/tables';
-import {MapNews} from './mapNews';
+import {MapNews, type MemberChange} from './mapNews';
 import type {Watchers} from './watchers';
 
 /** A crew of 20 hears of a change within 10 ms. A crew of 2,000 gets one bulletin a second. */
@@ -38,13 +38,13 @@ export class RosterFeed {
     private readonly scene: () => Scene,
   ) {
     services.live.on('changed', changes => this.note(changes));
-    switchboard.on('reach', userId => this.notePresent(userId, row => row.onChannel));
+    switchboard.on('reach', userId => this.notePresent(userId, row => row.onChannel, 'reach'));
   }
 
   private note({memberships, presences, users, sites, groups}: Changes): void {
     for (const change of memberships) {
       const row = rowOf(change);
-      this.newsOf(row.mapId).noteMember(row, isPublic(change));
+      this.newsOf(row.mapId).noteMember(row, isPublic(change) ? 'public' : 'private');
     }
     for (const change of presences) {
       const {before, after} = change;
@@ -68,9 +68,13 @@ export class RosterFeed {
     }
   }
 
-  private notePresent(userId: string, test: (row: MembershipRow) => boolean = () => true): void {
+  private notePresent(
+    userId: string,
+    test: (row: MembershipRow) => boolean = () => true,
+    change: MemberChange = 'public',
+  ): void {
     for (const row of this.services.live.state.membershipsOfUser.get(userId)) {
-      if (isPresent(row) && test(row)) this.newsOf(row.mapId).noteMember(row, true);
+      if (isPresent(row) && test(row)) this.newsOf(row.mapId).noteMember(row, change);
     }
   }
 
@@ -102,7 +106,9 @@ export class RosterFeed {
           (access !== 'outsider' && this.watchers.wantsRoster(connection, mapId));
         const frames = [
           news.siteFrames(scene, userId, access),
-          getsRoster ? news.rosterFrames(scene, access) : news.ownFrames(scene, userId),
+          getsRoster
+            ? news.rosterFrames(scene, access, this.watchers.isWatching(connection, mapId))
+            : news.ownFrames(scene, userId),
           news.groupFrames(scene, userId, access),
         ];
         for (const frame of frames.flat()) connection.queue(frame);

@@ -50,8 +50,11 @@ export class Watchers {
 
   /** Whether the socket wants other people's roster changes on this map. */
   wantsRoster(connection: Connection, mapId: string): boolean {
-    const watch = this.watches.get(connection);
-    return watch === undefined || watch?.mapId === mapId;
+    return !this.watches.has(connection) || this.isWatching(connection, mapId);
+  }
+
+  isWatching(connection: Connection, mapId: string): boolean {
+    return this.watches.get(connection)?.mapId === mapId;
   }
 
   watchersOf(mapId: string): Connection[] {

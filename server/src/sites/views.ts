@@ -38,6 +38,9 @@ export function siteView(state: State, site: SiteRow, access: Access): Site {
   };
 }
 
+export const isReachable = (scene: Scene, row: MembershipRow): boolean =>
+  row.onChannel && scene.isConnected(row.userId);
+
 /** A membership as someone with this access sees it. An outsider is only ever shown their own. */
 export function memberView(scene: Scene, row: MembershipRow, access: Access): Member {
   const {state, now} = scene;
@@ -62,7 +65,7 @@ export function memberView(scene: Scene, row: MembershipRow, access: Access): Me
     onChannel: row.onChannel,
     hasDayPass: row.role === 'worker' && (row.onChannel || isCurrent(row.passDay, site, now)),
     mutedByForeman: row.mutedByForeman,
-    reachable: row.onChannel && scene.isConnected(row.userId),
+    reachable: isReachable(scene, row),
     // Neither may betray a join that the site has not been shown.
     approvedToday: !row.hidden && isCurrent(row.approvedDay, site, now),
     joinedAt: iso(present ? row.joinedAt : 0),
