@@ -4,35 +4,33 @@ import {HISTORY_MS} from '@jobsite/core/rules';
 import type {Services} from '../services';
 
 /** One statement's share of the table, small enough that no commit waits long behind it. */
-const WINDOW_MS = 5 * MINUTE_MS;
+const WINDOW_MS = MINUTE_MS;
+/** Each of one person's fixes is on a page of its own, so fewer of them make a short statement. */
+const FIXES_PER_ERASURE = 200;
 
-/** Deletes the fixes made before `before`: everyone's, or one user's. */
-async function deletePings(
-  {storage}: Pick<Services, 'storage'>,
-  before: number,
-  userId?: string,
-): Promise<void> {
-  for (let from = 0; ;) {
+export async function expireHistory({storage, clock}: Services): Promise<void> {
+  const before = clock.now() - HISTORY_MS;
+  for (;;) {
     const oldest = await storage.reader
       .selectFrom('pings')
       .select('at')
-      .where('at', '>=', from)
       .orderBy('at')
       .limit(1)
       .executeTakeFirst();
     if (!oldest || oldest.at >= before) return;
-    from = Math.min(oldest.at + WINDOW_MS, before);
     await storage.writer
       .deleteFrom('pings')
-      .where('at', '>=', oldest.at)
-      .where('at', '<', from)
-      .$if(userId !== undefined, query => query.where('userId', '=', userId!))
+      .where('at', '<', Math.min(oldest.at + WINDOW_MS, before))
       .execute();
   }
 }
 
-export const expireHistory = (services: Services): Promise<void> =>
-  deletePings(services, services.clock.now() - HISTORY_MS);
-
-export const eraseHistory = (services: Services, userId: string): Promise<void> =>
-  deletePings(services, services.clock.now() + WINDOW_MS, userId);
+export async function eraseHistory({storage: {writer}}: Services, userId: string): Promise<void> {
+  const some = writer
+    .selectFrom('pings')
+    .select('at')
+    .where('userId', '=', userId)
+    .limit(FIXES_PER_ERASURE);
+  const erase = writer.deleteFrom('pings').where('userId', '=', userId).where('at', 'in', some);
+  while ((await erase.executeTakeFirstOrThrow()).numDeletedRows > 0);
+}

@@ -28,7 +28,7 @@ export function saveSeat(draft: Draft, siteId: string, userId: string, seat: Sea
   const main = draft.state.sites.get(mapIdOf(draft.state.sites.get(siteId)!))!;
   draft.put('sites', {...main, nextSlot: main.nextSlot + 1});
   const identity = {id: randomUUID(), siteId, mapId: main.id, userId, slot: main.nextSlot};
-  return draft.put('memberships', {...seat, ...identity});
+  return draft.put('memberships', {...seat, ...identity, firstSeq: draft.nextSeq()});
 }
 
 /** Runs one of core's rules on a person, and stores what it decided. */

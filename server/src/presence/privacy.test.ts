@@ -65,6 +65,18 @@ test('location history is deleted after 24 hours', async () => {
   expect(await historyIn(services)).toMatchObject([offsetM(site, 50)]);
 });
 
+test("deleting an account erases a long history whole, and nobody else's", async () => {
+  const {jobsite, services, clock} = await testServer();
+  const {workers} = await jobsite.open({crew: 2});
+  const fixes = Array.from({length: 450}, (_, age) => clock.now() - 60_000 - age).flatMap(at =>
+    workers.map(({id}) => ({userId: id, at, lat: 1, lng: 1, accuracyM: 5})),
+  );
+  await services.storage.writer.insertInto('pings').values(fixes).execute();
+  const kept = (await historyIn(services)).filter(({userId}) => userId !== workers[0].id);
+  await workers[0].api('deleteMe');
+  expect(await historyIn(services)).toEqual(kept);
+});
+
 test('a fence drawn over a working crew learns nothing, unless a worker picks it', async () => {
   const {jobsite} = await testServer();
   const {foreman, site, workers} = await jobsite.open({crew: 1});

@@ -69,9 +69,8 @@ export function logRoutes({live, storage, clock}: Services): Handlers<'listTrans
       const {site, access} = knownSite(state, userId, id, clock.now());
       if (access === 'outsider') return wholeList([]);
       const mapId = mapIdOf(site);
-      const ownSlots = state.membershipsOfUser
-        .get(userId)
-        .flatMap(row => (row.mapId === mapId ? row.slot : []));
+      const own = state.membershipsOfUser.get(userId).filter(row => row.mapId === mapId);
+      const ownSlots = own.map(row => row.slot);
 
       const rows = await storage.reader
         .selectFrom('transmissions')
@@ -80,12 +79,14 @@ export function logRoutes({live, storage, clock}: Services): Handlers<'listTrans
         .where('seq', '<', seqBefore(query.cursor))
         .$if(site.type === 'off', rows => rows.where('floorSiteIds', 'like', holding(id)))
         .$if(access !== 'foreman', rows =>
-          rows.where(row =>
-            row.or([
-              row('speakerSlot', 'in', ownSlots),
-              ...ownSlots.map(slot => row('recipientSlots', 'like', holding(slot))),
-            ]),
-          ),
+          rows
+            .where('seq', '>', Math.min(...own.map(row => row.firstSeq)))
+            .where(row =>
+              row.or([
+                row('speakerSlot', 'in', ownSlots),
+                ...ownSlots.map(slot => row('recipientSlots', 'like', holding(slot))),
+              ]),
+            ),
         )
         .orderBy('seq', 'desc')
         .limit(PAGE_QUERY_SIZE)

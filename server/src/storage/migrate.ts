@@ -2,10 +2,11 @@ import {type Kysely, sql} from 'kysely';
 
 import {OperatorError} from '../operations/operatorError';
 import {initial} from './migrations/001-initial';
+import {byPerson} from './migrations/002-by-person';
 import type {Engine} from './storage';
 
 /** Append only: a store's version is how many of these it has had. */
-const MIGRATIONS: ((db: Kysely<unknown>, engine: Engine) => Promise<void>)[] = [initial];
+const MIGRATIONS: ((db: Kysely<unknown>, engine: Engine) => Promise<void>)[] = [initial, byPerson];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

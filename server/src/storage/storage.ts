@@ -22,24 +22,29 @@ export interface Storage {
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'jobsite.sqlite');
 
-function openSqlite(dataDir: string): Pick<Storage, 'writer' | 'reader'> {
+interface Handles extends Pick<Storage, 'writer' | 'reader'> {
+  migrate(): Promise<void>;
+}
+
+function openSqlite(dataDir: string): Handles {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
   const open = (readonly: boolean): Db =>
     new Kysely({dialect: sqliteDialect({file: sqliteFile(dataDir), readonly})});
-  return {writer: open(false), reader: open(true)};
+  const writer = open(false);
+  return {writer, reader: open(true), migrate: () => migrate(writer, 'sqlite')};
 }
 
-async function openPostgres(url: string): Promise<Pick<Storage, 'writer' | 'reader'>> {
+async function openPostgres(url: string): Promise<Handles> {
   const {Pool, TypeOverrides, types} = await import('pg');
   const numericBigints = new TypeOverrides();
   numericBigints.setTypeParser(types.builtins.INT8, Number);
-  const open = (max: number): Db => {
+  const open = (max: number, timeoutMs = 60_000): Db => {
     const pool = new Pool({
       connectionString: url,
       max,
       types: numericBigints,
       connectionTimeoutMillis: 3000,
-      query_timeout: 60_000,
+      query_timeout: timeoutMs,
       keepAlive: true,
       // A node that freezes mid-change must not keep the write lock from the others.
       idle_in_transaction_session_timeout: 10_000,
@@ -49,7 +54,15 @@ async function openPostgres(url: string): Promise<Pick<Storage, 'writer' | 'read
     pool.on('connect', client => client.on('error', () => undefined));
     return new Kysely({dialect: new PostgresDialect({pool})});
   };
-  return {writer: open(3), reader: open(8)};
+  return {
+    writer: open(3),
+    reader: open(8),
+    migrate() {
+      // Indexing a large store takes as long as it takes.
+      const untimed = open(1, 0);
+      return migrate(untimed, 'postgres').finally(() => untimed.destroy());
+    },
+  };
 }
 
 /** Opens the store, creating or migrating it first. */
@@ -58,14 +71,15 @@ export async function openStorage({
   databaseUrl,
 }: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Storage> {
   const engine = databaseUrl ? 'postgres' : 'sqlite';
-  const {writer, reader} = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(dataDir);
+  const handles = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(dataDir);
+  const {writer, reader} = handles;
   const close = async (): Promise<void> => {
     await reader.destroy();
     // The last connection to close folds SQLite's log into the file, and only a writer can.
     await writer.destroy();
   };
   try {
-    await migrate(writer, engine);
+    await handles.migrate();
   } catch (error) {
     await close();
     const {message, code} = error as NodeJS.ErrnoException;

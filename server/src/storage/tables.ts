@@ -38,6 +38,8 @@ export interface MembershipRow extends Seat {
   userId: string;
   /** Never reused on its map, so positions and logs can name a member by it. */
   slot: number;
+  /** No call logged before this `seq` can name the slot. */
+  firstSeq: number;
 }
 
 export interface PresenceRow extends Presence {

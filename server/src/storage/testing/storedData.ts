@@ -43,7 +43,9 @@ export async function expectFixtureData(url: string, now: () => number) {
   expect((await worker.api('listGroups', {id: site.id})).items).toMatchObject([
     {name: 'Electrical'},
   ]);
-  expect(await foreman.log(site)).toMatchObject([{speakerName: 'Foreman'}]);
+  for (const reader of [foreman, worker]) {
+    expect(await reader.log(site)).toMatchObject([{speakerName: 'Foreman'}]);
+  }
   expect((await foreman.api('listLedger')).items).toHaveLength(9);
   const {items} = await foreman.api('searchPlaces', {query: {q: '12 quarry rd'}});
   expect(items[0]).toMatchObject({lat: 38.5, lng: -98.5});
