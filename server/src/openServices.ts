@@ -10,6 +10,7 @@ import {claimForMode, lockDataDir} from './operations/storeClaim';
 import type {Services} from './services';
 import type {Settings} from './settings';
 import {openStorage} from './storage/storage';
+import {Turnstile} from './turnstile';
 
 async function openBroker({valkeyUrl}: Settings, log: Logger): Promise<Broker> {
   if (!valkeyUrl) return new EmbeddedBroker();
@@ -63,7 +64,8 @@ export async function openServices(
     broker.on('commit', ({revision, edits}) => {
       live.receive(revision, edits).catch((err: unknown) => log.warn({err}, 'fell behind'));
     });
-    return {settings, log, clock, storage, live, broker, every, onClose, close};
+    const turnstile = new Turnstile();
+    return {settings, log, clock, storage, live, broker, turnstile, every, onClose, close};
   } catch (error) {
     await close();
     throw error;

@@ -50,7 +50,9 @@ export async function startServer(
     requestTimeout: 60_000,
   });
 
-  if (settings.tls) startTlsOnHello(app.server);
+  if (settings.tls) startTlsOnHello(app.server, services.turnstile);
+  // Behind a proxy there is no handshake to hold back, but a rush must still be noticed.
+  else app.server.on('connection', () => void services.turnstile.pass());
 
   try {
     const checkOrigin = originGuard(settings);
@@ -70,7 +72,7 @@ export async function startServer(
       ...healthRoutes(services),
       ...presenceRoutes(services),
       ...siteRoutes(services, realtime.scene),
-      ...mapRoute(realtime.scene),
+      ...mapRoute(services, realtime.scene),
       ...groupRoutes(services),
       ...logRoutes(services),
       ...walletRoutes(services),

@@ -1,6 +1,7 @@
 import type {Cancel} from '@jobsite/core/radio';
 
 import type {CallStart} from '../broker/broker';
+import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {type Frame, eventFrame} from '../socket/frames';
 import {FanOut} from './fanOut';
@@ -21,9 +22,9 @@ export class Call {
   constructor(
     readonly start: CallStart,
     private readonly stream: number,
-    fixedPacketsPerMessage: number | null,
+    {settings, turnstile}: Services,
   ) {
-    this.audio = new FanOut(stream, fixedPacketsPerMessage);
+    this.audio = new FanOut(stream, settings.packetsPerMessage, turnstile);
   }
 
   talkerFrame(role: 'listener' | 'bystander' | 'end'): Frame {

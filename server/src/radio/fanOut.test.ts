@@ -5,13 +5,12 @@ import {PACKET_MS, decodeAudioFrame} from '@jobsite/core/protocol';
 
 import {FanOut} from './fanOut';
 
-vi.mock('node:perf_hooks', () => ({
-  performance: {now: () => Date.now(), eventLoopUtilization: () => ({idle: Date.now()})},
-}));
+vi.mock('node:perf_hooks', () => ({performance: {now: () => Date.now()}}));
 beforeEach(() => void vi.useFakeTimers({now: 0}));
 afterEach(() => void vi.useRealTimers());
 
 const packet = (index: number) => Uint8Array.of(0x48, index);
+const calm = {isRushed: () => false};
 const upTo = (count: number) => Array.from({length: count}, (_, index) => index);
 
 class Ear {
@@ -36,7 +35,7 @@ class Ear {
 }
 
 function callTo(listeners: number, packets: number) {
-  const fanOut = new FanOut<Ear>(1, null);
+  const fanOut = new FanOut<Ear>(1, null, calm);
   const ears = upTo(listeners).map(() => new Ear());
   for (const ear of ears) fanOut.join(ear);
   for (const index of upTo(packets)) {
@@ -73,6 +72,22 @@ test('what a stalled speaker has sent reaches everyone without the rest', () => 
   expect(vi.getTimerCount()).toBe(0);
 });
 
+test('in a rush, other work gets twice as long as the writes took', () => {
+  const fanOut = new FanOut(1, null, {isRushed: () => true});
+  const writtenAt: number[] = [];
+  fanOut.join({
+    writeVoice() {
+      writtenAt.push(Date.now());
+      vi.setSystemTime(Date.now() + 15);
+    },
+  });
+  for (const index of upTo(2)) {
+    fanOut.add([packet(index)]);
+    vi.runAllTimers();
+  }
+  expect(writtenAt).toEqual([0, 45]);
+});
+
 test('whenever sockets join and leave, each gets its packets once, in order, and no more', () => {
   const step = fc.record({
     packets: fc.nat(8),
@@ -82,7 +97,7 @@ test('whenever sockets join and leave, each gets its packets once, in order, and
   });
   const groups = fc.integer({min: 1, max: 5});
   const property = fc.property(groups, fc.array(step, {maxLength: 25}), (group, steps) => {
-    const fanOut = new FanOut<Ear>(1, group);
+    const fanOut = new FanOut<Ear>(1, group, calm);
     const listening: [Ear, number][] = [];
     const gone: [Ear, number[]][] = [];
     for (const {packets, waitMs, joinFrom, leaves} of steps) {

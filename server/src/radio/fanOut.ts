@@ -6,6 +6,7 @@ import {getOrSet} from '../getOrSet';
 import type {Connection} from '../socket/connection';
 import {type Frame, binaryFrame, joined} from '../socket/frames';
 import {chunksOf} from '../storage/storage';
+import type {Turnstile} from '../turnstile';
 
 /** One second of speech a message. */
 const CATCH_UP_PACKETS = 50;
@@ -13,6 +14,11 @@ const CATCH_UP_PACKETS = 50;
 const GROUP_SLACK_MS = 10;
 /** Writes made together find the caches warm, and this many take under 10 ms. */
 const LISTENERS_PER_TURN = 200;
+/**
+ * In a rush, a round is followed by a rest this many times as long, and messages lengthen.
+ * A call that took the whole loop would lock out the phones that are trying to join it.
+ */
+const REST_FACTOR = 2;
 
 /**
  * The kernel's write is most of what a listener costs, so larger audiences get fewer, longer
@@ -43,11 +49,11 @@ export class FanOut<Socket extends Listener> {
   private timer: NodeJS.Timeout | undefined;
   private roundQueued = false;
   private restsUntil = 0;
-  private loopIdleMs = -1;
 
   constructor(
     private readonly stream: number,
     private readonly fixedPacketsPerMessage: number | null,
+    private readonly turnstile: Pick<Turnstile, 'isRushed'>,
   ) {}
 
   get packetCount(): number {
@@ -123,21 +129,13 @@ export class FanOut<Socket extends Listener> {
     });
 
     const now = performance.now();
-    if (this.fixedPacketsPerMessage === null) this.restIfBusy(now, now - startedAt);
+    if (this.fixedPacketsPerMessage === null && this.turnstile.isRushed()) {
+      this.restsUntil = now + (now - startedAt) * REST_FACTOR;
+    }
     if (oldestOwed === packetCount) return;
     const waitMs = Math.max(1, arrivals[oldestOwed]! + patienceMs - now);
     this.timer = setTimeout(() => this.queueRound(), waitMs);
   };
-
-  /**
-   * A node that has not been idle since the last round gives its other work as long as the writes
-   * took. A call that filled the loop would lock out the phones that are trying to join it.
-   */
-  private restIfBusy(now: number, writesMs: number): void {
-    const {idle} = performance.eventLoopUtilization();
-    if (idle === this.loopIdleMs) this.restsUntil = now + writesMs;
-    this.loopIdleMs = idle;
-  }
 
   /** Writes to those who are due. Returns the first packet that someone is still owed. */
   private write(isDue: (seat: Seat) => boolean): number {

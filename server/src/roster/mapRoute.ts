@@ -7,7 +7,7 @@ import {isOpen, mapIdOf} from '@jobsite/core/rules';
 import {getOrSet} from '../getOrSet';
 import {groupsFor} from '../groups/groups';
 import type {Handlers} from '../http/handlers';
-import {oneATurn} from '../oneATurn';
+import type {Services} from '../services';
 import {type Access, knownSite} from '../sites/access';
 import {type Scene, membersFor, siteView} from '../sites/views';
 import type {SiteRow} from '../storage/tables';
@@ -44,11 +44,10 @@ function mapView(
  * At shift start, a whole crew asks for one map. The requests that wait together share one drawing
  * of it. None is served a drawing made before it arrived, so a watcher misses nothing.
  */
-export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
+export function mapRoute({turnstile}: Services, scene: () => Scene): Handlers<'getMap'> {
   /** By map, its next round. A round holds that moment's drawings, by who may be sent them. */
   const nextRounds = new Map<string, Promise<Map<string, SharedJson>>>();
   const pauses = new Map<string, Promise<unknown>>();
-  const replyTurn = oneATurn();
 
   async function openRound(mapId: string): Promise<Map<string, SharedJson>> {
     await pauses.get(mapId);
@@ -81,7 +80,7 @@ export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
 
       const wantsGzip = request.headers['accept-encoding']?.includes('gzip');
       const finish = wantsGzip ? await map.gzipped() : map.plain;
-      await replyTurn();
+      await turnstile.pass();
       reply.type('application/json; charset=utf-8').header('Vary', 'Accept-Encoding');
       if (wantsGzip) reply.header('Content-Encoding', 'gzip');
       const pieces = finish(own);
