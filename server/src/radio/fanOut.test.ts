@@ -50,7 +50,8 @@ test.each([
   [129, 20],
   [384, 40],
   [1000, 60],
-  [2000, 80],
+  [1600, 80],
+  [2000, 100],
 ])('%i listeners wait at most %i ms, and no later packet waits longer than the first', (n, ms) => {
   const waits = callTo(n, 15).map(({messages}) =>
     messages.map(({at, indexes}) => at - indexes[0]! * PACKET_MS),
@@ -60,9 +61,9 @@ test.each([
 });
 
 test('after the first message, a large audience shares out the writes between packets', () => {
-  const times = callTo(2000, 20).flatMap(({messages}) => messages.slice(1).map(({at}) => at));
-  const writes = upTo(15).map(turn => times.filter(at => at === (5 + turn) * PACKET_MS).length);
-  expect(new Set(writes)).toEqual(new Set([400]));
+  const times = callTo(800, 20).flatMap(({messages}) => messages.slice(1).map(({at}) => at));
+  const writes = upTo(15).map(turn => times.filter(at => at === (4 + turn) * PACKET_MS).length);
+  expect(new Set(writes)).toEqual(new Set([200]));
 });
 
 test('what a stalled speaker has sent reaches everyone without the rest', () => {

@@ -14,6 +14,8 @@ const CATCH_UP_PACKETS = 50;
 const GROUP_SLACK_MS = 10;
 /** Writes made together find the caches warm, and this many take under 10 ms. */
 const LISTENERS_PER_TURN = 200;
+/** Past each of these audiences, a message holds one more packet. */
+const AUDIENCE_STEPS = [128, 256, 384, 1200, 1600];
 /**
  * In a rush, a round is followed by a rest this many times as long, and messages lengthen.
  * A call that took the whole loop would lock out the phones that are trying to join it.
@@ -24,8 +26,8 @@ const REST_FACTOR = 2;
  * The kernel's write is most of what a listener costs, so larger audiences get fewer, longer
  * messages. Each packet grouped adds 20 ms of delay.
  */
-export function packetsPerMessage(listeners: number): number {
-  return listeners > 1200 ? 5 : Math.min(Math.ceil(listeners / 128), 4);
+function packetsPerMessage(listeners: number): number {
+  return 1 + AUDIENCE_STEPS.filter(step => listeners > step).length;
 }
 
 export type Listener = Pick<Connection, 'writeVoice'>;

@@ -1,3 +1,4 @@
+import {randomInt} from 'node:crypto';
 import type {Duplex} from 'node:stream';
 import {WebSocket} from 'ws';
 
@@ -5,7 +6,7 @@ import {CLOSE, type ServerEvent} from '@jobsite/core/protocol';
 
 import type {Caller} from '../http/handlers';
 import {type Frame, eventFrame, joined} from './frames';
-import type {Pacer} from './pacer';
+import type {Pacer, TurnResult} from './pacer';
 
 /** More than a whole call. A phone this far behind does better to reconnect and catch up. */
 const MAX_UNSENT_BYTES = 1024 * 1024;
@@ -15,6 +16,8 @@ const MAX_BULK_BYTES = 8 * 1024 * 1024;
 const BULK_TURN_BYTES = 16 * 1024;
 /** A second of a full site's moves. It adds little to a write that is being made anyway. */
 const RIDE_BYTES = 4 * 1024;
+/** Each socket's rides fall on different messages, so a second's moves hold up none for long. */
+const MESSAGES_PER_RIDE = 5;
 
 /**
  * One phone's socket, with two lanes. Voice and floor events are written at once. The roster and
@@ -25,6 +28,8 @@ export class Connection implements Caller {
   readonly sessionId: string;
   private bulk: Frame[] = [];
   private bulkBytes = 0;
+  private voiceMessages = randomInt(MESSAGES_PER_RIDE);
+  private hadVoiceSinceTurn = false;
 
   constructor(
     {userId, sessionId}: Caller,
@@ -49,7 +54,9 @@ export class Connection implements Caller {
   /** A write costs far more than its bytes do, so a short queue of bulk rides along. */
   writeVoice(frame: Frame): void {
     const {bulkBytes} = this;
-    if (bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.write(frame);
+    this.hadVoiceSinceTurn = true;
+    const isRide = ++this.voiceMessages % MESSAGES_PER_RIDE === 0;
+    if (!isRide || bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.write(frame);
     this.bulkBytes = 0;
     this.write(joined([frame, ...this.bulk.splice(0)]));
   }
@@ -71,11 +78,14 @@ export class Connection implements Caller {
     this.bulkBytes = this.bulk.reduce((sum, {length}) => sum + length, 0);
   }
 
-  /** Writes one turn's bulk. Returns whether more is waiting. */
-  takeTurn(): boolean {
+  /** Writes one turn's bulk, unless voice is likely to carry it. */
+  takeTurn(): TurnResult {
+    const mayRide = this.hadVoiceSinceTurn && this.bulkBytes <= RIDE_BYTES;
+    this.hadVoiceSinceTurn = false;
     if (!this.isOpen) this.bulk = [];
-    if (this.bulk.length === 0) return false;
-    if (this.stream.writableLength > 0) return true;
+    if (this.bulk.length === 0) return 'done';
+    if (mayRide) return 'later';
+    if (this.stream.writableLength > 0) return 'more';
     let count = 0;
     let bytes = 0;
     for (const {length} of this.bulk) {
@@ -85,7 +95,7 @@ export class Connection implements Caller {
     }
     this.bulkBytes -= bytes;
     this.write(joined(this.bulk.splice(0, count)));
-    return this.bulk.length > 0;
+    return this.bulk.length > 0 ? 'more' : 'done';
   }
 
   close(code: number, reason: string): void {

@@ -4,9 +4,11 @@ const BACKLOG_TICK_MS = 1;
 /** 4,000 writes a second: twice what a 2,000-person map needs, in slices of under a millisecond. */
 const TURNS_PER_TICK = 16;
 
+/** `later` wants another turn, as `more` does, but is in no hurry. */
+export type TurnResult = 'done' | 'more' | 'later';
+
 export interface TurnTaker {
-  /** Returns whether it wants another turn. */
-  takeTurn(): boolean;
+  takeTurn(): TurnResult;
 }
 
 /** Spreads bulk writes over time, so that a map update never holds voice back for its whole length. */
@@ -24,14 +26,16 @@ export class Pacer {
   private readonly tick = (): void => {
     const unfinished: TurnTaker[] = [];
     let turns = 0;
+    let pauseMs = TICK_MS;
     for (const taker of this.waiting) {
       if (++turns > TURNS_PER_TICK) break;
       this.waiting.delete(taker);
-      if (taker.takeTurn()) unfinished.push(taker);
+      const result = taker.takeTurn();
+      if (result !== 'done') unfinished.push(taker);
+      if (result === 'more') pauseMs = BACKLOG_TICK_MS;
     }
     for (const taker of unfinished) this.waiting.add(taker);
     this.running = this.waiting.size > 0;
-    const pauseMs = unfinished.length > 0 ? BACKLOG_TICK_MS : TICK_MS;
     if (this.running) setTimeout(this.tick, pauseMs).unref();
   };
 }

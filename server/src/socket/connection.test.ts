@@ -1,0 +1,45 @@
+import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import {WebSocket} from 'ws';
+
+import {Connection} from './connection';
+import {Pacer} from './pacer';
+
+beforeEach(() => void vi.useFakeTimers());
+afterEach(() => void vi.useRealTimers());
+
+const [VOICE, MOVES] = [Buffer.from('v'), Buffer.from('m')];
+
+function crewOf(size: number) {
+  const pacer = new Pacer();
+  return Array.from({length: size}, () => {
+    const writes: string[] = [];
+    const stream = {writableLength: 0, write: (bytes: Buffer) => writes.push(`${bytes}`)};
+    const caller = {userId: 'u', sessionId: 's'};
+    const socket = {readyState: WebSocket.OPEN} as WebSocket;
+    return {writes, connection: new Connection(caller, socket, stream as never, pacer)};
+  });
+}
+
+test('in a large call, moves ride on voice, spread over several messages', () => {
+  const crew = crewOf(2000);
+  const speak = () => crew.forEach(({connection}) => connection.writeVoice(VOICE));
+  speak();
+  for (const {connection} of crew) connection.queue(MOVES);
+  for (let message = 0; message < 5; message++) {
+    vi.advanceTimersByTime(100);
+    speak();
+  }
+  const rides = crew.map(({writes}) => writes.indexOf('vm'));
+  expect(new Set(rides)).toEqual(new Set([1, 2, 3, 4, 5]));
+  expect(new Set(crew.map(({writes}) => writes.length))).toEqual(new Set([6]));
+});
+
+test('moves that wait for a ride still arrive when the voice stops', () => {
+  const crew = crewOf(50);
+  for (const {connection} of crew) {
+    connection.writeVoice(VOICE);
+    connection.queue(MOVES);
+  }
+  vi.runAllTimers();
+  expect(new Set(crew.map(({writes}) => `${writes}`))).toEqual(new Set(['v,m']));
+});
