@@ -68,7 +68,8 @@ test('location history is deleted after 24 hours', async () => {
 test("deleting an account erases a long history whole, and nobody else's", async () => {
   const {jobsite, services, clock} = await testServer();
   const {workers} = await jobsite.open({crew: 2});
-  const fixes = Array.from({length: 450}, (_, age) => clock.now() - 60_000 - age).flatMap(at =>
+  const newestAt = clock.now() - HOUR_MS;
+  const fixes = Array.from({length: 450}, (_, age) => newestAt - age).flatMap(at =>
     workers.map(({id}) => ({userId: id, at, lat: 1, lng: 1, accuracyM: 5})),
   );
   await services.storage.writer.insertInto('pings').values(fixes).execute();
