@@ -12,9 +12,19 @@ import type {GroupRow, MembershipRow} from '../storage/tables';
 const MEMBERS_PER_FRAME = 32;
 const SLOTS_PER_FRAME = 2000;
 
-const mapOfRoster = new WeakMap<Frame, string>();
-export const isRosterOf = (frame: Frame, mapId: string): boolean =>
-  mapOfRoster.get(frame) === mapId;
+/** What each of a crew's roster frames is about. A foreman's are all kept: they say who waits. */
+const subjects = new WeakMap<Frame, {mapId: string; userIds: string[]}>();
+
+/** Whether a phone that is about to fetch this map, or shows none, can do without the frame. */
+export function isSuperseded(frame: Frame, userId: string, mapId: string | null): boolean {
+  const subject = subjects.get(frame);
+  return subject !== undefined && (subject.mapId === mapId || !subject.userIds.includes(userId));
+}
+
+const userIdsIn = (event: ServerEvent): string[] =>
+  event.type === 'member_update'
+    ? [...event.members.map(member => member.userId), ...event.removedIds]
+    : [];
 
 /** Narrowest first: news for the member alone, only their phone's link, or anything else. */
 const MEMBER_CHANGES = ['private', 'reach', 'public'] as const;
@@ -66,9 +76,12 @@ export class MapNews {
       const events = isWatching
         ? [...this.memberUpdates(scene, access, ['public']), ...this.reachEvents(scene)]
         : this.memberUpdates(scene, access, ['public', 'reach']);
-      const frames = events.map(eventFrame);
-      for (const frame of frames) mapOfRoster.set(frame, this.mapId);
-      return frames;
+      return events.map(event => {
+        const frame = eventFrame(event);
+        if (access !== 'foreman')
+          subjects.set(frame, {mapId: this.mapId, userIds: userIdsIn(event)});
+        return frame;
+      });
     });
   }
 

@@ -7,7 +7,7 @@ import {type Access, accessTo, knownSite} from '../sites/access';
 import type {Connection} from '../socket/connection';
 import {eventFrame} from '../socket/frames';
 import type {Switchboard} from '../socket/switchboard';
-import {isRosterOf} from './mapNews';
+import {isSuperseded} from './mapNews';
 
 interface Watch {
   siteId: string;
@@ -37,15 +37,11 @@ export class Watchers {
   }
 
   watch(connection: Connection, siteId: string | null): void {
-    const {live, clock} = this.services;
+    const {userId} = connection;
     this.set(connection, null);
-    if (siteId === null) return;
-    const {site, access} = knownSite(live.state, connection.userId, siteId, clock.now());
-    const mapId = mapIdOf(site);
-    // The phone is about to fetch the map, so `watching` need not wait behind older news of it.
-    // A foreman's phone also uses that news to tell them who is waiting.
-    if (access !== 'foreman') connection.unqueue(frame => isRosterOf(frame, mapId));
-    this.set(connection, {siteId, mapId, access});
+    const watch = siteId === null ? null : this.watchOf(userId, siteId);
+    connection.unqueue(frame => isSuperseded(frame, userId, watch && watch.mapId));
+    this.set(connection, watch);
   }
 
   /** Whether the socket wants other people's roster changes on this map. */
@@ -69,6 +65,12 @@ export class Watchers {
     const access = accessTo(live.state, watch.mapId, connection.userId, clock.now());
     if (access !== watch.access) this.set(connection, {...watch, access});
     return access;
+  }
+
+  private watchOf(userId: string, siteId: string): Watch {
+    const {live, clock} = this.services;
+    const {site, access} = knownSite(live.state, userId, siteId, clock.now());
+    return {siteId, mapId: mapIdOf(site), access};
   }
 
   private set(connection: Connection, watch: Watch | null): void {
