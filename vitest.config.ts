@@ -1,3 +1,4 @@
+import {fileURLToPath} from 'node:url';
 import {defineConfig} from 'vitest/config';
 
 const CLUSTER_TESTS = 'server/**/*.cluster.test.ts';
@@ -7,6 +8,8 @@ const EMBEDDED_ONLY = process.env.TEST_DATABASE_URL ? ['server/src/cli/**'] : []
 const globalSetup = 'scripts/testing/buildForTests.ts';
 
 export default defineConfig({
+  // Bun would swap in its own client, and the server's sockets should meet an independent one.
+  resolve: {alias: {ws: fileURLToPath(new URL('node_modules/ws', import.meta.url))}},
   test: {
     testTimeout: 60_000,
     hookTimeout: 60_000,

@@ -6,7 +6,8 @@ import {ROOT} from './root.js';
 
 const OUTPUT = join(ROOT, 'server/dist');
 const ENTRY_POINTS = {
-  cli: 'server/src/cli/main.ts',
+  cli: 'server/src/cli/launch.ts',
+  main: 'server/src/cli/main.ts',
   sqliteWorker: 'server/src/storage/sqliteWorker.ts',
 };
 

@@ -1,11 +1,12 @@
 import {statSync} from 'node:fs';
 import {join} from 'node:path';
 
-import {buildTownIndex} from '../server/src/places/buildTownIndex';
 import {ROOT} from './root.js';
+import {run} from './run.js';
 
 const INDEX = 'server/dist/towns.db';
-const INPUTS = ['server/src/places/buildTownIndex.ts', 'server/src/places/words.ts'];
+const BUILDER = 'server/src/places/buildTownIndex.ts';
+const INPUTS = [BUILDER, 'server/src/places/words.ts'];
 
 const changedAt = (path: string): number =>
   statSync(join(ROOT, path), {throwIfNoEntry: false})?.mtimeMs ?? 0;
@@ -14,5 +15,5 @@ const changedAt = (path: string): number =>
 export async function buildTowns(): Promise<void> {
   if (INPUTS.every(input => changedAt(input) < changedAt(INDEX))) return;
   console.log('Indexing towns and postcodes.');
-  await buildTownIndex(join(ROOT, INDEX));
+  await run('npx', ['bun', BUILDER, INDEX]);
 }

@@ -14,7 +14,7 @@ import {only} from '../server/src/testing/phone';
 import {buildServer} from './buildServer';
 import {ROOT} from './root.js';
 
-/** Without a prebuilt SQLite binding, npm compiles one, and a git install does so twice. */
+/** A git install also installs the app's tools, and builds the web app. */
 const INSTALL_MS = 30 * 60_000;
 
 async function shell(cwd: string, program: string, ...args: string[]) {
@@ -56,11 +56,11 @@ async function expectSignInPage(url: string) {
   expect(faults).toEqual([]);
 }
 
-test('depends on just the libraries that the server imports', async () => {
+test('depends on just its runtime and the libraries that the server imports', async () => {
   const imported = (await buildServer())
     .filter(path => !isBuiltin(path) && !path.startsWith('server/dist/'))
     .map(path => /^(@[^/]+\/)?[^/]+/.exec(path)![0]);
-  expect(new Set(Object.keys(manifest.dependencies))).toEqual(new Set(imported));
+  expect(new Set(Object.keys(manifest.dependencies))).toEqual(new Set([...imported, 'bun']));
 });
 
 test.for([
@@ -68,7 +68,7 @@ test.for([
   {from: 'a git URL', source: gitUrl},
 ])('installs from $from and runs the main job', {timeout: INSTALL_MS}, async ({source}) => {
   const project = scratchFolder();
-  writeFileSync(join(project, 'package.json'), '{"allowScripts": {"better-sqlite3": true}}');
+  writeFileSync(join(project, 'package.json'), '{"allowScripts": {"bun": true}}');
   await shell(project, 'npm', 'install', '--prefer-offline', await source());
   const command = [join(project, 'node_modules/.bin/jobsite-ptt')];
   expect(await succeeds(['--version'], {}, command)).toBe(`${manifest.version}\n`);

@@ -5,15 +5,7 @@ import {run} from './run.js';
 process.on('SIGINT', () => undefined);
 
 const postgres = await startPostgres();
-const args = [
-  'vitest',
-  'run',
-  '--project',
-  'server',
-  '--project',
-  'cluster',
-  ...process.argv.slice(2),
-];
-await run('npx', args, {env: {TEST_DATABASE_URL: postgres.url}})
+const args = ['run', 'test:server', '--', '--project', 'cluster', ...process.argv.slice(2)];
+await run('npm', args, {env: {TEST_DATABASE_URL: postgres.url}})
   .catch(() => (process.exitCode = 1))
   .finally(postgres.stop);

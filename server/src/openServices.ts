@@ -10,7 +10,6 @@ import {claimForMode, lockDataDir} from './operations/storeClaim';
 import type {Services} from './services';
 import type {Settings} from './settings';
 import {openStorage} from './storage/storage';
-import {Turnstile} from './turnstile';
 
 async function openBroker({valkeyUrl}: Settings, log: Logger): Promise<Broker> {
   if (!valkeyUrl) return new EmbeddedBroker();
@@ -64,8 +63,7 @@ export async function openServices(
     broker.on('commit', ({revision, edits}) => {
       live.receive(revision, edits).catch((err: unknown) => log.warn({err}, 'fell behind'));
     });
-    const turnstile = new Turnstile();
-    return {settings, log, clock, storage, live, broker, turnstile, every, onClose, close};
+    return {settings, log, clock, storage, live, broker, every, onClose, close};
   } catch (error) {
     await close();
     throw error;

@@ -1,5 +1,3 @@
-import type {IncomingMessage, Server} from 'node:http';
-
 import {wakeHook} from './hooks/wakeHook';
 import {iso} from './http/paging';
 import {PingInbox} from './presence/reports';
@@ -11,10 +9,11 @@ import {RosterFeed} from './roster/rosterFeed';
 import {Watchers} from './roster/watchers';
 import type {Services} from './services';
 import type {Scene} from './sites/views';
-import {openGateway} from './socket/gateway';
+import {type Gateway, openGateway} from './socket/gateway';
 import {Switchboard} from './socket/switchboard';
 
 export interface Realtime {
+  gateway: Gateway;
   scene(): Scene;
   socketCount(): number;
   /** Ends and logs the calls, then closes every socket. */
@@ -22,11 +21,7 @@ export interface Realtime {
 }
 
 /** Everything that happens on sockets: the radio, the map's feeds and incoming pings. */
-export function startRealtime(
-  server: Server,
-  services: Services,
-  checkOrigin: (request: IncomingMessage) => void,
-): Realtime {
+export function startRealtime(services: Services): Realtime {
   const {live, clock} = services;
   const switchboard = new Switchboard(services);
   const scene = (): Scene => ({
@@ -69,14 +64,14 @@ export function startRealtime(
   startPositionFeed(services, watchers);
 
   const pings = new PingInbox(services);
-  const desks = {floor, watchers, pings};
-  const closeSockets = openGateway(server, services, switchboard, desks, checkOrigin);
+  const gateway = openGateway(services, switchboard, {floor, watchers, pings});
   return {
+    gateway,
     scene,
     socketCount: () => switchboard.connections().length,
     async close() {
       await floor.close();
-      await closeSockets();
+      gateway.close();
       pings.flush();
     },
   };

@@ -6,7 +6,6 @@ import type {Broker} from './broker/broker';
 import type {Live} from './live/live';
 import type {Settings} from './settings';
 import type {Storage} from './storage/storage';
-import type {Turnstile} from './turnstile';
 
 /** What every subject is handed. */
 export interface Services {
@@ -17,7 +16,6 @@ export interface Services {
   storage: Storage;
   live: Live;
   broker: Broker;
-  turnstile: Turnstile;
   /** Repeats a job, never overlapping itself, until shutdown. A failure is logged. */
   every(ms: number, name: string, job: () => unknown): void;
   /** Runs at shutdown, newest first, after the last request and before the store closes. */

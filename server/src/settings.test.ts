@@ -9,7 +9,7 @@ test('serve starts on loopback with nothing of local mode', () => {
     mode: 'serve',
     host: '127.0.0.1',
     demoContact: null,
-    trustProxy: false,
+    trustProxy: [],
     metricsPort: null,
     sandboxBuyers: [],
   });

@@ -33,8 +33,8 @@ export interface Settings {
   valkeyUrl: string | null;
   /** PEM text, not paths. */
   tls: {cert: string; key: string} | null;
-  /** The proxies whose `X-Forwarded-*` headers are believed, as Fastify takes them. */
-  trustProxy: string[] | false;
+  /** The addresses and ranges whose `X-Forwarded-*` headers are believed. */
+  trustProxy: string[];
   /** Set when the simulated crew runs, which is only ever in local mode. */
   demoContact: string | null;
   logLevel: LevelWithSilent;
@@ -212,7 +212,7 @@ export function readSettings(
     valkeyUrl: env.VALKEY_URL ?? null,
     tls:
       env.TLS_CERT_FILE && env.TLS_KEY_FILE ? readTls(env.TLS_CERT_FILE, env.TLS_KEY_FILE) : null,
-    trustProxy: env.TRUST_PROXY ?? false,
+    trustProxy: env.TRUST_PROXY ?? [],
     demoContact: mode === 'local' && flags.crew ? DEMO_CONTACT : null,
     logLevel: env.LOG_LEVEL ?? (mode === 'local' ? 'warn' : 'info'),
     metricsPort: env.METRICS_PORT ?? null,

@@ -50,7 +50,7 @@ export function profileRoutes(
 
     removePhoto: ({userId}) => savePhoto(userId, null),
 
-    async getPhoto({id, reply}) {
+    async getPhoto({id}) {
       const photo = await storage.reader
         .selectFrom('photos')
         .select('jpeg')
@@ -58,8 +58,10 @@ export function profileRoutes(
         .executeTakeFirst();
       if (!photo) throw notFound('photo');
       // Private, so that no shared cache outlives the photo's deletion.
-      reply.type('image/jpeg').header('Cache-Control', 'private, max-age=31536000, immutable');
-      return Buffer.from(photo.jpeg);
+      const caching = 'private, max-age=31536000, immutable';
+      return new Response(Buffer.from(photo.jpeg), {
+        headers: {'Content-Type': 'image/jpeg', 'Cache-Control': caching},
+      });
     },
 
     async registerDevice({userId, sessionId, body}) {

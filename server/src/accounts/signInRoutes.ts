@@ -1,4 +1,5 @@
 import {ApiError} from '../http/apiError';
+import {clientFinder} from '../http/client';
 import type {Handlers} from '../http/handlers';
 import type {Services} from '../services';
 import {localCodes, sentCodes} from './codes';
@@ -11,6 +12,7 @@ export function signInRoutes(
 ): Handlers<'requestCode' | 'verifyCode' | 'signOut'> {
   const {settings, live} = services;
   const codes = settings.mode === 'local' ? localCodes : sentCodes(services);
+  const clientOf = clientFinder(settings);
 
   function contactOf(typed: string): Contact {
     const contact = parseContact(typed, settings.phoneRegion);
@@ -20,12 +22,13 @@ export function signInRoutes(
   }
 
   return {
-    requestCode: ({body, request}) => codes.send(contactOf(body.contact), request.ip),
+    requestCode: ({body, exchange}) =>
+      codes.send(contactOf(body.contact), clientOf(exchange).address),
 
-    async verifyCode({body, request}) {
+    async verifyCode({body, exchange}) {
       const contact = contactOf(body.contact);
       const code = body.code.normalize('NFKC').replace(/[\s-]/g, '');
-      const useUp = await codes.check(contact, code, request.ip);
+      const useUp = await codes.check(contact, code, clientOf(exchange).address);
       const {token, user} = await live.change(async draft => {
         await useUp(draft);
         return startSession(draft, contact.address);

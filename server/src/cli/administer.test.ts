@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {existsSync, readFileSync, statSync, writeFileSync} from 'node:fs';
 import {join} from 'node:path';
 import {expect, test} from 'vitest';
@@ -116,7 +116,9 @@ test('refuses a second server on one store, and a store from a newer version', a
   expect(await refusal(samePort)).toContain('--port');
   await first.stop('SIGTERM');
 
-  new Sqlite(sqliteFile(dataDir)).exec('insert into migrations values (9999)').close();
+  const db = new Database(sqliteFile(dataDir));
+  db.run('insert into migrations values (9999)');
+  db.close();
   const before = readFileSync(sqliteFile(dataDir));
   expect(await refusal(start)).toContain('newer version');
   expect(readFileSync(sqliteFile(dataDir)).equals(before)).toBe(true);

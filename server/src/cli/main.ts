@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import {Command} from 'commander';
 
 import {ApiError} from '../http/apiError';

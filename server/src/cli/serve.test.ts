@@ -1,17 +1,19 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
-import {readFileSync} from 'node:fs';
+import {readFileSync, writeFileSync} from 'node:fs';
 import type {IncomingMessage} from 'node:http';
 import {get, request} from 'node:https';
 import {connect} from 'node:net';
 import {join} from 'node:path';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 
 import {startPostOffice} from '../accounts/testing/postOffice';
+import {listen} from '../hooks/testing/listen';
 import {nodeApi} from '../nodeClient';
 import {Person} from '../testing/jobsite';
 import {Phone} from '../testing/phone';
+import {COMMAND} from '../testing/processes';
 import {
   localArgs,
   localProcess,
@@ -124,6 +126,23 @@ test('believes forwarded headers only from the named proxy', async () => {
   expect(await takenForTls({TRUST_PROXY: '127.0.0.1'})).toBe(true);
   expect(await takenForTls({TRUST_PROXY: '127.0.0.2'})).toBe(false);
   expect(await takenForTls({})).toBe(false);
+});
+
+test('sends no code to a proxy that the environment names', async () => {
+  const proxy = await listen(() => ({}));
+  onTestFinished(proxy.close);
+  const {url, post} = await serve({HTTP_PROXY: proxy.url});
+  await post.signIn(url, '+1 415 555 2671');
+  await serverProcess(['local', '--data', scratchFolder()], {HTTP_PROXY: proxy.url});
+  expect(proxy.received).toEqual([]);
+});
+
+test('takes no settings or code from the folder that it is started in', async () => {
+  const folder = scratchFolder();
+  writeFileSync(join(folder, '.env'), 'SMTP_URL=smtp://127.0.0.1:1');
+  writeFileSync(join(folder, 'bunfig.toml'), 'preload = ["./missing.js"]');
+  const inFolder = ['bash', '-c', 'cd "$0" && exec "$@"', folder, ...COMMAND];
+  expect(await refusal(serveArgs(), {PORT: '0'}, inFolder)).toContain('SMTP_URL or');
 });
 
 test('logs JSON with no tokens, codes, contacts or positions, even at debug', async () => {

@@ -22,6 +22,7 @@ export async function postSigned({url, secret}: Hook, message: object): Promise<
     body,
     // Codes and device tokens go to the address that the operator named, and no further.
     redirect: 'manual',
+    proxy: false,
     signal: AbortSignal.timeout(TIMEOUT_MS),
   });
   await response.body?.cancel();

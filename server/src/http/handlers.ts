@@ -1,7 +1,6 @@
-import type {FastifyReply, FastifyRequest} from 'fastify';
-import type {Readable} from 'node:stream';
-
 import type {BodyOf, QueryOf, ReplyOf, RouteName, Routes} from '@jobsite/core/protocol';
+
+import type {Exchange} from './app';
 
 export interface Caller {
   userId: string;
@@ -14,15 +13,12 @@ export type Call<Name extends RouteName> = {
   id: string;
   body: BodyOf<Name>;
   query: QueryOf<Name>;
-  request: FastifyRequest;
-  reply: FastifyReply;
+  exchange: Exchange;
 } & (Routes[Name] extends {open: true} ? unknown : Caller);
 
-type Bytes = Buffer | Readable;
-
-/** Returning nothing sends a 204. Bytes go out as they are, with the type set on `reply`. */
+/** Returning nothing sends a 204. A `Response` goes out as it is. */
 export type Handler<Name extends RouteName> = (
   call: Call<Name>,
-) => ReplyOf<Name> | Bytes | Promise<ReplyOf<Name> | Bytes>;
+) => ReplyOf<Name> | Response | Promise<ReplyOf<Name> | Response>;
 
 export type Handlers<Names extends RouteName = RouteName> = {[Name in Names]: Handler<Name>};

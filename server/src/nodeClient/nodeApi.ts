@@ -30,7 +30,9 @@ export function nodeApi(serverUrl: string, token?: string): Api {
     if (token) headers.set('authorization', `Bearer ${token}`);
     if (body !== undefined) headers.set('content-type', 'application/json');
 
-    const reply = await fetch(url, {method, headers, body: JSON.stringify(body)});
+    // Bun would send even a loopback request to the proxy that HTTP_PROXY names.
+    const request = {method, headers, body: JSON.stringify(body), proxy: false} as const;
+    const reply = await fetch(url, request);
     if (reply.ok) return reply.status === 204 ? undefined : reply.json();
     const refusal = apiError.safeParse(await reply.json().catch(() => null)).data;
     const message = `${method} ${path}: ${refusal?.message ?? reply.statusText}`;

@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {copyFileSync, existsSync, renameSync, rmSync, writeFileSync} from 'node:fs';
 
 import {SCHEMA_VERSION} from '../storage/migrate';
@@ -6,9 +6,10 @@ import {sqliteFile} from '../storage/storage';
 import {OperatorError} from './operatorError';
 import {lockDataDir} from './storeClaim';
 
-function withDatabase<Result>(file: string, use: (db: Sqlite.Database) => Result): Result {
-  const db = new Sqlite(file, {readonly: true, fileMustExist: true});
+function withDatabase<Result>(file: string, use: (db: Database) => Result): Result {
+  const db = new Database(file, {readonly: true});
   try {
+    db.run('pragma busy_timeout = 10000');
     return use(db);
   } finally {
     db.close();
@@ -31,7 +32,7 @@ function createWhole(file: string, fill: (draft: string) => void): void {
 export function backUp(dataDir: string, file: string): void {
   if (existsSync(file)) throw new OperatorError(`${file} exists already. Name a new file.`);
   createWhole(file, draft =>
-    withDatabase(sqliteFile(dataDir), db => db.prepare('vacuum into ?').run(draft)),
+    withDatabase(sqliteFile(dataDir), db => db.run('vacuum into ?', [draft])),
   );
 }
 
@@ -39,8 +40,9 @@ function checkBackup(file: string): void {
   let version: unknown;
   try {
     version = withDatabase(file, db => {
-      if (db.pragma('integrity_check', {simple: true}) !== 'ok') throw new Error('it is damaged');
-      return db.prepare('select max(version) from migrations').pluck().get();
+      const valueOf = (sql: string): unknown => db.query(sql).values()[0]?.[0];
+      if (valueOf('pragma integrity_check') !== 'ok') throw new Error('it is damaged');
+      return valueOf('select max(version) from migrations');
     });
   } catch (error) {
     throw new OperatorError(`${file} is not a whole backup: ${(error as Error).message}.`);

@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 
 import {openStorage, sqliteFile} from '../storage/storage';
 import {OperatorError} from './operatorError';
@@ -17,15 +17,15 @@ export async function copyToPostgres(
   try {
     // Opening each store migrates it, so the two have the same tables.
     await (await openStorage({dataDir, databaseUrl: null})).close();
-    const source = new Sqlite(sqliteFile(dataDir), {readonly: true});
+    const source = new Database(sqliteFile(dataDir), {readonly: true});
     undo.push(() => source.close());
     const target = await openStorage({dataDir, databaseUrl});
     undo.push(() => target.close());
 
     const tables = source
-      .prepare("select name from sqlite_master where type = 'table' and name <> 'migrations'")
-      .pluck()
-      .all() as never[];
+      .query("select name from sqlite_master where type = 'table' and name <> 'migrations'")
+      .values()
+      .flat() as never[];
     await target.writer.transaction().execute(async tx => {
       const head = await tx.deleteFrom('head').returningAll().executeTakeFirstOrThrow();
       if (head.mode !== null || head.revision > 0) {
@@ -44,7 +44,7 @@ export async function copyToPostgres(
           count += rows.length;
           rows = [];
         };
-        for (const row of source.prepare(`select * from "${table}"`).iterate()) {
+        for (const row of source.query(`select * from "${table}"`).iterate()) {
           if (rows.push(row) === ROWS_PER_INSERT) await flush();
         }
         await flush();

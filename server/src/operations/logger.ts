@@ -10,5 +10,5 @@ function describe(error: unknown): object {
 }
 
 export function createLogger({logLevel}: Settings): Logger {
-  return pino({level: logLevel, serializers: {err: describe, req: () => undefined}});
+  return pino({level: logLevel, serializers: {err: describe}});
 }

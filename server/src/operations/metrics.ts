@@ -1,13 +1,10 @@
-import type {FastifyInstance} from 'fastify';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-
+import {type App, onAnswered} from '../http/app';
 import type {Realtime} from '../realtime';
 import type {Services} from '../services';
 
 /** Serves Prometheus metrics on a loopback port of their own, so that they are never public. */
 export async function serveMetrics(
-  app: FastifyInstance,
+  app: App,
   {settings, broker, live, onClose}: Services,
   realtime: Realtime,
 ): Promise<void> {
@@ -38,16 +35,15 @@ export async function serveMetrics(
     labelNames: ['method', 'route', 'status'],
     registers,
   });
-  app.addHook('onResponse', async ({method, routeOptions}, {statusCode, elapsedTime}) => {
-    requests.observe(
-      {method, route: routeOptions.url ?? '', status: statusCode},
-      elapsedTime / 1000,
-    );
-  });
+  onAnswered(app, ({method, route = '', status, ms}) =>
+    requests.observe({method, route, status}, ms / 1000),
+  );
 
-  const server = createServer(async (_request, response) => {
-    response.setHeader('Content-Type', register.contentType).end(await register.metrics());
+  const server = Bun.serve({
+    hostname: '127.0.0.1',
+    port: settings.metricsPort,
+    fetch: async () =>
+      new Response(await register.metrics(), {headers: {'Content-Type': register.contentType}}),
   });
-  await once(server.listen(settings.metricsPort, '127.0.0.1'), 'listening');
-  onClose(() => server.close().closeAllConnections());
+  onClose(() => server.stop(true));
 }

@@ -9,7 +9,7 @@ import {localSettings} from '../settings';
 import {Phone} from '../testing/phone';
 import {freePort} from '../testing/processes';
 import {testServer} from '../testing/testServer';
-import {originGuard} from './originGuard';
+import {checkOrigin} from './originGuard';
 
 /** Unlike `fetch`, this sends the path and the Host header as they are given. */
 async function statusOf(url: string, path: string, headers = {}) {
@@ -36,9 +36,7 @@ test('local mode answers neither another origin nor another host name', async ()
 
 test('--lan adds IP addresses to the hosts that local mode answers, but no names', () => {
   const check = (listensOn: string, host: string) => () =>
-    originGuard(localSettings({dataDir: '', host: listensOn}))({
-      headers: {host},
-    } as IncomingMessage);
+    checkOrigin(localSettings({dataDir: '', host: listensOn}), new Headers({host}));
   expect(check('0.0.0.0', '192.0.2.7:8080')).not.toThrow();
   expect(check('0.0.0.0', 'other.example:8080')).toThrow();
   expect(check('127.0.0.1', '192.0.2.7:8080')).toThrow();
@@ -64,7 +62,11 @@ test('the web app is served compressed, cached by its hash, and from its folder 
   expect(asset.headers.get('content-encoding')).toBe('gzip');
   expect(asset.headers.get('cache-control')).toContain('immutable');
 
-  expect(await (await fetch(`${url}/missing.js`)).json()).toMatchObject({code: 'not_found'});
+  expect(await statusOf(url, '/', {'if-none-match': page.headers.get('etag')})).toBe(304);
+
+  for (const name of ['missing.js', 'a%00b', 'a'.repeat(5000), '屋'.repeat(250), '%zz']) {
+    expect(await (await fetch(`${url}/${name}`)).json()).toMatchObject({code: 'not_found'});
+  }
   const store = `${services.settings.dataDir.split('/').at(-1)}/jobsite.sqlite`;
   for (const up of ['..', '%2e%2e']) {
     expect(await statusOf(url, `/${up}/${store}`)).toBeGreaterThanOrEqual(400);

@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 
@@ -12,9 +12,9 @@ import {OperatorError} from './operatorError';
  */
 export function lockDataDir(dataDir: string): () => void {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
-  const lock = new Sqlite(join(dataDir, 'server.lock'), {timeout: 0});
+  const lock = new Database(join(dataDir, 'server.lock'));
   try {
-    lock.exec('pragma journal_mode = off; begin exclusive');
+    lock.run('pragma journal_mode = off; begin exclusive');
   } catch (error) {
     lock.close();
     if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') throw error;

@@ -1,7 +1,10 @@
-import serveFiles from '@fastify/static';
-import type {FastifyInstance} from 'fastify';
+import {serveStatic} from '@hono/bun';
+import {etag} from 'hono/etag';
 import {existsSync} from 'node:fs';
 
+import type {App} from '../http/app';
+import {clientFinder} from '../http/client';
+import type {Services} from '../services';
 import type {Settings} from '../settings';
 
 const GOOGLE_MAPS = 'https://*.googleapis.com https://*.gstatic.com';
@@ -23,20 +26,38 @@ const SECURITY_HEADERS = {
 
 /** Expo puts a hash of the content in the name of every file that can be kept for good. */
 const HASHED = /[.-][0-9a-f]{32}\./;
+/** Given any other name, the file system fails where it should find nothing. */
+const FILE_PATH = /^[^\0]{1,255}$/;
 
-export async function serveWebApp(app: FastifyInstance, {webDir, mode}: Settings): Promise<void> {
-  app.addHook('onSend', async (request, reply) => {
-    reply.headers(SECURITY_HEADERS);
-    if (mode === 'serve' && request.protocol === 'https') {
-      reply.header('Strict-Transport-Security', 'max-age=31536000');
-    }
+export function addSecurityHeaders(app: App, settings: Settings): void {
+  const clientOf = clientFinder(settings);
+  app.use(async (exchange, next) => {
+    const staysOnTls = settings.mode === 'serve' && clientOf(exchange).isOnTls;
+    await next();
+    const {headers} = exchange.res;
+    for (const [name, value] of Object.entries(SECURITY_HEADERS)) headers.set(name, value);
+    if (staysOnTls) headers.set('Strict-Transport-Security', 'max-age=31536000');
   });
-  if (!existsSync(webDir)) return app.log.warn('WEB_DIR is missing, so only the API is served');
-  await app.register(serveFiles, {
-    root: webDir,
-    preCompressed: true,
-    cacheControl: false,
-    setHeaders: (reply, path) =>
-      reply.header('Cache-Control', HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
-  });
+}
+
+export function serveWebApp(app: App, {settings: {webDir}, log}: Services): void {
+  if (!existsSync(webDir)) return log.warn('WEB_DIR is missing, so only the API is served');
+  app.get(
+    '*',
+    (exchange, next) => (FILE_PATH.test(exchange.req.path) ? next() : exchange.notFound()),
+    etag(),
+    serveStatic({
+      root: webDir,
+      precompressed: true,
+      onFound(path, exchange) {
+        const {size, lastModified} = Bun.file(path);
+        // Given no tag, `etag` would hash the file for each request.
+        exchange.header('ETag', `W/"${size}-${lastModified}"`);
+        exchange.header(
+          'Cache-Control',
+          HASHED.test(path) ? 'max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    }),
+  );
 }

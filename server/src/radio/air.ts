@@ -100,10 +100,10 @@ export class Air {
   }
 
   private begin(start: CallStart): void {
-    const {live} = this.services;
+    const {live, settings} = this.services;
     const {state} = live;
     this.nextStream = (this.nextStream + 1) & 0xffff;
-    const call = new Call(start, this.nextStream, this.services);
+    const call = new Call(start, this.nextStream, settings.packetsPerMessage);
     this.calls.set(start.callId, call);
     this.onAir.set(call, 0);
 

@@ -1,7 +1,6 @@
 import type {Cancel} from '@jobsite/core/radio';
 
 import type {CallStart} from '../broker/broker';
-import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {type Frame, eventFrame} from '../socket/frames';
 import {FanOut} from './fanOut';
@@ -22,9 +21,9 @@ export class Call {
   constructor(
     readonly start: CallStart,
     private readonly stream: number,
-    {settings, turnstile}: Services,
+    packetsPerMessage: number | null,
   ) {
-    this.audio = new FanOut(stream, settings.packetsPerMessage, turnstile);
+    this.audio = new FanOut(stream, packetsPerMessage);
   }
 
   talkerFrame(role: 'listener' | 'bystander' | 'end'): Frame {

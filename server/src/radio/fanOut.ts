@@ -4,23 +4,17 @@ import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
 
 import {getOrSet} from '../getOrSet';
 import type {Connection} from '../socket/connection';
-import {type Frame, binaryFrame, joined} from '../socket/frames';
+import {type Frame, binaryFrame} from '../socket/frames';
 import {chunksOf} from '../storage/storage';
-import type {Turnstile} from '../turnstile';
 
 /** One second of speech a message. */
 const CATCH_UP_PACKETS = 50;
 /** How long past its time a part-filled message waits for the rest of its packets. */
 const GROUP_SLACK_MS = 10;
-/** Writes made together find the caches warm, and this many take under 10 ms. */
+/** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
 /** Past each of these audiences, a message holds one more packet. */
-const AUDIENCE_STEPS = [128, 256, 384, 1200, 1600];
-/**
- * In a rush, a round is followed by a rest this many times as long, and messages lengthen.
- * A call that took the whole loop would lock out the phones that are trying to join it.
- */
-const REST_FACTOR = 2;
+const AUDIENCE_STEPS = [256, 512, 1024, 2048, 4096];
 
 /**
  * The kernel's write is most of what a listener costs, so larger audiences get fewer, longer
@@ -50,12 +44,10 @@ export class FanOut<Socket extends Listener> {
   private readonly arrivals: number[] = [];
   private timer: NodeJS.Timeout | undefined;
   private roundQueued = false;
-  private restsUntil = 0;
 
   constructor(
     private readonly stream: number,
     private readonly fixedPacketsPerMessage: number | null,
-    private readonly turnstile: Pick<Turnstile, 'isRushed'>,
   ) {}
 
   get packetCount(): number {
@@ -111,9 +103,7 @@ export class FanOut<Socket extends Listener> {
   private queueRound(): void {
     if (this.roundQueued) return;
     this.roundQueued = true;
-    const restMs = this.restsUntil - performance.now();
-    if (restMs > 0) setTimeout(this.round, restMs);
-    else setImmediate(this.round);
+    setImmediate(this.round);
   }
 
   private readonly round = (): void => {
@@ -130,19 +120,15 @@ export class FanOut<Socket extends Listener> {
       return packetCount - sentCount >= dueCount || startedAt - arrivals[sentCount]! >= patienceMs;
     });
 
-    const now = performance.now();
-    if (this.fixedPacketsPerMessage === null && this.turnstile.isRushed()) {
-      this.restsUntil = now + (now - startedAt) * REST_FACTOR;
-    }
     if (oldestOwed === packetCount) return;
-    const waitMs = Math.max(1, arrivals[oldestOwed]! + patienceMs - now);
+    const waitMs = Math.max(1, arrivals[oldestOwed]! + patienceMs - performance.now());
     this.timer = setTimeout(() => this.queueRound(), waitMs);
   };
 
   /** Writes to those who are due. Returns the first packet that someone is still owed. */
   private write(isDue: (seat: Seat) => boolean): number {
     const {packetCount} = this;
-    const frames = new Map<number, Frame>();
+    const frames = new Map<number, Frame[]>();
     let oldestOwed = packetCount;
     for (const [socket, seat] of this.seats) {
       const from = seat.sentCount;
@@ -150,7 +136,7 @@ export class FanOut<Socket extends Listener> {
       if (isDue(seat)) {
         seat.sentCount = packetCount;
         seat.hasBegun = true;
-        socket.writeVoice(getOrSet(frames, from, () => joined(this.framesFrom(from))));
+        socket.writeVoice(getOrSet(frames, from, () => this.framesFrom(from)));
       } else oldestOwed = Math.min(oldestOwed, from);
     }
     return oldestOwed;

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 
 import {
   type AudioFrame,
@@ -154,9 +155,10 @@ export class Press {
       return null;
     }
 
-    // The speaker hears first: telling a large channel takes tens of milliseconds.
     const recipientCount = recipients.length;
     connection.send({type: 'floor_granted', pressId, transmissionId: callId, recipientCount});
+    // Bun holds a reply back until its turn ends, and telling a large channel takes 20 ms.
+    await nextTurn();
     this.lease = lease;
     this.relay(lease, start);
     if (this.endReason !== 'removed') for (const message of this.early) this.relay(lease, message);

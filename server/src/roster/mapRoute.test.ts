@@ -10,8 +10,8 @@ test('a shared body is whole JSON with each reader’s own fields, gzipped or no
   const body = new SharedJson(shared);
   const gzipped = await body.gzipped();
   for (const own of [{groups: []}, {groups: ['屋根']}]) {
-    for (const bytes of [Buffer.concat(body.plain(own)), gunzipSync(Buffer.concat(gzipped(own)))]) {
-      expect(JSON.parse(bytes.toString())).toEqual({...shared, ...own});
+    for (const json of [await body.plain(own).text(), gunzipSync(await gzipped(own).bytes())]) {
+      expect(JSON.parse(`${json}`)).toEqual({...shared, ...own});
     }
   }
 });

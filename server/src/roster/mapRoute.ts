@@ -1,4 +1,3 @@
-import {Readable} from 'node:stream';
 import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promises';
 
 import {SECOND_MS, type SiteMap} from '@jobsite/core/protocol';
@@ -6,17 +5,16 @@ import {isOpen, mapIdOf} from '@jobsite/core/rules';
 
 import {getOrSet} from '../getOrSet';
 import {groupsFor} from '../groups/groups';
+import {JSON_TYPE} from '../http/app';
 import type {Handlers} from '../http/handlers';
-import type {Services} from '../services';
 import {type Access, knownSite} from '../sites/access';
 import {type Scene, membersFor, siteView} from '../sites/views';
 import type {SiteRow} from '../storage/tables';
 import {SharedJson} from './sharedJson';
+import {Turnstile} from './turnstile';
 
 /** A round is followed by a pause this many times as long, so drawing takes a tenth of the loop. */
 const PAUSE_FACTOR = 9;
-/** A larger map ends its connection: a whole crew's idle ones would double the server's memory. */
-const KEEP_ALIVE_PIECES = 3;
 
 function mapView(
   scene: Scene,
@@ -44,10 +42,11 @@ function mapView(
  * At shift start, a whole crew asks for one map. The requests that wait together share one drawing
  * of it. None is served a drawing made before it arrived, so a watcher misses nothing.
  */
-export function mapRoute({turnstile}: Services, scene: () => Scene): Handlers<'getMap'> {
+export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
   /** By map, its next round. A round holds that moment's drawings, by who may be sent them. */
   const nextRounds = new Map<string, Promise<Map<string, SharedJson>>>();
   const pauses = new Map<string, Promise<unknown>>();
+  const turnstile = new Turnstile();
 
   async function openRound(mapId: string): Promise<Map<string, SharedJson>> {
     await pauses.get(mapId);
@@ -63,7 +62,7 @@ export function mapRoute({turnstile}: Services, scene: () => Scene): Handlers<'g
   }
 
   return {
-    async getMap({userId, id, request, reply}) {
+    async getMap({userId, id, exchange}) {
       const {state} = scene();
       const mapId = mapIdOf(knownSite(state, userId, id, scene().now).site);
       const round = await getOrSet(nextRounds, mapId, () => openRound(mapId));
@@ -78,14 +77,17 @@ export function mapRoute({turnstile}: Services, scene: () => Scene): Handlers<'g
       );
       const own = {groups: groupsFor(state, mapId, userId, access)};
 
-      const wantsGzip = request.headers['accept-encoding']?.includes('gzip');
+      const wantsGzip = exchange.req.header('accept-encoding')?.includes('gzip');
       const finish = wantsGzip ? await map.gzipped() : map.plain;
       await turnstile.pass();
-      reply.type('application/json; charset=utf-8').header('Vary', 'Accept-Encoding');
-      if (wantsGzip) reply.header('Content-Encoding', 'gzip');
-      const pieces = finish(own);
-      if (pieces.length > KEEP_ALIVE_PIECES) reply.header('Connection', 'close');
-      return Readable.from(pieces);
+      return new Response(finish(own), {
+        headers: {
+          'Content-Type': JSON_TYPE,
+          'Cache-Control': 'no-store',
+          Vary: 'Accept-Encoding',
+          ...(wantsGzip && {'Content-Encoding': 'gzip'}),
+        },
+      });
     },
   };
 }

@@ -1,5 +1,4 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
-import {WebSocket} from 'ws';
 
 import {Connection} from './connection';
 import {Pacer} from './pacer';
@@ -7,16 +6,24 @@ import {Pacer} from './pacer';
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const [VOICE, MOVES] = [Buffer.from('v'), Buffer.from('m')];
+const [VOICE, MOVES] = [[{data: 'v'}], {data: 'm'}];
 
 function crewOf(size: number) {
   const pacer = new Pacer();
   return Array.from({length: size}, () => {
     const writes: string[] = [];
-    const stream = {writableLength: 0, write: (bytes: Buffer) => writes.push(`${bytes}`)};
+    const socket = {
+      readyState: WebSocket.OPEN,
+      getBufferedAmount: () => 0,
+      send: (data: string) => writes.push(data),
+      cork(sendAll: () => void) {
+        const before = writes.length;
+        sendAll();
+        writes.push(writes.splice(before).join(''));
+      },
+    };
     const caller = {userId: 'u', sessionId: 's'};
-    const socket = {readyState: WebSocket.OPEN} as WebSocket;
-    return {writes, connection: new Connection(caller, socket, stream as never, pacer)};
+    return {writes, connection: new Connection(caller, socket as never, pacer)};
   });
 }
 

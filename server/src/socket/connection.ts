@@ -1,15 +1,14 @@
+import type {ServerWebSocket} from 'bun';
 import {randomInt} from 'node:crypto';
-import type {Duplex} from 'node:stream';
-import {WebSocket} from 'ws';
 
 import {CLOSE, type ServerEvent} from '@jobsite/core/protocol';
 
 import type {Caller} from '../http/handlers';
-import {type Frame, eventFrame, joined} from './frames';
+import {type Frame, eventFrame} from './frames';
 import type {Pacer, TurnResult} from './pacer';
 
-/** More than a whole call. A phone this far behind does better to reconnect and catch up. */
-const MAX_UNSENT_BYTES = 1024 * 1024;
+/** What `send` returns when the socket is closed, or too far behind to take more. */
+const DROPPED = 0;
 /** Bulk frames are shared between sockets, so a long queue of them costs little. */
 const MAX_BULK_BYTES = 8 * 1024 * 1024;
 /** One TLS record. Voice never waits behind more bulk than this. */
@@ -33,8 +32,7 @@ export class Connection implements Caller {
 
   constructor(
     {userId, sessionId}: Caller,
-    private readonly webSocket: WebSocket,
-    private readonly stream: Duplex,
+    private readonly socket: ServerWebSocket<unknown>,
     private readonly pacer: Pacer,
   ) {
     this.userId = userId;
@@ -42,23 +40,21 @@ export class Connection implements Caller {
   }
 
   get isOpen(): boolean {
-    return this.webSocket.readyState === WebSocket.OPEN;
+    return this.socket.readyState === WebSocket.OPEN;
   }
 
-  write(frame: Frame): void {
-    if (!this.isOpen) return;
-    if (this.stream.writableLength > MAX_UNSENT_BYTES) this.webSocket.terminate();
-    else this.stream.write(frame);
+  write({data}: Frame): void {
+    if (this.socket.send(data) === DROPPED) this.socket.terminate();
   }
 
   /** A write costs far more than its bytes do, so a short queue of bulk rides along. */
-  writeVoice(frame: Frame): void {
+  writeVoice(frames: Frame[]): void {
     const {bulkBytes} = this;
     this.hadVoiceSinceTurn = true;
     const isRide = ++this.voiceMessages % MESSAGES_PER_RIDE === 0;
-    if (!isRide || bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.write(frame);
+    if (!isRide || bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.writeTogether(frames);
     this.bulkBytes = 0;
-    this.write(joined([frame, ...this.bulk.splice(0)]));
+    this.writeTogether([...frames, ...this.bulk.splice(0)]);
   }
 
   send(event: ServerEvent): void {
@@ -68,14 +64,14 @@ export class Connection implements Caller {
   queue(frame: Frame): void {
     if (!this.isOpen) return;
     this.bulk.push(frame);
-    this.bulkBytes += frame.length;
+    this.bulkBytes += frame.data.length;
     if (this.bulkBytes > MAX_BULK_BYTES) this.close(CLOSE.tooSlow, 'Too far behind');
     else this.pacer.request(this);
   }
 
   unqueue(isStale: (frame: Frame) => boolean): void {
     this.bulk = this.bulk.filter(frame => !isStale(frame));
-    this.bulkBytes = this.bulk.reduce((sum, {length}) => sum + length, 0);
+    this.bulkBytes = this.bulk.reduce((sum, {data}) => sum + data.length, 0);
   }
 
   /** Writes one turn's bulk, unless voice is likely to carry it. */
@@ -85,20 +81,25 @@ export class Connection implements Caller {
     if (!this.isOpen) this.bulk = [];
     if (this.bulk.length === 0) return 'done';
     if (mayRide) return 'later';
-    if (this.stream.writableLength > 0) return 'more';
+    if (this.socket.getBufferedAmount() > 0) return 'more';
     let count = 0;
     let bytes = 0;
-    for (const {length} of this.bulk) {
-      if (count > 0 && bytes + length > BULK_TURN_BYTES) break;
+    for (const {data} of this.bulk) {
+      if (count > 0 && bytes + data.length > BULK_TURN_BYTES) break;
       count += 1;
-      bytes += length;
+      bytes += data.length;
     }
     this.bulkBytes -= bytes;
-    this.write(joined(this.bulk.splice(0, count)));
+    this.writeTogether(this.bulk.splice(0, count));
     return this.bulk.length > 0 ? 'more' : 'done';
   }
 
   close(code: number, reason: string): void {
-    this.webSocket.close(code, reason);
+    this.socket.close(code, reason);
+  }
+
+  private writeTogether(frames: Frame[]): void {
+    if (frames.length === 1) this.write(frames[0]!);
+    else this.socket.cork(() => frames.forEach(frame => this.write(frame)));
   }
 }

@@ -1,6 +1,4 @@
-import {type IncomingMessage, STATUS_CODES, type Server} from 'node:http';
-import type {Duplex} from 'node:stream';
-import {type WebSocket, WebSocketServer} from 'ws';
+import type {ServerWebSocket, WebSocketHandler} from 'bun';
 
 import {
   CLOSE,
@@ -10,7 +8,8 @@ import {
   TOKEN_SUBPROTOCOL_PREFIX,
 } from '@jobsite/core/protocol';
 
-import {ApiError, notFound} from '../http/apiError';
+import {ApiError} from '../http/apiError';
+import type {Exchange} from '../http/app';
 import {authenticate, bearerToken} from '../http/authenticate';
 import type {Caller} from '../http/handlers';
 import type {Services} from '../services';
@@ -20,114 +19,115 @@ import {Pacer} from './pacer';
 import type {Switchboard} from './switchboard';
 
 const GOING_AWAY = 1001;
-const CLOSE_GRACE_MS = 1000;
+/** More than a whole call. A phone this far behind does better to reconnect and catch up. */
+const MAX_UNSENT_BYTES = 1024 * 1024;
 const HEARD = /^[0-9a-f-]{36}:\d{1,5}$/;
 
-function tokenOf({headers}: IncomingMessage): string | undefined {
-  const offered = headers['sec-websocket-protocol']?.split(/\s*,\s*/);
-  return (
-    bearerToken(headers.authorization) ??
-    offered
-      ?.find(name => name.startsWith(TOKEN_SUBPROTOCOL_PREFIX))
-      ?.slice(TOKEN_SUBPROTOCOL_PREFIX.length)
-  );
+interface Line {
+  onMessage(data: string | Buffer): void;
+  onSignOfLife(): void;
+  onClose(): void;
 }
 
-function refuse(stream: Duplex, {status, code, message}: ApiError): void {
-  const body = JSON.stringify({code, message});
-  const head = [
-    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
-    'Connection: close',
-    'Content-Type: application/json',
-    `Content-Length: ${Buffer.byteLength(body)}`,
-  ];
-  stream.end(`${head.join('\r\n')}\r\n\r\n${body}`, () => stream.destroy());
+interface SocketData {
+  caller: Caller;
+  heard: string | null;
+  /** Set as the socket opens. */
+  line?: Line;
 }
 
-/** Pings a quiet peer, and drops one that stays quiet. Counting spells forgives a stall of ours. */
-function dropWhenSilent(webSocket: WebSocket, stream: Duplex): void {
-  let pinged = false;
-  const timer = setInterval(() => {
-    if (pinged) webSocket.terminate();
-    else webSocket.ping();
-    pinged = true;
-  }, LINK_DEAD_MS / 2);
-  stream.on('data', () => {
-    pinged = false;
-    timer.refresh();
-  });
-  webSocket.on('close', () => clearInterval(timer));
+export interface Gateway {
+  /** Answers `GET /socket`. */
+  upgrade(exchange: Exchange): Promise<Response>;
+  sockets: WebSocketHandler<SocketData>;
+  /** Closes every socket, and takes no more. */
+  close(): void;
 }
 
-/** Accepts `GET /socket`. Returns a function that closes every socket, for shutdown. */
-export function openGateway(
-  server: Server,
-  services: Services,
-  switchboard: Switchboard,
-  desks: Desks,
-  checkOrigin: (request: IncomingMessage) => void,
-): () => Promise<void> {
-  const {live, broker, settings, log} = services;
+export function openGateway(services: Services, switchboard: Switchboard, desks: Desks): Gateway {
+  const {live, broker, settings} = services;
   const pacer = new Pacer();
   const limitConnects = broker.limiter({name: 'connects', points: 120, seconds: 60});
-  const sockets = new WebSocketServer({
-    noServer: true,
-    maxPayload: LIMITS.socketMessageBytes,
-    handleProtocols: offered => offered.has(SUBPROTOCOL) && SUBPROTOCOL,
-    ...{closeTimeout: CLOSE_GRACE_MS},
-  });
+  let isClosed = false;
 
-  function accept(
-    webSocket: WebSocket,
-    stream: Duplex,
-    caller: Caller,
-    heard: string | null,
-  ): void {
-    const connection = new Connection(caller, webSocket, stream, pacer);
+  function accept(socket: ServerWebSocket<SocketData>): void {
+    const {caller, heard} = socket.data;
+    const connection = new Connection(caller, socket, pacer);
     // The oldest gives way: it is the likeliest to be a dead link that has not timed out yet.
     const open = switchboard.connectionsOf(caller.userId).filter(other => other.isOpen);
     if (open.length >= LIMITS.socketsPerUser)
       open[0]!.close(CLOSE.tooManySockets, 'Too many sockets');
-    // `ws` closes the socket by itself after a protocol error.
-    webSocket.on('error', error => log.debug({code: error.message}, 'a socket broke'));
-    webSocket.on('message', inboundHandler(services, desks, connection));
-    webSocket.on('close', () => switchboard.remove(connection));
-    dropWhenSilent(webSocket, stream);
+
+    // A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours.
+    let pinged = false;
+    const silence = setInterval(() => {
+      if (pinged) socket.terminate();
+      else socket.ping();
+      pinged = true;
+    }, LINK_DEAD_MS / 2);
+    socket.data.line = {
+      onMessage: inboundHandler(services, desks, connection),
+      onSignOfLife() {
+        pinged = false;
+        silence.refresh();
+      },
+      onClose() {
+        clearInterval(silence);
+        // Bun reports a close from inside the call that caused it, which may be in mid-broadcast.
+        queueMicrotask(() => switchboard.remove(connection));
+      },
+    };
     switchboard.add(connection, heard);
   }
 
-  async function upgrade(request: IncomingMessage, stream: Duplex, head: Buffer): Promise<void> {
-    checkOrigin(request);
-    const [path, query] = (request.url ?? '').split('?');
-    if (path !== '/socket') throw notFound('socket');
-    const heard = new URLSearchParams(query).get('heard');
+  async function upgrade(exchange: Exchange): Promise<Response> {
+    const {req, env: server} = exchange;
+    exchange.set('route', req.path);
+    const heard = req.query('heard') ?? null;
     if (heard !== null && !HEARD.test(heard)) {
       throw new ApiError(400, 'invalid', 'heard: use TRANSMISSION_ID:INDEX');
     }
+    const offered = req.header('sec-websocket-protocol')?.split(/\s*,\s*/) ?? [];
+    const token =
+      bearerToken(req.header('authorization')) ??
+      offered
+        .find(name => name.startsWith(TOKEN_SUBPROTOCOL_PREFIX))
+        ?.slice(TOKEN_SUBPROTOCOL_PREFIX.length);
+
     await live.sync();
-    const {userId} = authenticate(live.state, tokenOf(request));
+    const {userId} = authenticate(live.state, token);
     if (settings.mode === 'serve' && (await limitConnects(userId)) > 0) {
       throw new ApiError(429, 'rate_limited', 'Too many connections. Try again in a minute.');
     }
+    if (isClosed) throw new ApiError(503, 'unavailable', 'The server is restarting.');
     // Checked again with no wait before the upgrade, so that no sign-out can slip between.
-    const caller = authenticate(live.state, tokenOf(request));
-    sockets.handleUpgrade(request, stream, head, webSocket =>
-      accept(webSocket, stream, caller, heard),
-    );
+    const data: SocketData = {caller: authenticate(live.state, token), heard};
+    const headers = offered.includes(SUBPROTOCOL)
+      ? {'Sec-WebSocket-Protocol': SUBPROTOCOL}
+      : undefined;
+    if (server.upgrade(req.raw, {data, headers})) return new Response(null, {status: 101});
+    throw new ApiError(400, 'invalid', 'Open /socket as a WebSocket.');
   }
 
-  server.on('upgrade', (request: IncomingMessage, stream: Duplex, head: Buffer) => {
-    stream.on('error', () => stream.destroy());
-    upgrade(request, stream, head).catch((err: unknown) => {
-      if (err instanceof ApiError) return refuse(stream, err);
-      log.error({err}, 'a socket upgrade failed');
-      stream.destroy();
-    });
-  });
-
-  return () =>
-    new Promise(resolve => {
-      sockets.close(() => resolve());
-      for (const webSocket of sockets.clients) webSocket.close(GOING_AWAY, 'Restarting');
-    });
+  const noteLife = ({data}: ServerWebSocket<SocketData>): void => data.line!.onSignOfLife();
+  return {
+    upgrade,
+    sockets: {
+      maxPayloadLength: LIMITS.socketMessageBytes,
+      backpressureLimit: MAX_UNSENT_BYTES,
+      open: accept,
+      message(socket, message) {
+        noteLife(socket);
+        socket.data.line!.onMessage(message);
+      },
+      ping: noteLife,
+      pong: noteLife,
+      close: ({data}) => data.line!.onClose(),
+    },
+    close() {
+      isClosed = true;
+      for (const connection of switchboard.connections())
+        connection.close(GOING_AWAY, 'Restarting');
+    },
+  };
 }

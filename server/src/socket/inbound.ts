@@ -26,9 +26,9 @@ export interface Desks {
 
 const anyPress = z.object({type: keyUp.shape.type, pressId: keyUp.shape.pressId});
 
-function jsonIn(data: Buffer): unknown {
+function jsonIn(text: string): unknown {
   try {
-    return JSON.parse(data.toString());
+    return JSON.parse(text);
   } catch {
     throw new ApiError(400, 'invalid', 'A text message must be JSON.');
   }
@@ -39,7 +39,7 @@ export function inboundHandler(
   {clock, log}: Services,
   {floor, watchers, pings}: Desks,
   connection: Connection,
-): (data: Buffer, isBinary: boolean) => void {
+): (data: string | Buffer) => void {
   const allowance = new Allowance();
   const afford = (cost: number, bytes = 0): boolean => {
     if (!allowance.spend(cost, bytes)) connection.close(CLOSE.flooding, 'Too many messages');
@@ -73,8 +73,8 @@ export function inboundHandler(
     }
   }
 
-  function onMessage(data: Buffer, isBinary: boolean): void {
-    if (isBinary) {
+  function onMessage(data: string | Buffer): void {
+    if (typeof data !== 'string') {
       const frame = decodeAudioFrame(data);
       if (!frame) throw new ApiError(400, 'invalid', 'Not a whole audio frame.');
       if (afford(COST.audio)) floor.speak(connection, frame);
@@ -84,10 +84,10 @@ export function inboundHandler(
     }
   }
 
-  return (data, isBinary) => {
-    if (!afford(0, data.length)) return;
+  return data => {
+    if (!afford(0, Buffer.byteLength(data))) return;
     try {
-      onMessage(data, isBinary);
+      onMessage(data);
     } catch (err) {
       if (!(err instanceof ApiError)) log.error({err}, 'a socket message failed');
       const {code, message} =

@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database, type Statement} from 'bun:sqlite';
 import {LRUCache} from 'lru-cache';
 import {parentPort, workerData} from 'node:worker_threads';
 
@@ -15,21 +15,21 @@ export type WorkerReply =
 
 const {file, readonly} = workerData as WorkerOptions;
 const port = parentPort!;
-const db = new Sqlite(file, {readonly, timeout: 10_000});
-// The library's default of 16 MB a connection is more than the hot pages need.
-db.pragma('cache_size = -4000');
+const db = new Database(file, {readonly, create: !readonly});
+db.run('pragma busy_timeout = 10000');
 if (!readonly) {
-  db.pragma('journal_mode = WAL');
-  db.pragma('synchronous = FULL');
+  db.run('pragma journal_mode = WAL');
+  db.run('pragma synchronous = FULL');
   // Erased positions and accounts must not linger in free pages.
-  db.pragma('secure_delete = ON');
+  db.run('pragma secure_delete = ON');
 }
 
-const statements = new LRUCache<string, Sqlite.Statement<unknown[], Record<string, unknown>>>({
+const statements = new LRUCache<string, Statement<Record<string, unknown>>>({
   max: 300,
   maxSize: 300_000,
   sizeCalculation: (_, sql) => sql.length,
   memoMethod: sql => db.prepare(sql),
+  dispose: statement => statement.finalize(),
 });
 
 /** SQLite has neither type, so give back what PostgreSQL's driver would. */
@@ -39,12 +39,14 @@ function run(sql: string, parameters: readonly unknown[]): WorkerReply {
   // A full disk rolls the transaction back by itself.
   if (sql === 'rollback' && !db.inTransaction) return {rows: []};
   const statement = statements.memo(sql);
-  const values = parameters.map(value => (typeof value === 'boolean' ? Number(value) : value));
-  if (!statement.reader) return {rows: [], numAffectedRows: BigInt(statement.run(values).changes)};
+  if (statement.columnNames.length === 0) {
+    return {rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes)};
+  }
 
-  const rows = statement.all(values);
-  for (const {name, type} of statement.columns()) {
-    const revive = REVIVERS[type?.toLowerCase() ?? ''];
+  const rows = statement.all(...parameters);
+  const {columnNames, declaredTypes} = statement;
+  for (const [column, name] of columnNames.entries()) {
+    const revive = REVIVERS[declaredTypes[column]?.toLowerCase() ?? ''];
     if (!revive) continue;
     for (const row of rows) if (row[name] !== null) row[name] = revive(row[name] as never);
   }
@@ -53,7 +55,7 @@ function run(sql: string, parameters: readonly unknown[]): WorkerReply {
 
 port.on('message', (request: WorkerRequest) => {
   if (!request) {
-    db.close();
+    db.close(true);
     port.close();
     return;
   }

@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {expect, test} from 'vitest';
 
 import {scratchFolder} from '../cli/testing/commands';
@@ -8,8 +8,8 @@ import {FIXTURE_TIME, expectFixtureData, fixtureStore} from './testing/storedDat
 
 async function migratedSchema(dataDir: string) {
   await (await openStorage({dataDir, databaseUrl: null})).close();
-  const db = new Sqlite(sqliteFile(dataDir));
-  const schema = db.prepare('select name, sql from sqlite_master order by name').all();
+  const db = new Database(sqliteFile(dataDir));
+  const schema = db.query('select name, sql from sqlite_master order by name').all();
   db.close();
   return schema;
 }

@@ -6,10 +6,7 @@ import {fileURLToPath} from 'node:url';
 import {until} from './phone';
 
 /** The built `jobsite-ptt` command. */
-export const COMMAND = [
-  process.execPath,
-  fileURLToPath(new URL('../../dist/cli.js', import.meta.url)),
-];
+export const COMMAND = ['node', fileURLToPath(new URL('../../dist/cli.js', import.meta.url))];
 
 export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');

@@ -1,12 +1,12 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {expect} from 'vitest';
 
 import {sqliteFile} from '../../storage/storage';
 
 /** Checks an embedded store's pages and its accounting, and returns what its ledger records. */
 export function auditStore(dataDir: string) {
-  const db = new Sqlite(sqliteFile(dataDir), {readonly: true});
-  const column = (sql: string) => db.prepare(sql).pluck().all();
+  const db = new Database(sqliteFile(dataDir), {readonly: true});
+  const column = (sql: string) => db.query(sql).values().flat();
   try {
     expect(column('pragma integrity_check')).toEqual(['ok']);
     expect(

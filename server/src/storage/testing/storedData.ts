@@ -1,4 +1,4 @@
-import Sqlite from 'better-sqlite3';
+import {Database} from 'bun:sqlite';
 import {readFileSync} from 'node:fs';
 import {expect} from 'vitest';
 
@@ -14,7 +14,9 @@ export const FIXTURE_TIME = Date.parse('2027-01-04T15:01:00Z');
 export function fixtureStore() {
   const dataDir = scratchFolder();
   const dump = readFileSync(new URL('format-1.sql', import.meta.url), 'utf8');
-  new Sqlite(sqliteFile(dataDir)).exec(`begin; ${dump} commit;`).close();
+  const db = new Database(sqliteFile(dataDir));
+  db.run(`begin; ${dump} commit;`);
+  db.close();
   return dataDir;
 }
 
