@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import {setTimeout as pause} from 'node:timers/promises';
 
-import type {Db} from '../storage/storage';
+import {type Db, chunksOf} from '../storage/storage';
 import {readAddressFile} from './addressFile';
 import {type AddressEntry, entryOf} from './addresses';
 
@@ -19,15 +19,24 @@ export interface ImportCounts {
 
 /** Small, because a running server's ledger waits while a batch holds the write lock. */
 const BATCH_ROWS = 500;
+/** Sorted this many at a time, a batch rewrites a few of the index's pages, and not one a row. */
+const RUN_ROWS = 50_000;
 
 async function insertNew(db: Db, entries: AddressEntry[]): Promise<number> {
-  if (entries.length === 0) return 0;
-  const {numInsertedOrUpdatedRows} = await db
-    .insertInto('addresses')
-    .values(entries)
-    .onConflict(clash => clash.doNothing())
-    .executeTakeFirstOrThrow();
-  return Number(numInsertedOrUpdatedRows);
+  let added = 0;
+  entries.sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key));
+  for (const batch of chunksOf(entries, BATCH_ROWS)) {
+    const startedAt = performance.now();
+    const {numInsertedOrUpdatedRows} = await db
+      .insertInto('addresses')
+      .values(batch)
+      .onConflict(clash => clash.doNothing())
+      .executeTakeFirstOrThrow();
+    added += Number(numInsertedOrUpdatedRows);
+    // SQLite's waiting writers poll for the lock, so they need it left free for a while.
+    await pause((performance.now() - startedAt) / 2);
+  }
+  return added;
 }
 
 /** Adds a file's addresses. Running it again, after an interruption too, adds only what is new. */
@@ -42,12 +51,9 @@ export async function importAddresses(
   let [rows, added, skipped] = [0, 0, 0];
 
   async function flush(fraction: number): Promise<void> {
-    const startedAt = performance.now();
     added += await insertNew(db, listed.splice(0));
     await insertNew(db, implied.splice(0));
     onProgress({rows, fraction});
-    // SQLite's waiting writers poll for the lock, so they need it left free for a while.
-    await pause((performance.now() - startedAt) / 2);
   }
 
   for await (const row of readAddressFile(path)) {
@@ -62,7 +68,7 @@ export async function importAddresses(
     const stretch = [street, town, region, postcode, lat.toFixed(1), lng.toFixed(1)].join();
     if (!recentStreets.get(stretch)) implied.push(entryOf({...row.address, number: ''}));
     recentStreets.set(stretch, true);
-    if (listed.length === BATCH_ROWS) await flush(row.fraction);
+    if (listed.length === RUN_ROWS) await flush(row.fraction);
   }
   await flush(1);
   return {added, known: rows - added - skipped, skipped};

@@ -74,6 +74,17 @@ describe('the bundled index', () => {
 });
 
 describe('imported addresses', () => {
+  test('a file longer than one sorted run adds each address once', async () => {
+    const {load, first} = await openIndex();
+    const rows = Array.from({length: 50_300}, (_, at) => `-98,38,${(at % 50_100) + 1},Quarry Road`);
+    expect(await load([HEADER, ...rows].join('\n'))).toEqual({
+      added: 50_100,
+      known: 200,
+      skipped: 0,
+    });
+    expect(await first('50100 quarry rd')).toBe('50100 Quarry Road');
+  });
+
   test('are found however they are shortened or ordered', async () => {
     const {load, first} = await openIndex();
     await load(CLEAN);
