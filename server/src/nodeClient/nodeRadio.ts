@@ -26,7 +26,7 @@ const NO_AUDIO: RadioAudio = {
   cue: ignore,
 };
 
-/** Starts the app's own radio client in Node. Audio parts that are left out do nothing. */
+/** Starts the app's own radio client, with no app. Audio parts that are left out do nothing. */
 export function startNodeRadio(
   serverUrl: string,
   credentials: Credentials,

@@ -11,7 +11,7 @@ export function tapeMicrophone(
       const packets = tape();
       const startedAt = performance.now();
       let sent = 0;
-      // Paced by the clock, since Node's intervals run a little slow.
+      // Paced by the clock, since intervals run a little slow.
       const timer = setInterval(() => {
         const due = Math.min(
           Math.round((performance.now() - startedAt) / PACKET_MS),

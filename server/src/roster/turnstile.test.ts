@@ -3,7 +3,7 @@ import {expect, test} from 'vitest';
 
 import {Turnstile} from './turnstile';
 
-test('other work gets a turn between any two newcomers', async () => {
+test('other work gets a turn between any two waiters', async () => {
   const turnstile = new Turnstile();
   const order: string[] = [];
   const passes = ['a', 'b', 'c'].map(name => turnstile.pass().then(() => order.push(name)));

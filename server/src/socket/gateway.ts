@@ -45,7 +45,7 @@ export interface Gateway {
 }
 
 export function openGateway(services: Services, switchboard: Switchboard, desks: Desks): Gateway {
-  const {live, broker, settings} = services;
+  const {live, broker, settings, log} = services;
   const pacer = new Pacer();
   const limitConnects = broker.limiter({name: 'connects', points: 120, seconds: 60});
   let isClosed = false;
@@ -122,7 +122,11 @@ export function openGateway(services: Services, switchboard: Switchboard, desks:
       },
       ping: noteLife,
       pong: noteLife,
-      close: ({data}) => data.line!.onClose(),
+      close: ({data}) => data.line?.onClose(),
+      error(err, socket) {
+        log.error({err}, 'a socket failed');
+        socket.terminate();
+      },
     },
     close() {
       isClosed = true;

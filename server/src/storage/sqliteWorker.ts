@@ -1,4 +1,4 @@
-import {Database, type Statement} from 'bun:sqlite';
+import {Database, type Statement, constants} from 'bun:sqlite';
 import {LRUCache} from 'lru-cache';
 import {parentPort, workerData} from 'node:worker_threads';
 
@@ -22,6 +22,8 @@ if (!readonly) {
   db.run('pragma synchronous = FULL');
   // Erased positions and accounts must not linger in free pages.
   db.run('pragma secure_delete = ON');
+  // Nor in the log file, which the SQLite of macOS would keep.
+  db.fileControl(constants.SQLITE_FCNTL_PERSIST_WAL, 0);
 }
 
 const statements = new LRUCache<string, Statement<Record<string, unknown>>>({
