@@ -56,6 +56,10 @@ test.each([
   expect(() => readSettings('serve', {}, {...MAIL, ...variables})).toThrow(message);
 });
 
+test('localhost is the address that a proxy on this machine dials', () => {
+  expect(readSettings('serve', {host: 'localhost'}, MAIL).host).toBe('127.0.0.1');
+});
+
 test('a refusal never repeats a secret', () => {
   const secrets = {SMTP_URL: 'imap://me:hunter2@127.0.0.1', WAKE_HOOK_SECRET: 'hunter2'};
   expect(() => readSettings('serve', {}, secrets)).toThrow(/^(?![^]*hunter2)Check these/);

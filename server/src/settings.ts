@@ -204,7 +204,8 @@ export function readSettings(
   return {
     mode,
     version: VERSION,
-    host: env.HOST,
+    // Bun listens on one of a name's addresses, and would choose ::1.
+    host: env.HOST === 'localhost' ? '127.0.0.1' : env.HOST,
     port: env.PORT,
     dataDir: resolve(env.DATA_DIR ?? `.data/${mode}`),
     webDir: resolve(env.WEB_DIR),

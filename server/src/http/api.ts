@@ -22,20 +22,20 @@ async function readJson(exchange: Exchange, maxSize: number): Promise<unknown> {
   if (!/^application\/json\s*(;|$)/i.test(exchange.req.header('content-type') ?? '')) {
     throw new ApiError(415, 'invalid', 'Send the body as application/json.');
   }
-  let body: unknown;
-  const limit = bodyLimit({
+  const checkSize = bodyLimit({
     maxSize,
     onError() {
       exchange.header('Connection', 'close');
       throw new ApiError(413, 'too_large', 'The request body is too large.');
     },
   });
-  await limit(exchange, async () => {
-    body = await exchange.req.json().catch(() => {
-      throw new ApiError(400, 'invalid', 'The request body is not valid JSON.');
-    });
-  });
-  return body;
+  try {
+    await checkSize(exchange, async () => {});
+    return await exchange.req.json();
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError(400, 'invalid', 'The request body is not valid JSON.');
+  }
 }
 
 /** Serves core's route table. Sign-in is checked before the body is read, and schemas after. */
