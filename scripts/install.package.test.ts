@@ -58,7 +58,7 @@ async function expectSignInPage(url: string) {
 
 test('depends on just its runtime and the libraries that the server imports', async () => {
   const imported = (await buildServer())
-    .filter(path => !isBuiltin(path) && !path.startsWith('server/dist/'))
+    .filter(path => !isBuiltin(path) && !/^(bun:|server\/dist\/)/.test(path))
     .map(path => /^(@[^/]+\/)?[^/]+/.exec(path)![0]);
   expect(new Set(Object.keys(manifest.dependencies))).toEqual(new Set([...imported, 'bun']));
 });
