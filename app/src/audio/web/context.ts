@@ -20,6 +20,8 @@ export function loadMicrophoneWorklet(): Promise<void> {
 
 /** Browsers keep a page silent until it is touched. Any touch also readies the first press. */
 export function unlockSoundOnTouch(): void {
+  // Making the context blocks the page while it finds the device, which would delay the first tap.
+  setTimeout(audioContext);
   const unlock = async (): Promise<void> => {
     await audioContext().resume();
     await loadMicrophoneWorklet();
