@@ -114,6 +114,9 @@ test('refuses a second server on one store, and a store from a newer version', a
   expect(await refusal(start)).toContain('Another jobsite-ptt');
   const samePort = [...localArgs(scratchFolder()), '--port', new URL(first.url).port];
   expect(await refusal(samePort)).toContain('--port');
+  const METRICS_PORT = new URL(first.url).port;
+  const withMetrics = await refusal(localArgs(scratchFolder()), {PORT: '0', METRICS_PORT});
+  expect(withMetrics).toContain(METRICS_PORT);
   await first.stop('SIGTERM');
 
   const db = new Database(sqliteFile(dataDir));

@@ -28,7 +28,9 @@ export async function runServer(settings: Settings): Promise<void> {
   const stopped = new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   const server = await startServer(settings).catch((error: NodeJS.ErrnoException) => {
     if (error.code !== 'EADDRINUSE') throw error;
-    throw new OperatorError(`Port ${settings.port} is in use. Choose another with --port.`);
+    throw new OperatorError(
+      `${error.message} Choose another with --port, or with METRICS_PORT for metrics.`,
+    );
   });
   try {
     const crew = settings.demoContact && (await (await import('../crew')).startCrew(server.url));
