@@ -1,12 +1,13 @@
 import {afterEach, beforeEach, expect, test, vi} from 'vitest';
 
 import {Connection} from './connection';
+import {eventFrame} from './frames';
 import {Pacer} from './pacer';
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
-const [VOICE, MOVES] = [[{data: 'v'}], {data: 'm'}];
+const [VOICE, MOVES] = [[{data: 'v', bytes: 1}], {data: 'm', bytes: 1}];
 
 function crewOf(size: number) {
   const pacer = new Pacer();
@@ -49,4 +50,13 @@ test('moves that wait for a ride still arrive when the voice stops', () => {
   }
   vi.runAllTimers();
   expect(new Set(crew.map(({writes}) => `${writes}`))).toEqual(new Set(['v,m']));
+});
+
+test('a turn of bulk is measured in bytes, whatever the alphabet', () => {
+  const [{connection, writes}] = crewOf(1);
+  const twelveKilobytes = eventFrame({type: 'error', code: 'invalid', message: '屋'.repeat(4000)});
+  connection.queue(twelveKilobytes);
+  connection.queue(twelveKilobytes);
+  vi.runAllTimers();
+  expect(writes).toHaveLength(2);
 });

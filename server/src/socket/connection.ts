@@ -64,14 +64,14 @@ export class Connection implements Caller {
   queue(frame: Frame): void {
     if (!this.isOpen) return;
     this.bulk.push(frame);
-    this.bulkBytes += frame.data.length;
+    this.bulkBytes += frame.bytes;
     if (this.bulkBytes > MAX_BULK_BYTES) this.close(CLOSE.tooSlow, 'Too far behind');
     else this.pacer.request(this);
   }
 
   unqueue(isStale: (frame: Frame) => boolean): void {
     this.bulk = this.bulk.filter(frame => !isStale(frame));
-    this.bulkBytes = this.bulk.reduce((sum, {data}) => sum + data.length, 0);
+    this.bulkBytes = this.bulk.reduce((sum, {bytes}) => sum + bytes, 0);
   }
 
   /** Writes one turn's bulk, unless voice is likely to carry it. */
@@ -84,10 +84,10 @@ export class Connection implements Caller {
     if (this.socket.getBufferedAmount() > 0) return 'more';
     let count = 0;
     let bytes = 0;
-    for (const {data} of this.bulk) {
-      if (count > 0 && bytes + data.length > BULK_TURN_BYTES) break;
+    for (const frame of this.bulk) {
+      if (count > 0 && bytes + frame.bytes > BULK_TURN_BYTES) break;
       count += 1;
-      bytes += data.length;
+      bytes += frame.bytes;
     }
     this.bulkBytes -= bytes;
     this.writeTogether(this.bulk.splice(0, count));
