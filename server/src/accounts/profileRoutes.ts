@@ -50,7 +50,7 @@ export function profileRoutes(
 
     removePhoto: ({userId}) => savePhoto(userId, null),
 
-    async getPhoto({id}) {
+    async getPhoto({id, exchange}) {
       const photo = await storage.reader
         .selectFrom('photos')
         .select('jpeg')
@@ -58,10 +58,8 @@ export function profileRoutes(
         .executeTakeFirst();
       if (!photo) throw notFound('photo');
       // Private, so that no shared cache outlives the photo's deletion.
-      const caching = 'private, max-age=31536000, immutable';
-      return new Response(Buffer.from(photo.jpeg), {
-        headers: {'Content-Type': 'image/jpeg', 'Cache-Control': caching},
-      });
+      exchange.header('Cache-Control', 'private, max-age=31536000, immutable');
+      return exchange.body(Buffer.from(photo.jpeg), 200, {'Content-Type': 'image/jpeg'});
     },
 
     async registerDevice({userId, sessionId, body}) {

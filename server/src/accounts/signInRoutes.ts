@@ -12,7 +12,7 @@ export function signInRoutes(
 ): Handlers<'requestCode' | 'verifyCode' | 'signOut'> {
   const {settings, live} = services;
   const codes = settings.mode === 'local' ? localCodes : sentCodes(services);
-  const clientOf = clientFinder(settings);
+  const {addressOf} = clientFinder(settings);
 
   function contactOf(typed: string): Contact {
     const contact = parseContact(typed, settings.phoneRegion);
@@ -22,13 +22,12 @@ export function signInRoutes(
   }
 
   return {
-    requestCode: ({body, exchange}) =>
-      codes.send(contactOf(body.contact), clientOf(exchange).address),
+    requestCode: ({body, exchange}) => codes.send(contactOf(body.contact), addressOf(exchange)),
 
     async verifyCode({body, exchange}) {
       const contact = contactOf(body.contact);
       const code = body.code.normalize('NFKC').replace(/[\s-]/g, '');
-      const useUp = await codes.check(contact, code, clientOf(exchange).address);
+      const useUp = await codes.check(contact, code, addressOf(exchange));
       const {token, user} = await live.change(async draft => {
         await useUp(draft);
         return startSession(draft, contact.address);

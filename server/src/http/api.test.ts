@@ -64,3 +64,13 @@ test('the real service limits requests per user, and not per address', async () 
   expect(replies.filter(({reason}) => reason?.code === 'rate_limited')).toHaveLength(10);
   expect((await other.standing()).status).toBe('outside');
 });
+
+test('no cache may keep a reply, whether a route writes it or leaves that to the API', async () => {
+  const {url, jobsite} = await testServer();
+  const {foreman, site} = await jobsite.open({crew: 1});
+  const headers = {authorization: `Bearer ${foreman.token}`};
+  for (const path of [`/sites/${site.id}`, `/sites/${site.id}/map`]) {
+    const reply = await fetch(url + path, {headers});
+    expect([reply.status, reply.headers.get('cache-control')]).toEqual([200, 'no-store']);
+  }
+});

@@ -14,7 +14,7 @@ test.each([
 ])('trusting %j, a request forwarded for "%s" is from %s', async (trustProxy, header, address) => {
   const settings = localSettings({dataDir: '', trustProxy});
   const app = createApp(createLogger(settings));
-  app.get('/', exchange => exchange.text(clientFinder(settings)(exchange).address));
+  app.get('/', exchange => exchange.text(clientFinder(settings).addressOf(exchange)));
   const server = Bun.serve({hostname: '127.0.0.1', port: 0, fetch: app.fetch});
   onTestFinished(() => server.stop(true));
 

@@ -16,7 +16,7 @@ export type Call<Name extends RouteName> = {
   exchange: Exchange;
 } & (Routes[Name] extends {open: true} ? unknown : Caller);
 
-/** Returning nothing sends a 204. A `Response` goes out as it is. */
+/** Returning nothing sends a 204. Bytes go out through `exchange.body`. */
 export type Handler<Name extends RouteName> = (
   call: Call<Name>,
 ) => ReplyOf<Name> | Response | Promise<ReplyOf<Name> | Response>;

@@ -30,9 +30,9 @@ const HASHED = /[.-][0-9a-f]{32}\./;
 const FILE_PATH = /^[^\0]{1,255}$/;
 
 export function addSecurityHeaders(app: App, settings: Settings): void {
-  const clientOf = clientFinder(settings);
+  const {isOnTls} = clientFinder(settings);
   app.use(async (exchange, next) => {
-    const staysOnTls = settings.mode === 'serve' && clientOf(exchange).isOnTls;
+    const staysOnTls = settings.mode === 'serve' && isOnTls(exchange);
     await next();
     const {headers} = exchange.res;
     for (const [name, value] of Object.entries(SECURITY_HEADERS)) headers.set(name, value);

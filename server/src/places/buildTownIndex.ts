@@ -46,11 +46,11 @@ const path = process.argv[2]!;
 const draft = `${path}.${process.pid}`;
 const index = new Database(draft, {strict: true});
 index.run(`
-    create table towns (
-      key text, label text, region text, population integer, lat real, lng real,
-      primary key (key, lat, lng)
-    ) without rowid;
-    begin`);
+  create table towns (
+    key text, label text, region text, population integer, lat real, lng real,
+    primary key (key, lat, lng)
+  ) without rowid;
+  begin`);
 const insert = index.query(
   'insert or ignore into towns values (:key, :label, :region, :population, :lat, :lng)',
 );

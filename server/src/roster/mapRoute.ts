@@ -80,13 +80,10 @@ export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
       const wantsGzip = exchange.req.header('accept-encoding')?.includes('gzip');
       const finish = wantsGzip ? await map.gzipped() : map.plain;
       await turnstile.pass();
-      return new Response(finish(own), {
-        headers: {
-          'Content-Type': JSON_TYPE,
-          'Cache-Control': 'no-store',
-          Vary: 'Accept-Encoding',
-          ...(wantsGzip && {'Content-Encoding': 'gzip'}),
-        },
+      return exchange.body(finish(own), 200, {
+        'Content-Type': JSON_TYPE,
+        Vary: 'Accept-Encoding',
+        ...(wantsGzip && {'Content-Encoding': 'gzip'}),
       });
     },
   };
