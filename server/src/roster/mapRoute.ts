@@ -13,8 +13,17 @@ import type {SiteRow} from '../storage/tables';
 import {SharedJson} from './sharedJson';
 import {Turnstile} from './turnstile';
 
-/** A round is followed by a pause this many times as long, so drawing takes a tenth of the loop. */
+/**
+ * A round is followed by a pause this many times as long, for each of its readers. So drawing takes
+ * at most a tenth of the loop, and a rush leaves few large drawings for the collector.
+ */
 const PAUSE_FACTOR = 9;
+
+interface Round {
+  readers: number;
+  /** That moment's drawings, by who may be sent them. */
+  drawings: Map<string, SharedJson>;
+}
 
 function mapView(
   scene: Scene,
@@ -43,22 +52,24 @@ function mapView(
  * of it. None is served a drawing made before it arrived, so a watcher misses nothing.
  */
 export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
-  /** By map, its next round. A round holds that moment's drawings, by who may be sent them. */
-  const nextRounds = new Map<string, Promise<Map<string, SharedJson>>>();
+  /** By map, its next round. */
+  const nextRounds = new Map<string, Promise<Round>>();
   const pauses = new Map<string, Promise<unknown>>();
   const turnstile = new Turnstile();
 
-  async function openRound(mapId: string): Promise<Map<string, SharedJson>> {
+  async function openRound(mapId: string): Promise<Round> {
     await pauses.get(mapId);
     nextRounds.delete(mapId);
+    const round: Round = {readers: 0, drawings: new Map()};
     const startedAt = performance.now();
     const pause = async (): Promise<void> => {
       await nextTurn();
-      await sleep(Math.min(SECOND_MS, (performance.now() - startedAt) * PAUSE_FACTOR));
+      const tookMs = performance.now() - startedAt;
+      await sleep(Math.min(SECOND_MS, tookMs * PAUSE_FACTOR * round.readers));
       pauses.delete(mapId);
     };
     pauses.set(mapId, pause());
-    return new Map();
+    return round;
   }
 
   return {
@@ -66,12 +77,13 @@ export function mapRoute(scene: () => Scene): Handlers<'getMap'> {
       const {state} = scene();
       const mapId = mapIdOf(knownSite(state, userId, id, scene().now).site);
       const round = await getOrSet(nextRounds, mapId, () => openRound(mapId));
+      round.readers += 1;
 
       // The right to see it is judged now, at the moment that is drawn.
       const {site, access} = knownSite(state, userId, id, scene().now);
       const audience = `${id} ${access === 'outsider' ? userId : access}`;
       const map = getOrSet(
-        round,
+        round.drawings,
         audience,
         () => new SharedJson(mapView(scene(), site, userId, access)),
       );

@@ -12,7 +12,7 @@ type Finish = (own: object) => Blob;
 function finisher(piecesFor: (tail: Buffer) => Buffer[]): Finish {
   const bodies = new Map<string, Blob>();
   return own => {
-    const tail = JSON.stringify(own).slice(1);
+    const tail = `,${JSON.stringify(own).slice(1)}`;
     return getOrSet(bodies, tail, () => new Blob(piecesFor(Buffer.from(tail))));
   };
 }
@@ -24,7 +24,7 @@ export class SharedJson {
 
   /** Neither `shared` nor a reader's `own` may be empty. */
   constructor(shared: object) {
-    this.head = Buffer.from(`${JSON.stringify(shared).slice(0, -1)},`);
+    this.head = Buffer.from(JSON.stringify(shared)).subarray(0, -1);
   }
 
   readonly plain: Finish = finisher(tail => [this.head, tail]);
