@@ -3,8 +3,11 @@ import 'react-native-get-random-values';
 import {registerRootComponent} from 'expo';
 
 import App from 'src/App';
-import {requireSecureServer} from 'src/phone/secureServer';
-import {startServices} from 'src/phone/services';
+
+import 'src/i18n';
+
+import {requireSecureServer} from 'src/startup/secureServer';
+import {startServices} from 'src/startup/services';
 
 requireSecureServer();
 // Outside React, because a push or a geofence starts the app with no screen.

@@ -8,7 +8,7 @@ const OUTPUT = join(ROOT, 'server/dist');
 const ENTRY_POINTS = {
   cli: 'server/src/cli/launch.ts',
   main: 'server/src/cli/main.ts',
-  sqliteWorker: 'server/src/storage/sqliteWorker.ts',
+  sqliteWorker: 'server/src/db/sqliteWorker.ts',
 };
 
 /** A build leaves earlier chunks for any server still running, but a package must not hold them. */

@@ -43,8 +43,8 @@ function parametersOf({call, query}: Route): object[] {
 }
 
 function successOf(name: RouteName): object {
-  const {reply}: Route = routes[name];
-  if (name === 'getPhoto') return {200: {description: 'The photo', content: {'image/jpeg': {}}}};
+  const {reply, file}: Route = routes[name];
+  if (file) return {200: {description: 'The file', content: {[file]: {}}}};
   if (!reply) return {204: {description: 'Done'}};
   return {200: {description: 'Done', content: json(schemaOf(reply, 'output'))}};
 }

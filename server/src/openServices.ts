@@ -2,18 +2,18 @@ import type {Logger} from 'pino';
 
 import type {Cancel, Clock} from '@jobsite/core/radio';
 
-import type {Broker} from './broker/broker';
-import {EmbeddedBroker} from './broker/embeddedBroker';
+import {openStorage} from './db/storage';
+import {claimForMode, lockDataDir} from './db/storeClaim';
 import {Live} from './live/live';
-import {OperatorError} from './operations/operatorError';
-import {claimForMode, lockDataDir} from './operations/storeClaim';
+import {OperatorError} from './operatorError';
+import type {Broker} from './pubsub/broker';
+import {EmbeddedBroker} from './pubsub/embeddedBroker';
 import type {Services} from './services';
 import type {Settings} from './settings';
-import {openStorage} from './storage/storage';
 
 async function openBroker({valkeyUrl}: Settings, log: Logger): Promise<Broker> {
   if (!valkeyUrl) return new EmbeddedBroker();
-  const {ValkeyBroker} = await import('./broker/valkeyBroker');
+  const {ValkeyBroker} = await import('./pubsub/valkeyBroker');
   const broker = new ValkeyBroker(valkeyUrl, log);
   return broker.connect().catch(async () => {
     await broker.close();

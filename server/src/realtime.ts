@@ -1,16 +1,16 @@
-import {wakeHook} from './hooks/wakeHook';
 import {iso} from './http/paging';
 import {PingInbox} from './presence/reports';
 import {Air} from './radio/air';
 import {Floor} from './radio/floor';
+import {wakeHook} from './radio/wakeHook';
 import {startPersonalFeed} from './roster/personalFeed';
 import {startPositionFeed} from './roster/positionFeed';
 import {RosterFeed} from './roster/rosterFeed';
 import {Watchers} from './roster/watchers';
 import type {Services} from './services';
 import type {Scene} from './sites/views';
+import {ConnectionRegistry} from './socket/connectionRegistry';
 import {type Gateway, openGateway} from './socket/gateway';
-import {Switchboard} from './socket/switchboard';
 
 export interface Realtime {
   gateway: Gateway;
@@ -23,16 +23,16 @@ export interface Realtime {
 /** Everything that happens on sockets: the radio, the map's feeds and incoming pings. */
 export function startRealtime(services: Services): Realtime {
   const {live, clock} = services;
-  const switchboard = new Switchboard(services);
+  const registry = new ConnectionRegistry(services);
   const scene = (): Scene => ({
     state: live.state,
     now: clock.now(),
-    isConnected: userId => switchboard.isConnected(userId),
+    isConnected: userId => registry.isConnected(userId),
   });
 
-  const air = new Air(services, switchboard);
+  const air = new Air(services, registry);
   const wake = wakeHook(services);
-  const floor = new Floor(services, switchboard, {
+  const floor = new Floor(services, registry, {
     reachedCount: callId => air.reachedCount(callId),
     onGranted: (transmissionId, {speaker: {siteId}, speakerName, recipients}) =>
       wake({
@@ -45,7 +45,7 @@ export function startRealtime(services: Services): Realtime {
   });
 
   // Listeners run in the order added: `hello`, then the standing, then what was missed.
-  switchboard.on('opened', (connection, heard) => {
+  registry.on('opened', (connection, heard) => {
     const {userId} = connection;
     connection.send({
       type: 'hello',
@@ -54,21 +54,21 @@ export function startRealtime(services: Services): Realtime {
       heard: heard ?? air.cursorOf(connection),
     });
   });
-  startPersonalFeed(services, switchboard);
-  switchboard.on('opened', (connection, heard) =>
+  startPersonalFeed(services, registry);
+  registry.on('opened', (connection, heard) =>
     air.catchUp(connection, heard ?? air.cursorOf(connection)),
   );
 
-  const watchers = new Watchers(services, switchboard);
-  new RosterFeed(services, switchboard, watchers, scene);
+  const watchers = new Watchers(services, registry);
+  new RosterFeed(services, registry, watchers, scene);
   startPositionFeed(services, watchers);
 
   const pings = new PingInbox(services);
-  const gateway = openGateway(services, switchboard, {floor, watchers, pings});
+  const gateway = openGateway(services, registry, {floor, watchers, pings});
   return {
     gateway,
     scene,
-    socketCount: () => switchboard.connections().length,
+    socketCount: () => registry.connections().length,
     async close() {
       await floor.close();
       gateway.close();

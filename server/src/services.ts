@@ -2,10 +2,10 @@ import type {Logger} from 'pino';
 
 import type {Clock} from '@jobsite/core/radio';
 
-import type {Broker} from './broker/broker';
+import type {Storage} from './db/storage';
 import type {Live} from './live/live';
+import type {Broker} from './pubsub/broker';
 import type {Settings} from './settings';
-import type {Storage} from './storage/storage';
 
 /** What every subject is handed. */
 export interface Services {

@@ -8,8 +8,8 @@ import type {LevelWithSilent} from 'pino';
 import * as z from 'zod';
 
 import manifest from '../../package.json' with {type: 'json'};
-import {DEMO_CONTACT} from './crew/cast';
-import {OperatorError} from './operations/operatorError';
+import {DEMO_CONTACT} from './demo/cast';
+import {OperatorError} from './operatorError';
 
 export const VERSION = manifest.version;
 

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {isAxiosError} from 'axios';
 
 import {apiError} from '@jobsite/core/protocol';
@@ -16,7 +17,7 @@ export class ApiError extends Error {
 }
 
 export const unreachable = (): ApiError =>
-  new ApiError(null, 'unreachable', 'The server did not answer. Check your connection.');
+  new ApiError(null, 'unreachable', t`The server did not answer. Check your connection.`);
 
 export const isUnanswered = (error: unknown): boolean =>
   error instanceof ApiError && error.status === null;
@@ -27,7 +28,7 @@ export function toApiError(error: unknown): ApiError {
   // A proxy in front of the server answers in its own words.
   const {code, message} = apiError.safeParse(response.data).data ?? {
     code: 'unavailable',
-    message: `The server is not available (${response.status}).`,
+    message: t`The server is not available (${response.status}).`,
   };
   return new ApiError(response.status, code, message);
 }

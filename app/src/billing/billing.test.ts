@@ -1,4 +1,4 @@
-import {USER_ID, install} from 'src/phone/testing/launch';
+import {USER_ID, install} from 'src/platform/testing/launch';
 
 import type * as Billing from '.';
 

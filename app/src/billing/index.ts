@@ -1,7 +1,7 @@
 import type {PackId, Wallet} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
 import {queries} from 'src/apis/queries';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 import {type RootState, store} from 'src/redux';
 import {selectIsLocalMode, selectToken} from 'src/redux/sessionSlice';
 import {radio} from 'src/socket';

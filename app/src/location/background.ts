@@ -3,15 +3,15 @@ import * as TaskManager from 'expo-task-manager';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {api} from 'src/apis';
-import {clock} from 'src/phone/clock';
-import {follow} from 'src/phone/follow';
-import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
-import {warn} from 'src/phone/warn';
-import {whenOnline} from 'src/phone/whenOnline';
+import {warn} from 'src/helpers/warn';
+import {clock} from 'src/platform/clock';
 import {type RootState, persistor, store} from 'src/redux';
+import {follow} from 'src/redux/follow';
 import {type Fix, approachChanged, ringsChanged, selectOwnFix} from 'src/redux/locationSlice';
+import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
+import {whenOnline} from 'src/socket/whenOnline';
 
 import {GPS_OPTIONS, toFix} from './gps';
 import {reporter, whenDelivered} from './reporting';

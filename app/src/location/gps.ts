@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 import type {Fix} from 'src/redux/locationSlice';
 
 import type {Gps} from './types';

@@ -1,5 +1,12 @@
 import {offsetM} from '@jobsite/core/rules';
-import {OFF_SHIFT, ON_CHANNEL, OUTSIDE, type Phone, SITE, install} from 'src/phone/testing/launch';
+import {
+  OFF_SHIFT,
+  ON_CHANNEL,
+  OUTSIDE,
+  type Phone,
+  SITE,
+  install,
+} from 'src/platform/testing/launch';
 
 const pings = (phone: Phone) => phone.sockets.all.flatMap(socket => socket.sentOf('ping'));
 const gpsIsOn = ({gps}: Phone) => gps.watchers.size > 0 || gps.registered.has('jobsite.fixes');

@@ -1,4 +1,4 @@
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 
 /** A browser's permissions change from its address bar, with the page still open. */
 export function onPermissionChange(listener: () => void): void {

@@ -1,8 +1,8 @@
-import {clock} from 'src/phone/clock';
-import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
+import {clock} from 'src/platform/clock';
 import {store} from 'src/redux';
 import {type Fix, fixTaken, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
 

@@ -1,11 +1,11 @@
-import {follow} from 'src/phone/follow';
-import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
-import {endShift} from 'src/phone/shift';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 import {store} from 'src/redux';
+import {follow} from 'src/redux/follow';
 import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectToken} from 'src/redux/sessionSlice';
 import {selectStanding} from 'src/redux/standingSlice';
+import {endShift} from 'src/shift';
 import {radio} from 'src/socket';
 
 import {startBackgroundLocation} from './background';

@@ -1,5 +1,5 @@
 import type {Point} from '@jobsite/core/rules';
-import {clock} from 'src/phone/clock';
+import {clock} from 'src/platform/clock';
 import {store} from 'src/redux';
 import {
   type Fix,

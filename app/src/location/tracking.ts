@@ -1,6 +1,6 @@
-import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
 import type {RootState} from 'src/redux';
 import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectUser} from 'src/redux/sessionSlice';
 
 /** Nobody joins a site before they have a name to show there. */

@@ -4,9 +4,9 @@ import {type ServerEvent, platform} from '@jobsite/core/protocol';
 import type {Cancel} from '@jobsite/core/radio';
 import {api} from 'src/apis';
 import {store} from 'src/redux';
+import {pushChanged} from 'src/redux/pushSlice';
 
 import {type PushMessage, messagesFor} from './messages';
-import {pushChanged} from './pushSlice';
 
 export interface PushGateway {
   /** Stores this device's push-to-talk token and push token on the server. */

@@ -1,7 +1,7 @@
-import {follow} from 'src/phone/follow';
-import {startShift} from 'src/phone/shift';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 import {store} from 'src/redux';
+import {follow} from 'src/redux/follow';
+import {startShift} from 'src/shift';
 import {radio} from 'src/socket';
 
 import {LocalPushGateway} from './gateway';

@@ -3,16 +3,16 @@ import {Platform} from 'react-native';
 
 import {errorMessage} from 'src/apis';
 import {showToast} from 'src/components/indicators/toast';
-import {follow} from 'src/phone/follow';
-import {selectAppOpen, selectWorking} from 'src/phone/phoneSlice';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 import {type RootState, store} from 'src/redux';
+import {follow} from 'src/redux/follow';
 import {isGranted} from 'src/redux/locationSlice';
+import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
+import {pushChanged} from 'src/redux/pushSlice';
 import {selectToken} from 'src/redux/sessionSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import type {PushMessage} from './messages';
-import {pushChanged} from './pushSlice';
 
 const CHANNEL_ID = 'sites';
 

@@ -2,8 +2,8 @@ import {type PayloadAction, createSelector, createSlice, original} from '@reduxj
 
 import {applyEvent, isInsider, peopleOf} from '@jobsite/core/map';
 import type {Member, ServerEvent, SiteMap} from '@jobsite/core/protocol';
-import {serverEventReceived} from 'src/socket/actions';
 
+import {serverEventReceived} from './serverEvents';
 import type {RootState} from './store';
 
 export interface MapState {

@@ -2,8 +2,8 @@ import {type PayloadAction, createAsyncThunk, createSelector, createSlice} from 
 
 import type {Site} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
-import {serverEventReceived} from 'src/socket/actions';
 
+import {serverEventReceived} from './serverEvents';
 import type {RootState} from './store';
 
 export interface SitesState {
@@ -34,6 +34,12 @@ const sitesSlice = createSlice({
     builder
       .addCase(serverEventReceived, (state, {payload: event}) => {
         if (event.type === 'site_update') keep(state, event.site);
+        if (event.type === 'site_removed') delete state.byId[event.siteId];
+        if (event.type === 'site_counts') {
+          const {type: _type, siteId, ...counts} = event;
+          const site = state.byId[siteId];
+          if (site) keep(state, {...site, ...counts});
+        }
       })
       .addCase(loadSites.pending, (state, {meta}) => {
         state.fetching = {requestId: meta.requestId, changedIds: []};

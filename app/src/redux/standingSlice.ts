@@ -1,8 +1,8 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
 import type {Standing} from '@jobsite/core/protocol';
-import {serverEventReceived} from 'src/socket/actions';
 
+import {serverEventReceived} from './serverEvents';
 import type {RootState} from './store';
 
 export interface StandingState {

@@ -3,9 +3,9 @@ import * as SecureStore from 'expo-secure-store';
 
 import {api} from 'src/apis';
 import {answerHttp} from 'src/apis/testing/fakeHttp';
-import {serverEventReceived} from 'src/socket/actions';
 import {aSite, aStanding, aUser} from 'src/testing/records';
 
+import {serverEventReceived} from './serverEvents';
 import {signedIn, signedOut} from './sessionSlice';
 import {loadSites, selectSites, siteReceived} from './sitesSlice';
 import {persistor, store, whenRehydrated} from './store';

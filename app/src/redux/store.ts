@@ -4,13 +4,13 @@ import {persistStore} from 'redux-persist';
 
 import {linkSession} from 'src/apis/client';
 import {queries} from 'src/apis/queries';
-import phone from 'src/phone/phoneSlice';
-import push from 'src/push/pushSlice';
 
 import {keychain} from './keychain';
 import location from './locationSlice';
 import map from './mapSlice';
 import {saved, transient} from './persistence';
+import phone from './phoneSlice';
+import push from './pushSlice';
 import radio from './radioSlice';
 import session, {signedOut} from './sessionSlice';
 import settings from './settingsSlice';

@@ -1,3 +1,3 @@
-export {serverEventReceived} from './actions';
+export {serverEventReceived} from 'src/redux/serverEvents';
 export {radio} from './radio';
 export {startRadio} from './startRadio';

@@ -4,7 +4,7 @@ import {RadioClient} from '@jobsite/core/radio';
 import {ApiError, api} from 'src/apis';
 import {audio} from 'src/audio';
 import {SERVER_URL} from 'src/env';
-import {clock} from 'src/phone/clock';
+import {clock} from 'src/platform/clock';
 
 import {openSocket} from './openSocket';
 

@@ -12,7 +12,7 @@ import {aStanding, aUser} from 'src/testing/records';
 import {radio, startRadio} from '.';
 
 jest.mock('src/audio', () => ({audio: new (require('@jobsite/core/radio/testing').FakeAudio)()}));
-jest.mock('src/phone/clock', () => ({
+jest.mock('src/platform/clock', () => ({
   clock: new (require('@jobsite/core/radio/testing').ManualClock)(),
 }));
 jest.mock('./openSocket', () => new (require('@jobsite/core/radio/testing').ScriptedSockets)());

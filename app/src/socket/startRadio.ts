@@ -4,9 +4,9 @@ import {AppState} from 'react-native';
 import type {Cancel} from '@jobsite/core/radio';
 import {store, whenRehydrated} from 'src/redux';
 import {radioChanged} from 'src/redux/radioSlice';
+import {serverEventReceived} from 'src/redux/serverEvents';
 import {signedOut} from 'src/redux/sessionSlice';
 
-import {serverEventReceived} from './actions';
 import {radio} from './radio';
 
 // Left alone, NetInfo tests the connection against a third party's server.

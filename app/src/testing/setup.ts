@@ -19,4 +19,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async key => void keychain.delete(key)),
   };
 });
-require('src/phone/testing/mockNative');
+require('src/platform/testing/mockNative');
+require('src/i18n');

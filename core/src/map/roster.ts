@@ -41,6 +41,13 @@ export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
       return mapIdOf(event.site) === map.mapId
         ? {...map, sites: upsert(map.sites, event.site)}
         : map;
+    case 'site_counts': {
+      const {type: _type, siteId, ...counts} = event;
+      const site = map.sites.find(({id}) => id === siteId);
+      return site ? {...map, sites: upsert(map.sites, {...site, ...counts})} : map;
+    }
+    case 'layout_update':
+      return event.mapId === map.mapId ? {...map, layout: event.layout} : map;
     case 'group_update':
       return event.mapId === map.mapId ? {...map, groups: upsert(map.groups, event.group)} : map;
     case 'group_removed':

@@ -57,10 +57,7 @@ export function audienceFor(aim: Aim, map: SiteMap, speakerId: string, from: Map
   const {selection, chosen} = aim;
   const target = targetOf(aim);
   const group = map.groups.find(({id}) => id === target.groupId);
-  const {recipients, mutedCount} = audienceOf(
-    {speakerId, from, target, groupMemberIds: group?.memberIds},
-    map.members,
-  );
+  const {recipients, mutedCount} = audienceOf({speakerId, from, target, group}, map.members);
   const audience = {target, count: recipients.length, mutedCount, absentCount: 0, lost: false};
 
   const selected = Object.values(selection);

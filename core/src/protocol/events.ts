@@ -1,8 +1,11 @@
 import * as z from 'zod';
 
-import {id, ids, timestamp, uint16} from './fields';
+import {callEvents, callRequests} from './calls';
+import {id, timestamp} from './fields';
 import {ping} from './inputs';
-import {group, member, site, standing, targetKind} from './records';
+import {clientHeartbeat, linkEvents} from './link';
+import {siteLayout} from './plans';
+import {group, member, site, siteCounts, siteMap, standing, wallet} from './records';
 
 /** A browser offers this and `bearer.TOKEN` as subprotocols, and the server picks this one. */
 export const SUBPROTOCOL = 'jobsite-ptt';
@@ -20,52 +23,16 @@ export const CLOSE = {
   unavailable: 4503,
 } as const;
 
-const pressId = uint16.default(0);
-
-export const keyUp = z
-  .object({
-    type: z.literal('key_up'),
-    pressId,
-    siteId: id.describe("The speaker's active site"),
-    targetKind,
-    recipientIds: ids.nullish(),
-    groupId: id.nullish(),
-    targetSiteId: id.nullish().describe("Makes a `selection` one site's whole channel"),
-  })
-  .refine(
-    ({targetKind, recipientIds}) => targetKind !== 'user' || (recipientIds?.length ?? 0) <= 1,
-    {
-      path: ['recipientIds'],
-      error: 'A call to one user names no more than one',
-    },
-  );
-export type KeyUp = z.infer<typeof keyUp>;
-
-/** Who a press is for. */
-export type Target = Pick<KeyUp, 'targetKind' | 'recipientIds' | 'groupId' | 'targetSiteId'>;
-
 export const clientEvent = z.discriminatedUnion('type', [
   ping.extend({type: z.literal('ping'), background: z.boolean().optional()}),
-  keyUp,
-  z.object({type: z.literal('key_down'), pressId}),
-  z.object({type: z.literal('heartbeat')}),
+  ...callRequests,
+  clientHeartbeat,
   z.object({
     type: z.literal('watch'),
     siteId: id.nullable().describe('A site whose map is on screen, or null when none is'),
   }),
 ]);
 export type ClientEvent = z.infer<typeof clientEvent>;
-
-export const denialReason = z.enum([
-  'not_on_channel',
-  'no_recipients',
-  'bad_request',
-  'unavailable',
-]);
-export type DenialReason = z.infer<typeof denialReason>;
-
-export const endReason = z.enum(['released', 'time_limit', 'idle', 'removed', 'unavailable']);
-export type EndReason = z.infer<typeof endReason>;
 
 export const serverEvent = z.discriminatedUnion('type', [
   z.object({
@@ -74,43 +41,22 @@ export const serverEvent = z.discriminatedUnion('type', [
     now: timestamp,
     heard: z.string().describe('The cursor to reconnect with until a packet arrives'),
   }),
-  z.object({type: z.literal('heartbeat'), now: timestamp}),
+  ...linkEvents,
   z.object({type: z.literal('error'), code: z.string(), message: z.string()}),
   z.object({type: z.literal('standing'), standing}),
 
-  z.object({
-    type: z.literal('floor_granted'),
-    pressId: uint16,
-    transmissionId: id,
-    recipientCount: z.int(),
-  }),
-  z.object({type: z.literal('floor_busy'), pressId: uint16, speakerName: z.string()}),
-  z.object({type: z.literal('floor_denied'), pressId: uint16, reason: denialReason}),
-  z.object({
-    type: z.literal('floor_ended'),
-    pressId: uint16,
-    reason: endReason,
-    reachedCount: z.int(),
-  }),
-  z.object({
-    type: z.literal('talker'),
-    siteId: id.describe("The speaker's site"),
-    speaker: z.object({id, name: z.string()}).nullable().describe('Null at the end'),
-    transmissionId: id,
-    targetKind,
-    stream: uint16.nullable().describe('Null for those who will not hear it'),
-    missed: z.literal(true).optional().describe('Caught up on after its end'),
-  }),
+  ...callEvents,
 
   z.object({
     type: z.literal('watching'),
-    siteId: id.describe('Every later change is sent, so a map fetched now misses nothing'),
+    siteId: id.describe('Its whole roster follows in roster frames, and then `map`'),
   }),
+  z.object({type: z.literal('map'), map: siteMap.omit({members: true})}),
   z.object({
     type: z.literal('member_update'),
     siteId: id,
     members: z.array(member),
-    removedIds: z.array(id).describe('Users whose accounts are gone'),
+    removedIds: z.array(id).describe('Users whom the job may no longer name'),
   }),
   z.object({
     type: z.literal('reach'),
@@ -119,8 +65,21 @@ export const serverEvent = z.discriminatedUnion('type', [
     unreachableSlots: z.array(z.int()),
   }),
   z.object({type: z.literal('site_update'), site}),
+  siteCounts.extend({type: z.literal('site_counts'), siteId: id}),
+  z.object({type: z.literal('site_removed'), siteId: id}),
+  z.object({type: z.literal('layout_update'), mapId: id, layout: siteLayout}),
   z.object({type: z.literal('group_update'), mapId: id, group}),
   z.object({type: z.literal('group_removed'), mapId: id, groupId: id}),
+  z.object({
+    type: z.literal('group_joined'),
+    mapId: id,
+    groupId: id,
+    groupName: z.string(),
+    userId: id.describe('Taken in by their trade'),
+    displayName: z.string(),
+  }),
+  z.object({type: z.literal('channel_emptied'), siteId: id, siteName: z.string()}),
+  z.object({type: z.literal('wallet_update'), wallet}),
   z.object({
     type: z.literal('out_of_tokens'),
     siteId: id,

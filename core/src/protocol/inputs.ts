@@ -18,7 +18,10 @@ export type ProfileInput = z.infer<typeof profileInput>;
 
 export const shiftInput = z.object({onShift: z.boolean(), siteId: id.nullish()});
 
-const deviceToken = line(LIMITS.deviceTokenLength).nullish();
+/** Both stores' tokens are ASCII, and PostgreSQL cannot index 1,024 wider characters. */
+const deviceToken = line(LIMITS.deviceTokenLength)
+  .regex(/^[ -~]*$/, 'Use ASCII')
+  .nullish();
 export const deviceInput = z.object({id, platform, pttToken: deviceToken, pushToken: deviceToken});
 
 export const ping = fix.extend({
@@ -38,12 +41,16 @@ const siteFields = z.object({
   lng: longitude,
   radiusM: z.int(),
   approvalRequired: z.boolean(),
+  rememberApprovals: z.boolean(),
   parentSiteId: id.nullish(),
   offTargets: offTargets.nullish(),
 });
 
 export const siteInput = siteFields
-  .extend({approvalRequired: z.boolean().default(true)})
+  .extend({
+    approvalRequired: z.boolean().default(true),
+    rememberApprovals: z.boolean().optional(),
+  })
   .superRefine(({type, radiusM, parentSiteId}, context) => {
     const refuse = (field: string, message: string): void =>
       context.addIssue({code: 'custom', path: [field], message});
@@ -57,7 +64,12 @@ export const siteInput = siteFields
 export type SiteInput = z.infer<typeof siteInput>;
 
 /** A site's type and parent are fixed: they may be sent again, but not changed. */
-export const sitePatch = siteFields.extend({status: siteStatus}).partial();
+export const sitePatch = siteFields
+  .extend({
+    status: siteStatus,
+    withOffSites: z.boolean().describe("Moves a Main Site's Off Sites as far as it moves"),
+  })
+  .partial();
 export type SitePatch = z.infer<typeof sitePatch>;
 
 const creation = {
@@ -73,10 +85,19 @@ export const groupInput = z.object({
   name: line(LIMITS.groupNameLength).min(1, 'Name the group'),
   colour,
   memberIds: ids,
+  trade: line(LIMITS.tradeLength).nullish(),
+  excludedIds: ids.optional(),
 });
 export type GroupInput = z.infer<typeof groupInput>;
 
 export const newGroupInput = groupInput.extend(creation);
+
+/** Only what changed, so that edits from two devices both stand. */
+export const groupPatch = groupInput
+  .pick({name: true, colour: true, trade: true})
+  .extend({addedIds: ids, removedIds: ids.describe('Their trade no longer takes them in either')})
+  .partial();
+export type GroupPatch = z.infer<typeof groupPatch>;
 
 export const receiptInput = z.object({store, receipt: z.string().min(1).max(LIMITS.receiptLength)});
 export type ReceiptInput = z.infer<typeof receiptInput>;
@@ -96,8 +117,10 @@ export const pageQuery = z.object({
     .optional(),
 });
 
-export const logQuery = pageQuery.extend({
-  brief: z.literal('true').optional().describe('Leaves `recipientIds` empty'),
+export const historyQuery = pageQuery.extend({siteId: id.optional()});
+
+export const ledgerQuery = historyQuery.extend({
+  day: z.iso.date().optional().describe('Only the day passes of this day'),
 });
 
 export const placesQuery = z.object({

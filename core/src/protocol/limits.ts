@@ -5,7 +5,7 @@ export const LIMITS = {
   tradeLength: 30,
   siteNameLength: 60,
   groupNameLength: 30,
-  placeQueryLength: 200,
+  placeQueryLength: 4000,
   deviceTokenLength: 1024,
   receiptLength: 32_768,
   pingsPerBatch: 500,
@@ -41,11 +41,10 @@ export const TRANSMISSION_CAP_MS = 60 * SECOND_MS;
 export const TRANSMISSION_IDLE_MS = 5 * SECOND_MS;
 /** How long after its end a call can still be caught up on. */
 export const CATCH_UP_MS = 15 * SECOND_MS;
+/** How long after its end a missed call can be asked for. */
+export const REPLAY_MS = 10 * MINUTE_MS;
 /** An older fix greys its pin, and never admits or charges. */
 export const FIX_FRESH_MS = 5 * MINUTE_MS;
-/** Clients send `heartbeat` this often, and either side drops a link silent for `LINK_DEAD_MS`. */
-export const HEARTBEAT_MS = 3 * SECOND_MS;
-export const LINK_DEAD_MS = 9 * SECOND_MS;
 
 export const TOKEN_PACKS = {
   tokens_10: 10,

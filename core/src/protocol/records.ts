@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import {colour, id, latitude, longitude, timestamp} from './fields';
+import {siteLayout} from './plans';
 
 export const siteType = z.enum(['main', 'off']);
 export const siteStatus = z.enum(['live', 'paused', 'archived']);
@@ -22,6 +23,7 @@ export type Store = z.infer<typeof store>;
 
 export const user = z.object({
   id,
+  contact: z.string().describe('The e-mail address or phone number that signs in'),
   displayName: z.string().describe('Empty until the profile is set up'),
   photoUrl: z.string().nullable().describe('A path on the server that needs no token'),
   trade: z.string().nullable(),
@@ -41,7 +43,16 @@ export const device = z.object({
 export const circle = z.object({lat: latitude, lng: longitude, radiusM: z.number()});
 export type Circle = z.infer<typeof circle>;
 
-/** A site as one caller sees it. The balance and counts are 0 until the caller is approved. */
+/** What changes as people come and go. Each is 0 until the caller is approved. */
+export const siteCounts = z.object({
+  tokenBalance: z.int(),
+  usedToday: z.int().describe("Day passes bought on the site's present day"),
+  onShiftCount: z.int(),
+  pendingCount: z.int().describe("For foremen. A person counts on one of the job's sites only"),
+});
+export type SiteCounts = z.infer<typeof siteCounts>;
+
+/** A site as one caller sees it. */
 export const site = circle.extend({
   id,
   ownerId: id,
@@ -49,15 +60,14 @@ export const site = circle.extend({
   parentSiteId: id.nullable(),
   name: z.string(),
   approvalRequired: z.boolean(),
+  rememberApprovals: z.boolean().describe("A Main Site's covers its job"),
   offTargets: offTargets.nullable(),
-  tokenBalance: z.int(),
   status: siteStatus,
   timeZone: z.string(),
   createdAt: timestamp,
   role,
-  onShiftCount: z.int(),
-  pendingCount: z.int().describe('0 unless the caller is the foreman'),
-  outOfTokens: z.boolean().describe('A worker has been kept off the channel since the last top-up'),
+  ...siteCounts.shape,
+  outOfTokens: z.boolean().describe('Somebody is waiting for a token'),
 });
 export type Site = z.infer<typeof site>;
 
@@ -83,7 +93,9 @@ export const member = z.object({
   mutedByForeman: z.boolean(),
   reachable: z.boolean().describe('On the channel with a phone connected'),
   approvedToday: z.boolean(),
+  approvedBefore: z.boolean().describe('A foreman has approved them, and not rejected them since'),
   joinedAt: timestamp,
+  leftAt: timestamp.nullable().describe('For foremen: when they left, or were rejected'),
   position: fix.nullable(),
 });
 export type Member = z.infer<typeof member>;
@@ -95,6 +107,8 @@ export const group = z.object({
   name: z.string(),
   colour,
   memberIds: z.array(id),
+  trade: z.string().nullable().describe('Approved members with this trade belong too'),
+  excludedIds: z.array(id).describe('Left out, whatever their trade'),
   updatedAt: timestamp,
 });
 export type Group = z.infer<typeof group>;
@@ -105,11 +119,14 @@ export const siteMap = z.object({
   sites: z.array(site),
   members: z.array(member).describe('Pending and approved members'),
   groups: z.array(group),
+  layout: siteLayout,
 });
 export type SiteMap = z.infer<typeof siteMap>;
 
 export const standingStatus = z.enum([
   'outside',
+  'must_pick',
+  'blocked',
   'pending',
   'rejected',
   'paused',
@@ -127,8 +144,9 @@ export const nearbySite = circle.extend({
   foremanName: z.string(),
   role,
   state: z
-    .enum(['pending', 'approved', 'rejected', 'offered'])
-    .describe("`offered` is another owner's overlapping site, joined only if picked"),
+    .enum(['pending', 'approved', 'rejected', 'blocked', 'offered'])
+    .describe('An `offered` site does not know of them: it is a neighbour, or it is paused'),
+  paused: z.boolean(),
   joinedAt: timestamp.nullable(),
 });
 export type NearbySite = z.infer<typeof nearbySite>;
@@ -166,21 +184,24 @@ export const ledgerRow = z.object({
 });
 export type LedgerRow = z.infer<typeof ledgerRow>;
 
-export const transmission = z.object({
-  id,
-  siteId: id,
-  speakerId: id.nullable().describe('Null once the account is deleted'),
-  speakerName: z.string().nullable(),
-  targetKind,
-  targetName: z.string().nullable().describe("The one recipient's or the group's name"),
-  recipientIds: z.array(id),
-  recipientCount: z.int(),
-  startedAt: timestamp,
-  durationMs: z.int(),
+/** A line of the history: a move with both its sides, or all of one site's passes on one day. */
+export const historyEntry = z.object({
+  id: z.string(),
+  kind: ledgerKind,
+  siteId: id.nullable(),
+  poolDelta: z.int(),
+  siteDelta: z.int(),
+  day: z.iso.date().nullable().describe("The passes' day at the site"),
+  at: timestamp.describe('Of its latest ledger row'),
 });
-export type Transmission = z.infer<typeof transmission>;
+export type HistoryEntry = z.infer<typeof historyEntry>;
 
-export const place = z.object({label: z.string(), lat: latitude, lng: longitude});
+export const place = z.object({
+  label: z.string(),
+  lat: latitude,
+  lng: longitude,
+  rough: z.literal(true).optional().describe('Only the centre of a town, postcode or street'),
+});
 export type Place = z.infer<typeof place>;
 
 export const serverInfo = z.object({

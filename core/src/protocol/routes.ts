@@ -1,20 +1,12 @@
 import * as z from 'zod';
 
+import {callRoutes} from './calls';
 import {id, listOf} from './fields';
 import * as input from './inputs';
+import {LIMITS} from './limits';
+import {planRoutes} from './plans';
 import * as record from './records';
-
-export interface Route {
-  /** The method and path. A path has one parameter at most, named `:id`. */
-  call: `${'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE'} /${string}`;
-  summary: string;
-  /** Needs no session token. */
-  open?: true;
-  query?: z.ZodType;
-  body?: z.ZodType;
-  /** Absent for a 204. */
-  reply?: z.ZodType;
-}
+import type {Route} from './route';
 
 const decision = {body: input.userIdsInput, reply: input.userIdsInput};
 
@@ -50,10 +42,16 @@ export const routes = {
     call: 'PUT /me/photo',
     summary: 'Set the profile photo',
     body: z.object({base64: z.string().describe('A JPEG, PNG or WebP file')}),
+    uploadBytes: LIMITS.photoBytes,
     reply: record.user,
   },
   removePhoto: {call: 'DELETE /me/photo', summary: 'Remove the profile photo', reply: record.user},
-  getPhoto: {call: 'GET /photos/:id', summary: 'A JPEG, by its unguessable id', open: true},
+  getPhoto: {
+    call: 'GET /photos/:id',
+    summary: 'A JPEG, by its unguessable id',
+    open: true,
+    file: 'image/jpeg',
+  },
   registerDevice: {
     call: 'PUT /devices/me',
     summary: "Store this device's push tokens",
@@ -114,6 +112,8 @@ export const routes = {
   rejectMembers: {call: 'POST /sites/:id/members/reject', summary: 'Reject for today', ...decision},
   muteMembers: {call: 'POST /sites/:id/members/mute', summary: 'Mute', ...decision},
   unmuteMembers: {call: 'POST /sites/:id/members/unmute', summary: 'Unmute', ...decision},
+  promoteMembers: {call: 'POST /sites/:id/members/promote', summary: 'Make foreman', ...decision},
+  demoteMembers: {call: 'POST /sites/:id/members/demote', summary: 'Make worker', ...decision},
 
   listGroups: {
     call: 'GET /sites/:id/groups',
@@ -132,21 +132,35 @@ export const routes = {
     body: input.groupInput,
     reply: record.group,
   },
+  patchGroup: {
+    call: 'PATCH /groups/:id',
+    summary: 'Change part of a group',
+    body: input.groupPatch,
+    reply: record.group,
+  },
+  copyGroups: {
+    call: 'POST /sites/:id/groups/copy',
+    summary: 'Copy my groups from another job, but for those whose names I have here',
+    body: z.object({fromSiteId: id}),
+    reply: listOf(record.group),
+  },
   deleteGroup: {call: 'DELETE /groups/:id', summary: 'Delete a group'},
 
-  listTransmissions: {
-    call: 'GET /sites/:id/transmissions',
-    summary: 'The transmission log, newest first',
-    query: input.logQuery,
-    reply: listOf(record.transmission),
-  },
+  ...callRoutes,
+  ...planRoutes,
 
   getWallet: {call: 'GET /tokens', summary: 'Pool and site balances', reply: record.wallet},
   listLedger: {
     call: 'GET /tokens/ledger',
     summary: 'The ledger, newest first',
-    query: input.pageQuery,
+    query: input.ledgerQuery,
     reply: listOf(record.ledgerRow),
+  },
+  listHistory: {
+    call: 'GET /tokens/history',
+    summary: "The ledger with each move, and each day's passes, as one line",
+    query: input.historyQuery,
+    reply: listOf(record.historyEntry),
   },
   verifyReceipt: {
     call: 'POST /tokens/verify',

@@ -1,5 +1,5 @@
 export * from './demo';
-export * from './hurrier';
+export * from './timeStretcher';
 export * from './ports';
 export * from './radioClient';
 export type {Credentials} from './session';

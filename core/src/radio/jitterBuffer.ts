@@ -1,6 +1,6 @@
 import {PACKET_MS} from '../protocol';
-import {HURRIED_PACKET_MS} from './hurrier';
 import type {Clock, Playback} from './ports';
+import {HURRIED_PACKET_MS} from './timeStretcher';
 import {Timer} from './timer';
 
 export const SHORTEST_CUSHION_MS = 20;

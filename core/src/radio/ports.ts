@@ -29,7 +29,7 @@ export interface Microphone {
 export interface Playback {
   /**
    * Decodes a packet, and plays it straight after the one before. The samples go through a
-   * `Hurrier`, which shortens those of a `hurried` packet so that a late call catches up.
+   * `TimeStretcher`, which shortens those of a `hurried` packet so that a late call catches up.
    */
   play(packet: Uint8Array, hurried: boolean): void;
   /** How much is still to be heard. Without it the jitter buffer reckons by the clock. */

@@ -1,9 +1,12 @@
 import {
+  type Member,
   type Move,
   type Ping,
+  ROSTER_FRAME,
   type ServerEvent,
   type Target,
   decodePositionFrame,
+  decodeRosterFrame,
 } from '../protocol';
 import {Emitter} from './emitter';
 import {PING_STORAGE_KEY} from './pingQueue';
@@ -22,6 +25,7 @@ export class RadioClient {
   private readonly states = new Emitter<RadioState>();
   private readonly events = new Emitter<ServerEvent>();
   private readonly moves = new Emitter<Move[]>();
+  private readonly members = new Emitter<Member[]>();
 
   constructor(private readonly ports: RadioPorts) {
     this.serverClock = new ServerClock(ports.clock);
@@ -42,6 +46,11 @@ export class RadioClient {
 
   onMoves(listener: (moves: Move[]) => void): Cancel {
     return this.moves.on(listener);
+  }
+
+  /** Members of the watched map, as they now are. */
+  onMembers(listener: (members: Member[]) => void): Cancel {
+    return this.members.on(listener);
   }
 
   /** Epoch milliseconds on the server's clock. Fixes are dated by it. */
@@ -66,7 +75,8 @@ export class RadioClient {
         if (event.type === 'hello') this.watch(this.watchedSiteId);
         this.events.emit(event);
       },
-      onPositionFrame: bytes => {
+      onMapFrame: bytes => {
+        if (bytes[0] === ROSTER_FRAME) return this.members.emit(decodeRosterFrame(bytes));
         const moves = this.moves.hasListeners && decodePositionFrame(bytes);
         if (moves) this.moves.emit(moves);
       },

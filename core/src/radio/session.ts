@@ -1,4 +1,4 @@
-import {POSITION_FRAME, type ServerEvent, type Standing, decodeAudioFrame} from '../protocol';
+import {AUDIO_FRAME, type ServerEvent, type Standing, decodeAudioFrame} from '../protocol';
 import {Connection} from './connection';
 import {PingQueue} from './pingQueue';
 import type {RadioPorts} from './ports';
@@ -19,7 +19,8 @@ export interface SessionOwner {
   storageAtRest: Promise<void>;
   onState(change: Partial<RadioState>): void;
   onEvent(event: ServerEvent): void;
-  onPositionFrame(bytes: Uint8Array): void;
+  /** A position frame or a roster frame. */
+  onMapFrame(bytes: Uint8Array): void;
 }
 
 /** Wires up the parts that belong to one sign-in, so that none of it outlives the sign-in. */
@@ -97,7 +98,7 @@ export class Session {
   }
 
   private onBinary(bytes: Uint8Array): void {
-    if (bytes[0] === POSITION_FRAME) return this.owner.onPositionFrame(bytes);
+    if (bytes[0] !== AUDIO_FRAME) return this.owner.onMapFrame(bytes);
     const frame = decodeAudioFrame(bytes);
     if (frame) this.receiver.onAudio(frame);
   }

@@ -1,4 +1,5 @@
 import type {OffTargets, Target} from '../protocol';
+import {type GroupRule, belongsTo} from './groups';
 
 export interface MapSite {
   id: string;
@@ -9,6 +10,7 @@ export interface MapSite {
 export interface Listener {
   userId: string;
   siteId: string;
+  trade: string | null;
   onChannel: boolean;
   mutedByForeman: boolean;
 }
@@ -22,26 +24,27 @@ export function broadcastReaches(from: MapSite, siteId: string): boolean {
   return from.offTargets !== (siteId === from.parentSiteId ? 'offs' : 'main');
 }
 
-export interface Press {
+export interface Addressing {
   speakerId: string;
   from: MapSite;
   target: Target;
-  /** The members of the group that the target names, if the speaker may use it. */
-  groupMemberIds?: readonly string[];
+  /** The group that the target names, if the speaker may use it. */
+  group?: GroupRule;
 }
 
 /** The test of whether a member is in the target, whether or not they can hear now. */
-function aimedAt({from, target, groupMemberIds}: Press): (member: Listener) => boolean {
+function aimedAt({from, target, group}: Addressing): (member: Listener) => boolean {
   const {targetKind, targetSiteId, recipientIds} = target;
   if (targetKind === 'all') return ({siteId}) => broadcastReaches(from, siteId);
   if (targetKind === 'selection' && targetSiteId) return ({siteId}) => siteId === targetSiteId;
-  const named = new Set(targetKind === 'group' ? groupMemberIds : recipientIds);
+  if (targetKind === 'group') return group ? belongsTo(group) : () => false;
+  const named = new Set(recipientIds);
   return ({userId}) => named.has(userId);
 }
 
 /** Who hears a press, among one map's members. The server and the talk button both ask this. */
 export function audienceOf<Member extends Listener>(
-  press: Press,
+  press: Addressing,
   members: Iterable<Member>,
 ): {recipients: Member[]; mutedCount: number} {
   const isAimedAt = aimedAt(press);

@@ -2,9 +2,9 @@ import {createHash, randomInt} from 'node:crypto';
 
 import {MINUTE_MS} from '@jobsite/core/protocol';
 
-import type {Limiter} from '../broker/broker';
 import {ApiError} from '../http/apiError';
 import type {Draft} from '../live/draft';
+import type {Limiter} from '../pubsub/broker';
 import type {Services} from '../services';
 import type {Contact} from './contact';
 import {couriersOf} from './courier';

@@ -1,7 +1,7 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 
-import {postSigned} from '../hooks/signedHook';
 import type {Settings} from '../settings';
+import {postSigned} from '../webhooks/signedHook';
 import type {Contact} from './contact';
 
 export type Courier = (to: string, code: string, text: string) => Promise<unknown>;

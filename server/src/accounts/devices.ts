@@ -1,9 +1,9 @@
 import type {BodyOf} from '@jobsite/core/protocol';
 
+import type {DeviceRow} from '../db/tables';
 import {unauthorized} from '../http/apiError';
 import type {Caller} from '../http/handlers';
 import type {Draft} from '../live/draft';
-import type {DeviceRow} from '../storage/tables';
 
 /** A token that is left out stays as it was, and null clears it. */
 export async function saveDevice(

@@ -1,7 +1,7 @@
 import type {CountryCode} from 'libphonenumber-js';
 
-import {OperatorError} from '../operations/operatorError';
-import type {Db} from '../storage/storage';
+import type {Db} from '../db/storage';
+import {OperatorError} from '../operatorError';
 import {parseContact} from './contact';
 
 /** The id of the account that an operator names by its contact, however typed. */

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type Sharp from 'sharp';
 
+import type {UserRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
 import type {Draft} from '../live/draft';
-import type {UserRow} from '../storage/tables';
 
 const SIDE_PIXELS = 256;
 const MOST_MEGAPIXELS = 25;

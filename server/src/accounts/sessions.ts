@@ -3,10 +3,10 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {LIMITS} from '@jobsite/core/protocol';
 import {chooseShift} from '@jobsite/core/rules';
 
+import type {SessionRow, UserRow} from '../db/tables';
 import {sessionIdOf} from '../http/authenticate';
 import type {Draft} from '../live/draft';
 import {applyRule} from '../presence/people';
-import type {SessionRow, UserRow} from '../storage/tables';
 
 /** The token stops working, its sockets close, and its device is no longer woken. */
 export function endSession(draft: Draft, {id, userId}: Pick<SessionRow, 'id' | 'userId'>): void {

@@ -5,8 +5,8 @@ import {expect, test} from 'vitest';
 
 import {CLOSE} from '@jobsite/core/protocol';
 
+import {sqliteFile} from '../db/storage';
 import {VERSION} from '../settings';
-import {sqliteFile} from '../storage/storage';
 import {until} from '../testing/phone';
 import {freePort} from '../testing/processes';
 import {auditStore} from './testing/books';

@@ -4,15 +4,15 @@ import {LIMITS} from '@jobsite/core/protocol';
 
 import {findAccount} from '../accounts/findAccount';
 import {revokeSessions} from '../accounts/sessions';
+import {backUp} from '../db/backup';
+import {copyToPostgres} from '../db/copyToPostgres';
+import {type Storage, openStorage, sqliteFile} from '../db/storage';
 import {callerIn} from '../http/authenticate';
 import type {Draft} from '../live/draft';
 import {Live} from '../live/live';
-import {backUp} from '../operations/backup';
-import {copyToPostgres} from '../operations/copyToPostgres';
-import {OperatorError} from '../operations/operatorError';
+import {OperatorError} from '../operatorError';
 import {importAddresses} from '../places/importAddresses';
 import type {Settings} from '../settings';
-import {type Storage, openStorage, sqliteFile} from '../storage/storage';
 import {grantTokens} from '../tokens/ledger';
 
 const PROGRESS_STEP = 0.05;

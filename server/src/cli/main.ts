@@ -1,8 +1,8 @@
 import {Command} from 'commander';
 
+import {restore} from '../db/backup';
 import {ApiError} from '../http/apiError';
-import {restore} from '../operations/backup';
-import {OperatorError} from '../operations/operatorError';
+import {OperatorError} from '../operatorError';
 import {type Flags, type Settings, VERSION, readSettings} from '../settings';
 import {backUpStore, copyStore, grant, importPlaces, revoke} from './administer';
 import {runServer} from './runServer';

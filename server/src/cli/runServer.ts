@@ -1,6 +1,6 @@
 import {networkInterfaces} from 'node:os';
 
-import {OperatorError} from '../operations/operatorError';
+import {OperatorError} from '../operatorError';
 import {startServer} from '../server';
 import {type Settings, isLoopback} from '../settings';
 
@@ -33,7 +33,7 @@ export async function runServer(settings: Settings): Promise<void> {
     );
   });
   try {
-    const crew = settings.demoContact && (await (await import('../crew')).startCrew(server.url));
+    const crew = settings.demoContact && (await (await import('../demo')).startCrew(server.url));
     if (settings.mode === 'local') console.log(welcome(server.url, settings));
     await stopped;
     if (crew) await crew.stop();

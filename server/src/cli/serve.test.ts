@@ -9,11 +9,11 @@ import {join} from 'node:path';
 import {expect, onTestFinished, test} from 'vitest';
 
 import {startPostOffice} from '../accounts/testing/postOffice';
-import {listen} from '../hooks/testing/listen';
 import {nodeApi} from '../nodeClient';
 import {Person} from '../testing/jobsite';
 import {Phone} from '../testing/phone';
 import {COMMAND} from '../testing/processes';
+import {listen} from '../webhooks/testing/listen';
 import {
   localArgs,
   localProcess,

@@ -3,7 +3,7 @@ import {existsSync} from 'node:fs';
 import {Agent, type IncomingMessage, request} from 'node:http';
 import {expect, test} from 'vitest';
 
-import {sqliteFile} from '../storage/storage';
+import {sqliteFile} from '../db/storage';
 import type {Person} from '../testing/jobsite';
 import {speech, until} from '../testing/phone';
 import {follow, localProcess, scratchFolder} from './testing/commands';

@@ -1,12 +1,12 @@
 import type {Group} from '@jobsite/core/protocol';
 
+import type {GroupRow} from '../db/tables';
 import {iso} from '../http/paging';
 import type {State} from '../live/state';
 import type {Access} from '../sites/access';
-import type {GroupRow} from '../storage/tables';
 
 export function groupView({mapId: _mapId, updatedAt, ...group}: GroupRow): Group {
-  return {...group, updatedAt: iso(updatedAt)};
+  return {...group, trade: null, excludedIds: [], updatedAt: iso(updatedAt)};
 }
 
 /** Whether the user may see the group, and so talk to it. */

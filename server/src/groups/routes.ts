@@ -3,13 +3,13 @@ import {randomUUID} from 'node:crypto';
 import {type Group, type GroupInput, LIMITS} from '@jobsite/core/protocol';
 import {mapIdOf} from '@jobsite/core/rules';
 
+import type {GroupRow} from '../db/tables';
 import {ApiError, notFound} from '../http/apiError';
 import type {Handlers} from '../http/handlers';
 import {wholeList} from '../http/paging';
 import type {Draft} from '../live/draft';
 import type {Services} from '../services';
 import {accessTo, foremanOnly, knownSite, ownedSite} from '../sites/access';
-import type {GroupRow} from '../storage/tables';
 import {groupView, groupsFor, mayUseGroup} from './groups';
 
 function ownedGroup({state, now}: Draft, userId: string, groupId: string): GroupRow {
@@ -25,7 +25,7 @@ function ownedGroup({state, now}: Draft, userId: string, groupId: string): Group
 function save(
   draft: Draft,
   identity: Pick<GroupRow, 'id' | 'ownerId' | 'siteId' | 'mapId'>,
-  input: GroupInput,
+  {trade: _trade, excludedIds: _excluded, ...input}: GroupInput,
 ): Group {
   const memberIds = [...new Set(input.memberIds)].filter(userId =>
     draft.state.membershipsOfUser

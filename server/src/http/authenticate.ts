@@ -1,8 +1,8 @@
 import {createHash} from 'node:crypto';
 
+import type {UserRow} from '../db/tables';
 import type {Draft} from '../live/draft';
 import type {State} from '../live/state';
-import type {UserRow} from '../storage/tables';
 import {unauthorized} from './apiError';
 import type {Caller} from './handlers';
 

@@ -1,6 +1,6 @@
 import {expect, onTestFinished, test} from 'vitest';
 
-import {createLogger} from '../operations/logger';
+import {createLogger} from '../logger';
 import {localSettings} from '../settings';
 import {createApp} from './app';
 import {clientFinder} from './client';

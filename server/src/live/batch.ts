@@ -1,5 +1,5 @@
+import {type Db, chunksOf} from '../db/storage';
 import {getOrSet} from '../getOrSet';
-import {type Db, chunksOf} from '../storage/storage';
 import type {Edit} from './changes';
 import {Draft, type DraftHost, type LogTable} from './draft';
 import type {LiveTable, State} from './state';

@@ -1,4 +1,4 @@
-import type {LiveRows} from '../storage/tables';
+import type {LiveRows} from '../db/tables';
 import {LIVE_TABLES, type LiveTable, type State} from './state';
 
 /** A row's new value, or null where it is deleted. This is what crosses nodes. */

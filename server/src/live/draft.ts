@@ -1,5 +1,5 @@
-import type {Db} from '../storage/storage';
-import type {LiveRows, Tables} from '../storage/tables';
+import type {Db} from '../db/storage';
+import type {LiveRows, Tables} from '../db/tables';
 import type {Edit} from './changes';
 import type {LiveTable, State} from './state';
 

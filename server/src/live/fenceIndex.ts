@@ -3,7 +3,7 @@ import RBush, {type BBox} from 'rbush';
 import type {Circle} from '@jobsite/core/protocol';
 import {METRES_PER_DEGREE, type Point} from '@jobsite/core/rules';
 
-import type {SiteRow} from '../storage/tables';
+import type {SiteRow} from '../db/tables';
 import type {Follower} from './table';
 
 type Entry = BBox & {siteId: string};

@@ -1,8 +1,8 @@
 import {EventEmitter} from 'node:events';
 import {setImmediate as nextTurn} from 'node:timers/promises';
 
+import type {Storage} from '../db/storage';
 import {ApiError} from '../http/apiError';
-import type {Storage} from '../storage/storage';
 import {Batch, type Decide} from './batch';
 import {type Changes, type Edit, applyEdits} from './changes';
 import {Replica} from './replica';

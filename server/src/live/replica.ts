@@ -1,6 +1,6 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import type {Db, Storage} from '../storage/storage';
+import type {Db, Storage} from '../db/storage';
 import {type Changes, type Edit, applyEdits} from './changes';
 import {LIVE_TABLES, State} from './state';
 

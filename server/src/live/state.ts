@@ -8,7 +8,7 @@ import type {
   SessionRow,
   SiteRow,
   UserRow,
-} from '../storage/tables';
+} from '../db/tables';
 import {FenceIndex} from './fenceIndex';
 import {Index, Table, UniqueIndex} from './table';
 

@@ -7,7 +7,7 @@ import {buffer} from 'node:stream/consumers';
 
 import type {Point} from '@jobsite/core/rules';
 
-import {OperatorError} from '../operations/operatorError';
+import {OperatorError} from '../operatorError';
 
 export interface Address extends Point {
   number: string;

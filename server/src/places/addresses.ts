@@ -3,8 +3,8 @@ import {createHash} from 'node:crypto';
 import type {Place} from '@jobsite/core/protocol';
 import type {Point} from '@jobsite/core/rules';
 
-import type {Db} from '../storage/storage';
-import type {Tables} from '../storage/tables';
+import type {Db} from '../db/storage';
+import type {Tables} from '../db/tables';
 import type {Address} from './addressFile';
 import type {Candidate} from './ranking';
 import {endOfRange, isEssential, longestStart, shorten, wordsOf} from './words';

@@ -1,7 +1,7 @@
 import {LRUCache} from 'lru-cache';
 import {setTimeout as pause} from 'node:timers/promises';
 
-import {type Db, chunksOf} from '../storage/storage';
+import {type Db, chunksOf} from '../db/storage';
 import {readAddressFile} from './addressFile';
 import {type AddressEntry, entryOf} from './addresses';
 

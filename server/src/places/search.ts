@@ -1,7 +1,7 @@
 import type {Place} from '@jobsite/core/protocol';
 import {type Point, distanceM} from '@jobsite/core/rules';
 
-import type {Db} from '../storage/storage';
+import type {Db} from '../db/storage';
 import {searchAddresses} from './addresses';
 import {parseCoordinates} from './coordinates';
 import {type Candidate, rank} from './ranking';

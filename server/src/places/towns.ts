@@ -4,7 +4,7 @@ import {createRequire} from 'node:module';
 import type {Place} from '@jobsite/core/protocol';
 import type {Point} from '@jobsite/core/rules';
 
-import {sqliteDialect} from '../storage/sqliteDialect';
+import {sqliteDialect} from '../db/sqliteDialect';
 import type {Candidate} from './ranking';
 import {endOfRange, longestStart, shorten} from './words';
 

@@ -11,9 +11,9 @@ import {
   settle,
 } from '@jobsite/core/rules';
 
+import type {MembershipRow} from '../db/tables';
 import type {Draft} from '../live/draft';
 import type {State} from '../live/state';
-import type {MembershipRow} from '../storage/tables';
 import {chargeDayPass} from '../tokens/ledger';
 
 export function personOf(state: State, userId: string): Person {

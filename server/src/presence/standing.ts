@@ -9,9 +9,9 @@ import {
   mayJoin,
 } from '@jobsite/core/rules';
 
+import type {SiteRow} from '../db/tables';
 import {iso} from '../http/paging';
 import type {State} from '../live/state';
-import type {SiteRow} from '../storage/tables';
 import {personOf} from './people';
 
 function statusAt(site: SiteRow, seat: Seat, onShift: boolean): StandingStatus {
@@ -33,6 +33,7 @@ function nearbySite(state: State, person: Person, site: SiteRow, now: number): N
     foremanName: state.users.get(site.ownerId)!.displayName,
     role: seat?.role ?? 'worker',
     state: joined ?? 'offered',
+    paused: site.status === 'paused',
     joinedAt: seat && isOpen(seat) ? iso(seat.joinedAt) : null,
   };
 }

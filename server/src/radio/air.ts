@@ -8,12 +8,12 @@ import {
   decodeAudioFrame,
 } from '@jobsite/core/protocol';
 
-import {type CallAudio, type CallStart, LEASE_MS} from '../broker/broker';
+import type {MembershipRow} from '../db/tables';
 import {type Changes, rowOf} from '../live/changes';
+import {type CallAudio, type CallStart, LEASE_MS} from '../pubsub/broker';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
-import type {Switchboard} from '../socket/switchboard';
-import type {MembershipRow} from '../storage/tables';
+import type {ConnectionRegistry} from '../socket/connectionRegistry';
 import {Call} from './call';
 
 /** Outlasts any call that a cursor could name. */
@@ -37,7 +37,7 @@ export class Air {
 
   constructor(
     private readonly services: Services,
-    private readonly switchboard: Switchboard,
+    private readonly registry: ConnectionRegistry,
   ) {
     const {broker, live, every, onClose} = services;
     onClose(() => this.calls.forEach(call => call.cancelExpiry?.()));
@@ -48,9 +48,9 @@ export class Air {
     broker.on('interrupted', () => this.calls.forEach(call => this.end(call)));
     broker.on('heard', ({sessionId, cursor}) => this.cursorsOfClosed.set(sessionId, cursor));
     live.on('changed', changes => this.enforce(changes));
-    switchboard.on('closed', connection => this.forget(connection));
-    switchboard.on('reach', userId => {
-      if (!switchboard.isConnected(userId)) return;
+    registry.on('closed', connection => this.forget(connection));
+    registry.on('reach', userId => {
+      if (!registry.isConnected(userId)) return;
       for (const call of this.onAir.keys()) {
         if (call.recipients.has(userId)) call.reachedIds.add(userId);
       }
@@ -63,7 +63,7 @@ export class Air {
 
   /** The last packet that the server has sent to this sign-in. */
   cursorOf({userId, sessionId}: Connection): string {
-    const twin = this.switchboard
+    const twin = this.registry
       .connectionsOf(userId)
       .findLast(other => other.sessionId === sessionId && this.cursors.has(other));
     return twin ? this.liveCursor(twin) : (this.cursorsOfClosed.get(sessionId) ?? HEARD_NOTHING);
@@ -113,8 +113,8 @@ export class Air {
       // A node that is behind the speaker's has nothing to add to its choice.
       if (!row || (live.revision > start.revision && !mayHear(row))) continue;
       call.recipients.set(row.userId, row.id);
-      if (this.switchboard.isConnected(row.userId)) call.reachedIds.add(row.userId);
-      for (const connection of this.switchboard.connectionsOf(row.userId)) {
+      if (this.registry.isConnected(row.userId)) call.reachedIds.add(row.userId);
+      for (const connection of this.registry.connectionsOf(row.userId)) {
         call.audio.join(connection);
         connection.write(listening);
       }
@@ -123,7 +123,7 @@ export class Air {
     const standingBy = call.talkerFrame('bystander');
     for (const row of start.floorSiteIds.flatMap(siteId => state.presentOnSite.get(siteId))) {
       if (!row.onChannel || call.recipients.has(row.userId)) continue;
-      for (const connection of this.switchboard.connectionsOf(row.userId)) {
+      for (const connection of this.registry.connectionsOf(row.userId)) {
         call.bystanders.add(connection);
         connection.write(standingBy);
       }
@@ -182,7 +182,7 @@ export class Air {
         if (call.recipients.get(userId) === id) call.recipients.delete(userId);
         if (call.recipients.has(userId)) continue;
         const staysOnFloor = this.isOnFloor(call, userId);
-        for (const connection of this.switchboard.connectionsOf(userId)) {
+        for (const connection of this.registry.connectionsOf(userId)) {
           if (call.audio.leave(connection)) this.dismiss(call, connection);
           else if (!staysOnFloor && call.bystanders.delete(connection)) {
             connection.write(call.talkerFrame('end'));

@@ -1,6 +1,6 @@
 import type {Cancel} from '@jobsite/core/radio';
 
-import type {CallStart} from '../broker/broker';
+import type {CallStart} from '../pubsub/broker';
 import type {Connection} from '../socket/connection';
 import {type Frame, eventFrame} from '../socket/frames';
 import {FanOut} from './fanOut';

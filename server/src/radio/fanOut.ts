@@ -2,10 +2,10 @@ import {performance} from 'node:perf_hooks';
 
 import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
 
+import {chunksOf} from '../db/storage';
 import {getOrSet} from '../getOrSet';
 import type {Connection} from '../socket/connection';
 import {type Frame, binaryFrame} from '../socket/frames';
-import {chunksOf} from '../storage/storage';
 
 /** One second of speech a message. */
 const CATCH_UP_PACKETS = 50;

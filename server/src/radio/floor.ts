@@ -2,7 +2,7 @@ import type {AudioFrame, KeyUp} from '@jobsite/core/protocol';
 
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
-import type {Switchboard} from '../socket/switchboard';
+import type {ConnectionRegistry} from '../socket/connectionRegistry';
 import {Press, type PressHost} from './press';
 
 /** The speakers' side of the radio: each socket's latest press. */
@@ -12,11 +12,11 @@ export class Floor {
 
   constructor(
     private readonly services: Services,
-    switchboard: Switchboard,
+    registry: ConnectionRegistry,
     private readonly host: PressHost,
   ) {
     const {live, broker} = services;
-    switchboard.on('closed', connection => this.presses.get(connection)?.end('released'));
+    registry.on('closed', connection => this.presses.get(connection)?.end('released'));
     broker.on('interrupted', () => this.presses.forEach(press => press.end('unavailable')));
     live.on('changed', ({memberships, sessions}) => {
       if (memberships.length === 0 && sessions.length === 0) return;

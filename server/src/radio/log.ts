@@ -1,12 +1,12 @@
 import {DAY_MS, type Transmission} from '@jobsite/core/protocol';
 import {mapIdOf} from '@jobsite/core/rules';
 
+import type {TransmissionRow} from '../db/tables';
 import type {Handlers} from '../http/handlers';
 import {PAGE_QUERY_SIZE, iso, pageOf, seqBefore, wholeList} from '../http/paging';
 import type {State} from '../live/state';
 import type {Services} from '../services';
 import {knownSite} from '../sites/access';
-import type {TransmissionRow} from '../storage/tables';
 import type {CallPlan} from './plan';
 
 const LOG_MS = 90 * DAY_MS;
@@ -57,6 +57,9 @@ function transmissionView(state: State, row: TransmissionRow, brief: boolean): T
     targetName: row.targetKind === 'user' ? nameOf(userIdIn(Number(slots[0]))) : row.groupName,
     recipientIds: brief ? [] : slots.flatMap(slot => userIdIn(Number(slot)) ?? []),
     recipientCount: slots.length,
+    recipientNames: [],
+    heardCount: null,
+    endReason: null,
     startedAt: iso(row.startedAt),
     durationMs: row.durationMs,
   };

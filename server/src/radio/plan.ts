@@ -1,9 +1,9 @@
 import type {DenialReason, KeyUp} from '@jobsite/core/protocol';
 import {audienceOf} from '@jobsite/core/rules';
 
+import type {MembershipRow} from '../db/tables';
 import {mayUseGroup} from '../groups/groups';
 import type {State} from '../live/state';
-import type {MembershipRow} from '../storage/tables';
 
 /** Who a press reaches, fixed at key-up. */
 export interface CallPlan {
@@ -28,9 +28,9 @@ export function planCall(state: State, speakerId: string, keyUp: KeyUp): CallPla
       speakerId,
       from: state.sites.get(speaker.siteId)!,
       target: keyUp,
-      groupMemberIds: group?.memberIds,
+      group: group && {...group, trade: null, excludedIds: []},
     },
-    state.presentOnMap.get(speaker.mapId),
+    state.presentOnMap.get(speaker.mapId).map(row => ({...row, trade: null})),
   );
   if (recipients.length === 0) return 'no_recipients';
 

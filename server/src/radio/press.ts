@@ -16,7 +16,7 @@ import {
 } from '@jobsite/core/protocol';
 import type {Cancel} from '@jobsite/core/radio';
 
-import type {CallAudio, CallStart, Lease} from '../broker/broker';
+import type {CallAudio, CallStart, Lease} from '../pubsub/broker';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
 import {logTransmission} from './log';
@@ -123,6 +123,8 @@ export class Press {
       type: 'floor_ended',
       pressId,
       reason,
+      transmissionId: callId,
+      packetCount: this.packetCount,
       reachedCount: this.host.reachedCount(callId),
     });
   }
@@ -151,7 +153,12 @@ export class Press {
     const lease = {callId, siteIds: floorSiteIds, speakerName};
     const holderName = await broker.takeFloor(lease);
     if (holderName !== null) {
-      connection.send({type: 'floor_busy', pressId, speakerName: holderName});
+      connection.send({
+        type: 'floor_busy',
+        pressId,
+        speakerName: holderName,
+        transmissionId: callId,
+      });
       return null;
     }
 

@@ -1,12 +1,12 @@
 import type {ServerEvent} from '@jobsite/core/protocol';
 
+import {chunksOf} from '../db/storage';
+import type {GroupRow, MembershipRow} from '../db/tables';
 import {getOrSet} from '../getOrSet';
 import {groupView, mayUseGroup} from '../groups/groups';
 import type {Access} from '../sites/access';
 import {type Scene, isReachable, memberView, siteView} from '../sites/views';
 import {type Frame, eventFrame} from '../socket/frames';
-import {chunksOf} from '../storage/storage';
-import type {GroupRow, MembershipRow} from '../storage/tables';
 
 /** About one TLS record of JSON. */
 const MEMBERS_PER_FRAME = 32;

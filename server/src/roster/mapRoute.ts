@@ -3,13 +3,13 @@ import {setImmediate as nextTurn, setTimeout as sleep} from 'node:timers/promise
 import {SECOND_MS, type SiteMap} from '@jobsite/core/protocol';
 import {isOpen, mapIdOf} from '@jobsite/core/rules';
 
+import type {SiteRow} from '../db/tables';
 import {getOrSet} from '../getOrSet';
 import {groupsFor} from '../groups/groups';
 import {JSON_TYPE} from '../http/app';
 import type {Handlers} from '../http/handlers';
 import {type Access, knownSite} from '../sites/access';
 import {type Scene, membersFor, siteView} from '../sites/views';
-import type {SiteRow} from '../storage/tables';
 import {SharedJson} from './sharedJson';
 import {Turnstile} from './turnstile';
 
@@ -42,6 +42,7 @@ function mapView(
     : state.presentOnMap.get(mapId);
   return {
     mapId,
+    layout: {plan: null, spots: []},
     sites: sites.map(each => siteView(state, each, access)),
     members: membersFor(scene, rows, userId, access),
   };

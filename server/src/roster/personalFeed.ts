@@ -1,12 +1,12 @@
 import type {ServerEvent} from '@jobsite/core/protocol';
 
+import type {SiteRow} from '../db/tables';
 import {iso} from '../http/paging';
 import {type Changes, differs, rowOf} from '../live/changes';
 import {standingOf} from '../presence/standing';
 import type {Services} from '../services';
 import type {Connection} from '../socket/connection';
-import type {Switchboard} from '../socket/switchboard';
-import type {SiteRow} from '../storage/tables';
+import type {ConnectionRegistry} from '../socket/connectionRegistry';
 import {isEdited} from './rosterFeed';
 
 const outOfTokens = (site: SiteRow): ServerEvent[] =>
@@ -15,7 +15,7 @@ const outOfTokens = (site: SiteRow): ServerEvent[] =>
     : [{type: 'out_of_tokens', siteId: site.id, siteName: site.name, since: iso(site.shortSince)}];
 
 /** Tells each person where they stand, and a foreman of a shortage: on connecting, and on a change. */
-export function startPersonalFeed({live, clock}: Services, switchboard: Switchboard): void {
+export function startPersonalFeed({live, clock}: Services, registry: ConnectionRegistry): void {
   const {state} = live;
   const lastTold = new WeakMap<Connection, string>();
 
@@ -36,7 +36,7 @@ export function startPersonalFeed({live, clock}: Services, switchboard: Switchbo
     return new Set([...presences.map(change => rowOf(change).id), ...rows.map(row => row.userId)]);
   }
 
-  switchboard.on('opened', connection => {
+  registry.on('opened', connection => {
     tellStanding(connection);
     for (const event of state.sitesOfOwner.get(connection.userId).flatMap(outOfTokens)) {
       connection.send(event);
@@ -45,12 +45,12 @@ export function startPersonalFeed({live, clock}: Services, switchboard: Switchbo
 
   live.on('changed', changes => {
     for (const userId of affectedUserIds(changes)) {
-      switchboard.connectionsOf(userId).forEach(tellStanding);
+      registry.connectionsOf(userId).forEach(tellStanding);
     }
     for (const change of changes.sites) {
       if (!differs(change, 'shortSince')) continue;
       const site = rowOf(change);
-      for (const connection of switchboard.connectionsOf(site.ownerId)) {
+      for (const connection of registry.connectionsOf(site.ownerId)) {
         for (const event of outOfTokens(site)) connection.send(event);
       }
     }

@@ -1,14 +1,14 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {mapIdOf} from '@jobsite/core/rules';
 
+import type {MembershipRow, SiteRow} from '../db/tables';
 import {getOrSet} from '../getOrSet';
 import {type Changes, type RowChange, differs, rowOf} from '../live/changes';
 import {isPresent} from '../live/state';
 import type {Services} from '../services';
 import {accessTo} from '../sites/access';
 import type {Scene} from '../sites/views';
-import type {Switchboard} from '../socket/switchboard';
-import type {MembershipRow, SiteRow} from '../storage/tables';
+import type {ConnectionRegistry} from '../socket/connectionRegistry';
 import {MapNews, type MemberChange} from './mapNews';
 import type {Watchers} from './watchers';
 
@@ -33,12 +33,12 @@ export class RosterFeed {
 
   constructor(
     private readonly services: Services,
-    private readonly switchboard: Switchboard,
+    private readonly registry: ConnectionRegistry,
     private readonly watchers: Watchers,
     private readonly scene: () => Scene,
   ) {
     services.live.on('changed', changes => this.note(changes));
-    switchboard.on('reach', userId => this.notePresent(userId, row => row.onChannel, 'reach'));
+    registry.on('reach', userId => this.notePresent(userId, row => row.onChannel, 'reach'));
   }
 
   private note({memberships, presences, users, sites, groups}: Changes): void {
@@ -97,7 +97,7 @@ export class RosterFeed {
     const userIds = new Set(news.subjectIds());
     for (const row of state.presentOnMap.get(mapId)) userIds.add(row.userId);
     for (const userId of userIds) {
-      const connections = this.switchboard.connectionsOf(userId);
+      const connections = this.registry.connectionsOf(userId);
       if (connections.length === 0) continue;
       const access = accessTo(state, mapId, userId, now);
       for (const connection of connections) {

@@ -5,8 +5,8 @@ import {rowOf} from '../live/changes';
 import type {Services} from '../services';
 import {type Access, accessTo, knownSite} from '../sites/access';
 import type {Connection} from '../socket/connection';
+import type {ConnectionRegistry} from '../socket/connectionRegistry';
 import {eventFrame} from '../socket/frames';
-import type {Switchboard} from '../socket/switchboard';
 import {isSuperseded} from './mapNews';
 
 interface Watch {
@@ -23,15 +23,15 @@ export class Watchers {
 
   constructor(
     private readonly services: Services,
-    switchboard: Switchboard,
+    registry: ConnectionRegistry,
   ) {
-    switchboard.on('closed', connection => {
+    registry.on('closed', connection => {
       this.set(connection, null);
       this.watches.delete(connection);
     });
     services.live.on('changed', ({memberships}) => {
       for (const change of memberships) {
-        for (const each of switchboard.connectionsOf(rowOf(change).userId)) this.review(each);
+        for (const each of registry.connectionsOf(rowOf(change).userId)) this.review(each);
       }
     });
   }

@@ -1,8 +1,8 @@
 import {SILENCE_BLIND_MS, mapIdOf} from '@jobsite/core/rules';
 
+import type {SiteRow} from '../db/tables';
 import {ApiError, notFound} from '../http/apiError';
 import type {State} from '../live/state';
-import type {SiteRow} from '../storage/tables';
 
 /**
  * How much of a map someone may see. `silent` is an approved worker whose phone has sent no fix

@@ -10,13 +10,13 @@ import {
 } from '@jobsite/core/protocol';
 import {EMPTY_SEAT, settle} from '@jobsite/core/rules';
 
+import type {SiteRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
 import {callerIn} from '../http/authenticate';
 import {parse} from '../http/parse';
 import type {Draft} from '../live/draft';
 import type {State} from '../live/state';
 import {applyRule, saveSeat, settleSite} from '../presence/people';
-import type {SiteRow} from '../storage/tables';
 import {postMove} from '../tokens/ledger';
 import {ownedSite} from './access';
 
@@ -37,9 +37,10 @@ function checkRoom(state: State, ownerId: string, parentSiteId: string | null | 
   }
 }
 
-function settingsOf(
-  input: SiteInput,
-): Omit<SiteInput, 'parentSiteId' | 'offTargets'> &
+function settingsOf({
+  rememberApprovals: _unused,
+  ...input
+}: SiteInput): Omit<SiteInput, 'rememberApprovals' | 'parentSiteId' | 'offTargets'> &
   Pick<SiteRow, 'parentSiteId' | 'offTargets' | 'timeZone'> {
   return {
     ...input,

@@ -2,9 +2,9 @@ import type {Member, Site} from '@jobsite/core/protocol';
 import {isCurrent, isOpen} from '@jobsite/core/rules';
 
 import {photoUrlOf} from '../accounts/userView';
+import type {MembershipRow, SiteRow} from '../db/tables';
 import {iso} from '../http/paging';
 import {type State, isPresent} from '../live/state';
-import type {MembershipRow, SiteRow} from '../storage/tables';
 import {type Access, seesPositions} from './access';
 
 /** What a view is drawn from. */
@@ -29,6 +29,8 @@ export function siteView(state: State, site: SiteRow, access: Access): Site {
   return {
     ...{id, ownerId, type, parentSiteId, name, lat, lng, radiusM},
     ...{approvalRequired, offTargets, status, timeZone},
+    rememberApprovals: false,
+    usedToday: 0,
     createdAt: iso(site.createdAt),
     role: access === 'foreman' ? 'foreman' : 'worker',
     tokenBalance: insider ? site.tokenBalance : 0,
@@ -68,6 +70,8 @@ export function memberView(scene: Scene, row: MembershipRow, access: Access): Me
     reachable: isReachable(scene, row),
     // Neither may betray a join that the site has not been shown.
     approvedToday: !row.hidden && isCurrent(row.approvedDay, site, now),
+    approvedBefore: false,
+    leftAt: null,
     joinedAt: iso(present ? row.joinedAt : 0),
     position: position && {...position, at: iso(position.at)},
   };

@@ -9,6 +9,8 @@ export const COST: Record<ClientEvent['type'] | 'audio' | 'invalid', number> = {
   audio: 1,
   heartbeat: 1,
   key_down: 1,
+  heard: 2,
+  replay: 100,
   ping: 10,
   invalid: 10,
   watch: 25,

@@ -1,7 +1,7 @@
 import type {ServerWebSocket} from 'bun';
 import {randomInt} from 'node:crypto';
 
-import {CLOSE, type ServerEvent} from '@jobsite/core/protocol';
+import {CLOSE, type ClientHeartbeat, LINK_DEAD_MS, type ServerEvent} from '@jobsite/core/protocol';
 
 import type {Caller} from '../http/handlers';
 import {type Frame, eventFrame} from './frames';
@@ -25,6 +25,17 @@ const MESSAGES_PER_RIDE = 5;
 export class Connection implements Caller {
   readonly userId: string;
   readonly sessionId: string;
+  /** The phone is in a pocket, so news that can wait must not wake its modem. */
+  isResting = false;
+  /** Called as it stops resting. */
+  onWake?: () => void;
+  private wasPinged = false;
+  /** A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours. */
+  private readonly silence = setInterval(() => {
+    if (this.wasPinged) this.socket.terminate();
+    else this.socket.ping();
+    this.wasPinged = true;
+  }, LINK_DEAD_MS / 2).unref();
   private bulk: Frame[] = [];
   private bulkBytes = 0;
   private voiceMessages = randomInt(MESSAGES_PER_RIDE);
@@ -41,6 +52,23 @@ export class Connection implements Caller {
 
   get isOpen(): boolean {
     return this.socket.readyState === WebSocket.OPEN;
+  }
+
+  noteLife(): void {
+    this.wasPinged = false;
+    this.silence.refresh();
+  }
+
+  onPong(_payload: Buffer): void {
+    this.noteLife();
+  }
+
+  onHeartbeat(_heartbeat: ClientHeartbeat, now: string): void {
+    this.send({type: 'heartbeat', now});
+  }
+
+  onClosed(): void {
+    clearInterval(this.silence);
   }
 
   write({data}: Frame): void {

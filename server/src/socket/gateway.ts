@@ -1,12 +1,6 @@
 import type {ServerWebSocket, WebSocketHandler} from 'bun';
 
-import {
-  CLOSE,
-  LIMITS,
-  LINK_DEAD_MS,
-  SUBPROTOCOL,
-  TOKEN_SUBPROTOCOL_PREFIX,
-} from '@jobsite/core/protocol';
+import {CLOSE, LIMITS, SUBPROTOCOL, TOKEN_SUBPROTOCOL_PREFIX} from '@jobsite/core/protocol';
 
 import {ApiError} from '../http/apiError';
 import type {Exchange} from '../http/app';
@@ -14,9 +8,9 @@ import {authenticate, bearerToken} from '../http/authenticate';
 import type {Caller} from '../http/handlers';
 import type {Services} from '../services';
 import {Connection} from './connection';
+import type {ConnectionRegistry} from './connectionRegistry';
 import {type Desks, inboundHandler} from './inbound';
 import {Pacer} from './pacer';
-import type {Switchboard} from './switchboard';
 
 const GOING_AWAY = 1001;
 /** More than a whole call. A phone this far behind does better to reconnect and catch up. */
@@ -25,8 +19,7 @@ const HEARD = /^[0-9a-f-]{36}:\d{1,5}$/;
 
 interface Line {
   onMessage(data: string | Buffer): void;
-  onSignOfLife(): void;
-  onClose(): void;
+  connection: Connection;
 }
 
 interface SocketData {
@@ -44,7 +37,11 @@ export interface Gateway {
   close(): void;
 }
 
-export function openGateway(services: Services, switchboard: Switchboard, desks: Desks): Gateway {
+export function openGateway(
+  services: Services,
+  registry: ConnectionRegistry,
+  desks: Desks,
+): Gateway {
   const {live, broker, settings, log} = services;
   const pacer = new Pacer();
   const limitConnects = broker.limiter({name: 'connects', points: 120, seconds: 60});
@@ -54,30 +51,12 @@ export function openGateway(services: Services, switchboard: Switchboard, desks:
     const {caller, heard} = socket.data;
     const connection = new Connection(caller, socket, pacer);
     // The oldest gives way: it is the likeliest to be a dead link that has not timed out yet.
-    const open = switchboard.connectionsOf(caller.userId).filter(other => other.isOpen);
+    const open = registry.connectionsOf(caller.userId).filter(other => other.isOpen);
     if (open.length >= LIMITS.socketsPerUser)
       open[0]!.close(CLOSE.tooManySockets, 'Too many sockets');
 
-    // A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours.
-    let pinged = false;
-    const silence = setInterval(() => {
-      if (pinged) socket.terminate();
-      else socket.ping();
-      pinged = true;
-    }, LINK_DEAD_MS / 2);
-    socket.data.line = {
-      onMessage: inboundHandler(services, desks, connection),
-      onSignOfLife() {
-        pinged = false;
-        silence.refresh();
-      },
-      onClose() {
-        clearInterval(silence);
-        // Bun reports a close from inside the call that caused it, which may be in mid-broadcast.
-        queueMicrotask(() => switchboard.remove(connection));
-      },
-    };
-    switchboard.add(connection, heard);
+    socket.data.line = {connection, onMessage: inboundHandler(services, desks, connection)};
+    registry.add(connection, heard);
   }
 
   async function upgrade(exchange: Exchange): Promise<Response> {
@@ -109,7 +88,7 @@ export function openGateway(services: Services, switchboard: Switchboard, desks:
     throw new ApiError(400, 'invalid', 'Open /socket as a WebSocket.');
   }
 
-  const noteLife = ({data}: ServerWebSocket<SocketData>): void => data.line!.onSignOfLife();
+  const noteLife = ({data}: ServerWebSocket<SocketData>): void => data.line!.connection.noteLife();
   return {
     upgrade,
     sockets: {
@@ -121,8 +100,13 @@ export function openGateway(services: Services, switchboard: Switchboard, desks:
         socket.data.line!.onMessage(message);
       },
       ping: noteLife,
-      pong: noteLife,
-      close: ({data}) => data.line?.onClose(),
+      pong: ({data}, payload) => data.line!.connection.onPong(payload),
+      close({data: {line}}) {
+        if (!line) return;
+        line.connection.onClosed();
+        // Bun reports a close from inside the call that caused it, which may be in mid-broadcast.
+        queueMicrotask(() => registry.remove(line.connection));
+      },
       error(err, socket) {
         log.error({err}, 'a socket failed');
         socket.terminate();
@@ -130,8 +114,7 @@ export function openGateway(services: Services, switchboard: Switchboard, desks:
     },
     close() {
       isClosed = true;
-      for (const connection of switchboard.connections())
-        connection.close(GOING_AWAY, 'Restarting');
+      for (const connection of registry.connections()) connection.close(GOING_AWAY, 'Restarting');
     },
   };
 }

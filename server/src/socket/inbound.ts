@@ -57,7 +57,7 @@ export function inboundHandler(
       case 'watch':
         return watchers.watch(connection, event.siteId);
       case 'heartbeat':
-        return connection.send({type: 'heartbeat', now: iso(clock.now())});
+        return connection.onHeartbeat(event, iso(clock.now()));
     }
   }
 

@@ -2,8 +2,8 @@ import {randomUUID} from 'node:crypto';
 
 import type {LedgerKind} from '@jobsite/core/protocol';
 
+import type {SiteRow} from '../db/tables';
 import type {Draft} from '../live/draft';
-import type {SiteRow} from '../storage/tables';
 
 export interface Posting {
   ownerId: string;

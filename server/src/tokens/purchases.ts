@@ -1,9 +1,9 @@
 import type {Store} from '@jobsite/core/protocol';
 
+import type {PurchaseRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
 import {callerIn} from '../http/authenticate';
 import type {Draft} from '../live/draft';
-import type {PurchaseRow} from '../storage/tables';
 import {post} from './ledger';
 
 export interface PurchaseKey {

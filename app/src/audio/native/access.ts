@@ -1,8 +1,8 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import type {Cancel} from '@jobsite/core/radio';
-import {clock} from 'src/phone/clock';
-import {gate} from 'src/phone/os/gate';
-import type {AudioUse} from 'src/phone/os/types';
+import {clock} from 'src/platform/clock';
+import {gate} from 'src/platform/os/gate';
+import type {AudioUse} from 'src/platform/os/types';
 
 /** During a phone call iOS says nothing at all, so silence has to count as a refusal. */
 export const GRANT_WAIT_MS = 3 * SECOND_MS;

@@ -8,7 +8,7 @@ import {
   PACKET_SAMPLES,
   SAMPLE_RATE,
 } from '@jobsite/core/radio';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 
 import {holdAudio} from './access';
 import {Encoder} from './opus';

@@ -2,7 +2,7 @@ import {type AudioBufferQueueSourceNode, AudioContext} from 'react-native-audio-
 
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {SAMPLE_RATE} from '@jobsite/core/radio';
-import {warn} from 'src/phone/warn';
+import {warn} from 'src/helpers/warn';
 
 let sharedContext: AudioContext | undefined;
 let openCount = 0;

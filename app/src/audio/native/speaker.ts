@@ -1,7 +1,13 @@
-import {type Cancel, type Cue, Hurrier, type Playback, type Speaker} from '@jobsite/core/radio';
-import {clock} from 'src/phone/clock';
-import {gate} from 'src/phone/os/gate';
-import type {AudioUse} from 'src/phone/os/types';
+import {
+  type Cancel,
+  type Cue,
+  type Playback,
+  type Speaker,
+  TimeStretcher,
+} from '@jobsite/core/radio';
+import {clock} from 'src/platform/clock';
+import {gate} from 'src/platform/os/gate';
+import type {AudioUse} from 'src/platform/os/types';
 
 import {toneSamples} from '../tones';
 import {holdAudio} from './access';
@@ -62,10 +68,11 @@ export const speaker: Speaker = {
     const sound = new Sound({kind: 'listen', title: `${speakerName} is talking`});
     await sound.ready;
     const decoder = new Decoder();
-    const hurrier = new Hurrier();
+    const stretcher = new TimeStretcher();
     return {
       play(packet, hurried) {
-        for (const samples of decoder.decode(packet)) sound.write(hurrier.apply(samples, hurried));
+        for (const samples of decoder.decode(packet))
+          sound.write(stretcher.apply(samples, hurried));
       },
       queuedMs: () => sound.queuedMs(),
       end() {

@@ -1,5 +1,5 @@
 import {PACKET_MS} from '@jobsite/core/protocol';
-import {Hurrier, type Playback, SAMPLE_RATE, type Speaker} from '@jobsite/core/radio';
+import {type Playback, SAMPLE_RATE, type Speaker, TimeStretcher} from '@jobsite/core/radio';
 import {showToast} from 'src/components/indicators/toast';
 
 import {OPUS, audioContext, playSamples} from './context';
@@ -16,7 +16,7 @@ const currentSample = (): number => Math.round(audioContext().currentTime * SAMP
 /** Decodes one call, and starts each packet on the sample after the last one's end. */
 class BrowserPlayback implements Playback {
   private readonly output = new GainNode(audioContext());
-  private readonly hurrier = new Hurrier();
+  private readonly stretcher = new TimeStretcher();
   /** For each packet in the decoder, whether it is hurried. */
   private inDecoder: boolean[] = [];
   private decoder = this.createDecoder();
@@ -63,7 +63,7 @@ class BrowserPlayback implements Playback {
     const whole = new Float32Array(decoded.numberOfFrames);
     decoded.copyTo(whole, {planeIndex: 0, format: 'f32-planar'});
     decoded.close();
-    const samples = this.hurrier.apply(whole, this.inDecoder.shift() ?? false);
+    const samples = this.stretcher.apply(whole, this.inDecoder.shift() ?? false);
 
     const nowSample = currentSample();
     if (this.nextSample <= nowSample) this.nextSample = nowSample + LEAD_SAMPLES;

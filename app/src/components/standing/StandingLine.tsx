@@ -6,11 +6,11 @@ import {AppText, Button, Dot, Icon, Touchable, showToast} from 'src/components';
 import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
 import {COLORS, SIZES, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
-import {startShift} from 'src/phone/shift';
 import {useAppSelector} from 'src/redux';
 import {selectLink} from 'src/redux/radioSlice';
 import {selectOwnSites, selectSite} from 'src/redux/sitesSlice';
 import {selectStanding} from 'src/redux/standingSlice';
+import {startShift} from 'src/shift';
 
 import StandingSheet from './StandingSheet';
 import {describeStanding} from './describeStanding';

@@ -6,9 +6,9 @@ import {Button, ConfirmSheet, FieldError, Fields, IconTile, Row, Sheet} from 'sr
 import {COLORS, SCREENS} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useAppNavigation} from 'src/navigation/types';
-import {endShift, startShift} from 'src/phone/shift';
 import {useAppSelector} from 'src/redux';
 import {selectIsLocalMode} from 'src/redux/sessionSlice';
+import {endShift, startShift} from 'src/shift';
 
 interface Props {
   standing: Standing;

@@ -17,6 +17,8 @@ export const aMember = (slot: number, fields: Partial<Member> = {}): Member => (
   reachable: true,
   approvedToday: true,
   joinedAt: '2027-01-04T07:00:00.000Z',
+  approvedBefore: false,
+  leftAt: null,
   position: null,
   ...fields,
 });

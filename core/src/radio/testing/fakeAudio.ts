@@ -1,6 +1,6 @@
 import {PACKET_MS} from '../../protocol';
-import {HURRIED_PACKET_MS} from '../hurrier';
 import type {Clock, Cue, Microphone, MicrophoneFault, RadioAudio, Speaker} from '../ports';
+import {HURRIED_PACKET_MS} from '../timeStretcher';
 
 /** A stand-in for an Opus packet that carries a number, so that a test can tell them apart. */
 export const numberedPacket = (number: number) => Uint8Array.of(number >> 8, number & 0xff);

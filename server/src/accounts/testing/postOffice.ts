@@ -4,8 +4,8 @@ import {text} from 'node:stream/consumers';
 import {SMTPServer} from 'smtp-server';
 import {onTestFinished} from 'vitest';
 
-import {listen} from '../../hooks/testing/listen';
 import {nodeApi} from '../../nodeClient';
+import {listen} from '../../webhooks/testing/listen';
 
 /** A real SMTP server and a text hook on loopback. Mail to `nobody@` bounces. */
 export async function startPostOffice() {

@@ -1,7 +1,7 @@
 import {Database} from 'bun:sqlite';
 import {expect} from 'vitest';
 
-import {sqliteFile} from '../../storage/storage';
+import {sqliteFile} from '../../db/storage';
 
 /** Checks an embedded store's pages and its accounting, and returns what its ledger records. */
 export function auditStore(dataDir: string) {

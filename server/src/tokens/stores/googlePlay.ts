@@ -5,7 +5,7 @@ import * as z from 'zod';
 import {SECOND_MS} from '@jobsite/core/protocol';
 
 import {ApiError} from '../../http/apiError';
-import {OperatorError} from '../../operations/operatorError';
+import {OperatorError} from '../../operatorError';
 import type {Settings} from '../../settings';
 import {
   type Purchase,

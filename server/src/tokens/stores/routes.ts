@@ -3,7 +3,7 @@ import {HOUR_MS, type Store} from '@jobsite/core/protocol';
 import {parseContact} from '../../accounts/contact';
 import {ApiError} from '../../http/apiError';
 import type {Handlers} from '../../http/handlers';
-import {OperatorError} from '../../operations/operatorError';
+import {OperatorError} from '../../operatorError';
 import type {Services} from '../../services';
 import type {Settings} from '../../settings';
 import {creditPurchase} from '../purchases';

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {PinLook} from '@jobsite/core/map';
 
-import PinSitting from './PinSitting';
+import PinSnapshot from './PinSnapshot';
 import {pictureKeyOf, pinPictures} from './pinPictures';
 
 /**
@@ -20,7 +20,7 @@ export default function PinStudio({looks}: {looks: PinLook[]}): ReactElement {
   return (
     <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
       {[...wanted].map(([key, look]) => (
-        <PinSitting key={key} look={look} />
+        <PinSnapshot key={key} look={look} />
       ))}
     </View>
   );

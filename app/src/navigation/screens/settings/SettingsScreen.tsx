@@ -18,12 +18,12 @@ import {signOut} from 'src/helpers/account';
 import {clockTime} from 'src/helpers/time';
 import {useAction} from 'src/hooks/ui/useAction';
 import type {TabProps} from 'src/navigation/types';
-import {selectWorking} from 'src/phone/phoneSlice';
-import {endShift, startShift} from 'src/phone/shift';
 import {useAppDispatch, useAppSelector} from 'src/redux';
+import {selectWorking} from 'src/redux/phoneSlice';
 import {selectIsLocalMode, selectUser} from 'src/redux/sessionSlice';
 import {settingsChanged} from 'src/redux/settingsSlice';
 import {selectStanding} from 'src/redux/standingSlice';
+import {endShift, startShift} from 'src/shift';
 
 import DeleteAccountSheet from './components/DeleteAccountSheet';
 

@@ -1,7 +1,7 @@
 import jsrsasign from 'jsrsasign';
 import {X509Certificate, generateKeyPairSync, sign} from 'node:crypto';
 
-import {listen} from '../../../hooks/testing/listen';
+import {listen} from '../../../webhooks/testing/listen';
 
 const {KJUR} = jsrsasign;
 const SIGALG = 'SHA256withECDSA';

@@ -4,7 +4,7 @@ import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {onTestFinished, vi} from 'vitest';
 
-import {type Received, listen} from '../../../hooks/testing/listen';
+import {type Received, listen} from '../../../webhooks/testing/listen';
 
 const packageName = 'com.example.radio';
 const PURCHASES = `/androidpublisher.googleapis.com/androidpublisher/v3/applications/${packageName}/purchases/`;

@@ -37,6 +37,8 @@ const ENDINGS: Record<EndReason, string> = {
   time_limit: 'Stopped at 60 seconds. ',
   idle: 'Stopped: no sound was getting through. ',
   removed: 'Stopped: you are off the channel. ',
+  disconnected: 'Cut off: the connection dropped. ',
+  ended_by_foreman: 'A foreman ended your call. ',
   unavailable: 'Cut off by the server. ',
 };
 

@@ -1,0 +1,5 @@
+module.exports = {
+  sourceLocale: 'en',
+  locales: ['en', 'es'],
+  catalogs: [{path: '<rootDir>/src/i18n/{locale}', include: ['<rootDir>/src']}],
+};

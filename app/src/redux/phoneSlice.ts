@@ -1,0 +1,44 @@
+import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+
+import {serverEventReceived} from './serverEvents';
+import {selectStanding} from './standingSlice';
+import type {RootState} from './store';
+
+export interface PhoneState {
+  /** Null until the OS has said, which after a sign-out is at once. */
+  appOpen: boolean | null;
+  /** The shift was ended here, and the server has yet to hear of it. */
+  endingShift: boolean;
+  batteryAsked: boolean;
+}
+
+const initialState: PhoneState = {appOpen: null, endingShift: false, batteryAsked: false};
+
+const phoneSlice = createSlice({
+  name: 'phone',
+  initialState,
+  reducers: {
+    appOpenChanged(state, {payload}: PayloadAction<boolean>) {
+      state.appOpen = payload;
+    },
+    batteryAsked(state) {
+      state.batteryAsked = true;
+    },
+    endingShiftChanged(state, {payload}: PayloadAction<boolean>) {
+      state.endingShift = payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(serverEventReceived, (state, {payload: event}) => {
+      if (event.type === 'standing' && !event.standing.onShift) state.endingShift = false;
+    }),
+});
+
+export const {appOpenChanged, batteryAsked, endingShiftChanged} = phoneSlice.actions;
+export default phoneSlice.reducer;
+
+export const selectAppOpen = (state: RootState): boolean => state.phone.appOpen === true;
+
+/** On shift as far as this phone's GPS and microphone go: ending one needs no signal. */
+export const selectWorking = (state: RootState): boolean =>
+  selectStanding(state)?.onShift === true && !state.phone.endingShift;

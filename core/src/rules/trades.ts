@@ -1,0 +1,2 @@
+/** One spelling for each trade, so that two can be compared. */
+export const tradeKey = (trade: string): string => trade.trim().toLowerCase();
