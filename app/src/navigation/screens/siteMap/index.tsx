@@ -9,13 +9,9 @@ import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
 import {selectSite} from 'src/redux/sitesSlice';
 
-import CrewMap from './components/CrewMap';
-import StatusStrip from './components/StatusStrip';
-import TalkBar from './components/TalkBar';
-import TargetRow from './components/TargetRow';
+import MapBody from './components/MapBody';
 import TopBar from './components/TopBar';
-import MapSheets from './components/sheets/MapSheets';
-import {useMapScreen} from './hooks/useMapScreen';
+import {MapScreenProvider} from './contexts';
 
 export default function SiteMapScreen({route}: ScreenProps<'SiteMap'>): ReactElement {
   const {siteId} = route.params;
@@ -23,27 +19,21 @@ export default function SiteMapScreen({route}: ScreenProps<'SiteMap'>): ReactEle
   const {map, error, reload} = useSiteMap(siteId);
   const listed = useAppSelector(state => selectSite(state, siteId));
   const site = map?.sites.find(({id}) => id === siteId) ?? listed;
-  const {sheet, openSheet, frame, showOnMap} = useMapScreen(site);
 
   return (
     <View
       role="main"
       style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
-      <TopBar site={site} map={map} onMenu={() => openSheet({kind: 'menu'})} />
       {map && site ? (
-        <>
-          <StatusStrip site={site} map={map} error={error} />
-          <CrewMap site={site} map={map} frame={frame} onShow={showOnMap} onOpen={openSheet} />
-          <TargetRow site={site} map={map} onOpen={openSheet} />
-          <TalkBar site={site} map={map} />
-          {sheet && (
-            <MapSheets sheet={sheet} site={site} map={map} onShow={showOnMap} onOpen={openSheet} />
-          )}
-        </>
-      ) : error ? (
-        <ErrorState message={error} onRetry={reload} />
+        <MapScreenProvider key={siteId} site={site} map={map}>
+          <TopBar site={site} map={map} />
+          <MapBody error={error} />
+        </MapScreenProvider>
       ) : (
-        <LoadingState />
+        <>
+          <TopBar site={site} map={null} />
+          {error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />}
+        </>
       )}
     </View>
   );

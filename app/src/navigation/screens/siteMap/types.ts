@@ -12,3 +12,5 @@ export type MapSheet =
 /** Null closes the sheet. */
 export type OpenSheet = (sheet: MapSheet | null) => void;
 export type ShowOnMap = (circles: Circle[]) => void;
+
+export type MapFocus = {circles: Circle[]} | {userIds: string[]};

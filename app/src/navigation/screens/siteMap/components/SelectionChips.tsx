@@ -1,22 +1,19 @@
 import type {ReactElement} from 'react';
 
-import type {Site} from '@jobsite/core/protocol';
+import {useSheets} from 'src/contexts/SheetContext';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {selectSelection, selectionReplaced} from 'src/redux/targetSlice';
 
+import {useScene} from '../contexts';
 import {useCrew} from '../hooks/useCrew';
 import {affectedBy, useDecision} from '../hooks/useDecision';
-import type {OpenSheet} from '../types';
 import GloveChip from './GloveChip';
+import ActionsSheet from './sheets/ActionsSheet';
 
 /** Clear, and for a foreman the likeliest decision and the way to the rest. */
-export default function SelectionChips({
-  site,
-  onOpen,
-}: {
-  site: Site;
-  onOpen: OpenSheet;
-}): ReactElement {
+export default function SelectionChips(): ReactElement {
+  const {site} = useScene();
+  const {openSheet} = useSheets();
   const dispatch = useAppDispatch();
   const selection = useAppSelector(selectSelection);
   const people = useCrew().filter(({userId}) => userId in selection);
@@ -52,7 +49,7 @@ export default function SelectionChips({
             label="More"
             aria-label="More for the selection"
             icon="more-horizontal"
-            onPress={() => onOpen({kind: 'actions', userIds: people.map(({userId}) => userId)})}
+            onPress={() => openSheet(<ActionsSheet userIds={people.map(({userId}) => userId)} />)}
           />
         </>
       )}

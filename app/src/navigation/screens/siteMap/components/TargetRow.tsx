@@ -4,17 +4,21 @@ import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import type {Chosen} from '@jobsite/core/map';
 import {IconButton} from 'src/components';
 import {COLORS, SCREENS, SIZES, SPACING} from 'src/constants';
+import {useSheets} from 'src/contexts/SheetContext';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {selectAim, targetChosen} from 'src/redux/targetSlice';
 
+import {useScene} from '../contexts';
 import {fencesOf} from '../helpers/sites';
-import type {OpenSheet, Scene} from '../types';
 import GloveChip from './GloveChip';
 import SelectionChips from './SelectionChips';
+import CrewSheet from './sheets/CrewSheet';
 
 /** Everyone, the user's groups and the Off Sites, after what can be done with a selection. */
-export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenSheet}): ReactElement {
+export default function TargetRow(): ReactElement {
+  const {site, map} = useScene();
+  const {openSheet} = useSheets();
   const {width} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -32,7 +36,7 @@ export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenShee
           icon="search"
           label="Find people"
           size={SIZES.glove}
-          onPress={() => onOpen({kind: 'crew'})}
+          onPress={() => openSheet(<CrewSheet />)}
         />
         {/* A new selection starts the row afresh, so that its actions are in view. */}
         <ScrollView
@@ -40,7 +44,7 @@ export default function TargetRow({site, map, onOpen}: Scene & {onOpen: OpenShee
           horizontal
           showsHorizontalScrollIndicator={false}
           contentContainerStyle={styles.chips}>
-          {selecting && <SelectionChips site={site} onOpen={onOpen} />}
+          {selecting && <SelectionChips />}
           <GloveChip label="Everyone" {...choice(null)} />
           {[...map.groups]
             .sort((a, b) => a.name.localeCompare(b.name))

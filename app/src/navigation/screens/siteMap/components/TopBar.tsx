@@ -5,17 +5,18 @@ import {isInsider} from '@jobsite/core/map';
 import type {Site, SiteMap} from '@jobsite/core/protocol';
 import {AppText, Badge, IconButton} from 'src/components';
 import {SCREENS, SIZES} from 'src/constants';
+import {useSheets} from 'src/contexts/SheetContext';
 import {countOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import {pendingCountOf} from '../helpers/sites';
+import MenuSheet from './sheets/MenuSheet';
 
 interface Props {
   site: Site | undefined;
   map: SiteMap | null;
-  onMenu: () => void;
 }
 
 function summaryOf({status, tokenBalance, onShiftCount}: Site): string {
@@ -24,7 +25,8 @@ function summaryOf({status, tokenBalance, onShiftCount}: Site): string {
   return `${tokens} · ${onShiftCount.toLocaleString()} on shift`;
 }
 
-export default function TopBar({site, map, onMenu}: Props): ReactElement {
+export default function TopBar({site, map}: Props): ReactElement {
+  const sheets = useSheets();
   const navigation = useAppNavigation();
   const standing = useAppSelector(selectStanding);
   // The server gives anyone else zeros, which are not true.
@@ -58,7 +60,12 @@ export default function TopBar({site, map, onMenu}: Props): ReactElement {
         </View>
       )}
       {map && (
-        <IconButton icon="more-vertical" label="Site menu" size={SIZES.glove} onPress={onMenu} />
+        <IconButton
+          icon="more-vertical"
+          label="Site menu"
+          size={SIZES.glove}
+          onPress={() => sheets.openSheet(<MenuSheet />)}
+        />
       )}
     </View>
   );

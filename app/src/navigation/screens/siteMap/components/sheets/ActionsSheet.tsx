@@ -1,24 +1,25 @@
 import {type ReactElement, useState} from 'react';
 
-import type {Site} from '@jobsite/core/protocol';
 import {AppText, Button, FieldError, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
+import {useSheets} from 'src/contexts/SheetContext';
 import {countOf} from 'src/helpers/text';
 import type {Decision} from 'src/hooks/map/decide';
 import {useAppNavigation} from 'src/navigation/types';
 
+import {useScene} from '../../contexts';
 import {describePerson} from '../../helpers/wording';
 import {usePeople} from '../../hooks/useCrew';
 import {affectedBy, useDecision} from '../../hooks/useDecision';
 
 interface Props {
-  site: Site;
   userIds: string[];
-  onClose: () => void;
 }
 
 /** A foreman's Approve, Reject and Mute, for one pin or a whole selection. */
-export default function ActionsSheet({site, userIds, onClose}: Props): ReactElement {
+export default function ActionsSheet({userIds}: Props): ReactElement {
+  const {site} = useScene();
+  const {closeSheet: onClose} = useSheets();
   const navigation = useAppNavigation();
   const people = usePeople(userIds);
   const {run, busy, error} = useDecision(people, onClose);

@@ -3,7 +3,6 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {type Person, searchPeople} from '@jobsite/core/map';
-import type {Site} from '@jobsite/core/protocol';
 import {
   Button,
   EmptyState,
@@ -14,30 +13,30 @@ import {
   TextField,
 } from 'src/components';
 import {COLORS, SIZES, SPACING} from 'src/constants';
+import {useSheets} from 'src/contexts/SheetContext';
 import {countOf} from 'src/helpers/text';
-import {mapFeed} from 'src/hooks/map/mapFeed';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {peopleToggled, selectSelection} from 'src/redux/targetSlice';
 
+import {useScene, useShowOnMap} from '../../contexts';
 import {describePerson} from '../../helpers/wording';
 import {usePeople} from '../../hooks/useCrew';
-import type {OpenSheet, ShowOnMap} from '../../types';
+import ActionsSheet from './ActionsSheet';
 
 interface Props {
-  site: Site;
   /** One cluster's people. Without it, the whole crew. */
   userIds?: string[];
-  onOpen: OpenSheet;
-  onShow: ShowOnMap;
 }
 
 /** Up to this many need no search, and the sheet leaves the map in sight. */
 const SHORT_LIST = 5;
-const ROOM_ROUND_A_PERSON_M = 4;
 const collator = new Intl.Collator();
 
 /** The same choices as the pins, by name or trade. It is also the map for a screen reader. */
-export default function CrewSheet({site, userIds, onOpen, onShow}: Props): ReactElement {
+export default function CrewSheet({userIds}: Props): ReactElement {
+  const {site} = useScene();
+  const {openSheet, closeSheet: close} = useSheets();
+  const showOnMap = useShowOnMap();
   const dispatch = useAppDispatch();
   const selection = useAppSelector(selectSelection);
   const people = usePeople(userIds);
@@ -50,14 +49,8 @@ export default function CrewSheet({site, userIds, onOpen, onShow}: Props): React
   const allSelected = found.length > 0 && found.every(({userId}) => userId in selection);
   const selectedCount = Object.keys(selection).length;
   const tall = !userIds || userIds.length > SHORT_LIST;
-  const close = (): void => onOpen(null);
 
-  const zoomIn = (): void => {
-    const spots = found.flatMap(({slot}) => mapFeed.positions.get(slot) ?? []);
-    onShow(
-      spots.length > 0 ? spots.map(spot => ({...spot, radiusM: ROOM_ROUND_A_PERSON_M})) : [site],
-    );
-  };
+  const zoomIn = (): void => showOnMap({userIds: found.map(({userId}) => userId)});
 
   const row = (person: Person): ReactElement => (
     <View style={styles.row}>
@@ -76,7 +69,7 @@ export default function CrewSheet({site, userIds, onOpen, onShow}: Props): React
           label={`More for ${person.displayName}`}
           size={SIZES.glove}
           style={styles.more}
-          onPress={() => onOpen({kind: 'actions', userIds: [person.userId]})}
+          onPress={() => openSheet(<ActionsSheet userIds={[person.userId]} />)}
         />
       )}
     </View>

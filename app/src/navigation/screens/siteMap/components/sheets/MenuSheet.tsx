@@ -2,24 +2,28 @@ import type {ReactElement} from 'react';
 
 import {Badge, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
+import {useSheets} from 'src/contexts/SheetContext';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
 
+import {useScene} from '../../contexts';
 import {pendingCountOf} from '../../helpers/sites';
-import type {OpenSheet, Scene} from '../../types';
+import CallsSheet from './CallsSheet';
 import MenuRow from './MenuRow';
 
-export default function MenuSheet({site, map, onOpen}: Scene & {onOpen: OpenSheet}): ReactElement {
+export default function MenuSheet(): ReactElement {
+  const {site, map} = useScene();
+  const {openSheet, closeSheet} = useSheets();
   const {navigate} = useAppNavigation();
   const hasCalls = useAppSelector(state => state.radio.recentCalls.length > 0);
   const siteId = site.id;
   const foreman = site.role === 'foreman';
   const leaving = (go: () => void) => (): void => {
-    onOpen(null);
+    closeSheet();
     go();
   };
   return (
-    <Sheet flush title="Site menu" onClose={() => onOpen(null)}>
+    <Sheet flush title="Site menu" onClose={closeSheet}>
       {foreman && (
         <MenuRow
           icon="user-plus"
@@ -34,7 +38,11 @@ export default function MenuSheet({site, map, onOpen}: Scene & {onOpen: OpenShee
         onPress={leaving(() => navigate(SCREENS.GROUPS, {siteId}))}
       />
       {hasCalls && (
-        <MenuRow icon="rotate-ccw" title="Recent calls" onPress={() => onOpen({kind: 'calls'})} />
+        <MenuRow
+          icon="rotate-ccw"
+          title="Recent calls"
+          onPress={() => openSheet(<CallsSheet onClose={closeSheet} />)}
+        />
       )}
       <MenuRow
         icon="list"
