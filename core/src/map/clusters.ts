@@ -1,5 +1,5 @@
 import {type Viewport, type XY, eastOf, mercatorX, mercatorY, worldPx} from './camera';
-import type {Positions, Spot} from './positions';
+import type {Position, Positions} from './positions';
 import type {Person} from './roster';
 
 /** People nearer than this on screen share a marker. It is also a marker's touch target. */
@@ -7,7 +7,7 @@ export const PIN_SPACING_PX = 56;
 
 /** One person, or several drawn where the first of them, their leader, stands. */
 export interface Cluster {
-  spot: Spot;
+  spot: Position;
   people: Person[];
 }
 
@@ -84,7 +84,7 @@ export class Clusterer {
 const gapSquared = (from: XY, x: number, y: number): number =>
   (from.x - x) * (from.x - x) + (from.y - y) * (from.y - y);
 
-function middleOf({people, spot}: Cluster, positions: Positions): Spot {
+function middleOf({people, spot}: Cluster, positions: Positions): Position {
   if (people.length <= 2) return spot;
   const spots = people.map(({slot}) => positions.get(slot)!);
   const mean = (axis: keyof XY): number =>

@@ -2,16 +2,16 @@ import type {Member, Move} from '../protocol';
 import {type XY, mercatorX, mercatorY} from './camera';
 
 /** Where a membership last was, projected once so that a redraw needs no trigonometry. */
-export type Spot = Move & XY;
+export type Position = Move & XY;
 
 /** A position frame rounds a fix's time by up to this much. */
 const FRAME_ROUNDING_MS = 2000;
 
 /** The positions on one map, by slot. It changes in place, since hundreds arrive each second. */
 export class Positions {
-  private readonly spots = new Map<number, Spot>();
+  private readonly spots = new Map<number, Position>();
 
-  get(slot: number): Spot | undefined {
+  get(slot: number): Position | undefined {
     return this.spots.get(slot);
   }
 

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 
-import type {Highlights, Person} from '@jobsite/core/map';
+import {type Highlights, type Person, shortNames} from '@jobsite/core/map';
 import {type RootState, useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';
 import {selectAim, selectSelection, selectTarget} from 'src/redux/targetSlice';
@@ -11,6 +11,9 @@ const selectCrew = createSelector(
   (state: RootState) => state.session.user?.id,
   (people, ownId) => [...people.values()].filter(person => person.userId !== ownId),
 );
+
+/** By user id, for everyone on the map, so that a person has one short name on every screen. */
+export const selectShortNames = createSelector(selectPeople, people => shortNames(people.values()));
 
 const selectIncludedIds = createSelector(
   selectAim,
