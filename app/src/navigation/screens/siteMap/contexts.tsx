@@ -7,7 +7,7 @@ import {
   useState,
 } from 'react';
 
-import {SheetProvider, useSheets} from 'src/contexts/SheetContext';
+import {SheetHost, useSheetHost} from 'src/contexts/SheetHost';
 
 import type {MapFocus, Scene} from './types';
 
@@ -27,7 +27,7 @@ export function MapScreenProvider({
     <SceneContext value={scene}>
       <SetFocusContext value={setFocus}>
         <FocusContext value={focus}>
-          <SheetProvider>{children}</SheetProvider>
+          <SheetHost>{children}</SheetHost>
         </FocusContext>
       </SetFocusContext>
     </SceneContext>
@@ -42,9 +42,9 @@ export const useMapFocus = (): MapFocus | null => useContext(FocusContext);
 /** Closes any sheet, and asks the map to bring these places or people into view. */
 export function useShowOnMap(): (focus: MapFocus) => void {
   const setFocus = useContext(SetFocusContext)!;
-  const {closeSheet} = useSheets();
+  const {dismiss} = useSheetHost();
   return focus => {
-    closeSheet();
+    dismiss();
     setFocus({...focus});
   };
 }

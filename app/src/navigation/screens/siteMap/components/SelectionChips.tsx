@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {selectSelection, selectionReplaced} from 'src/redux/targetSlice';
 
@@ -13,7 +13,7 @@ import ActionsSheet from './sheets/ActionsSheet';
 /** Clear, and for a foreman the likeliest decision and the way to the rest. */
 export default function SelectionChips(): ReactElement {
   const {site} = useScene();
-  const {openSheet} = useSheets();
+  const {present} = useSheetHost();
   const dispatch = useAppDispatch();
   const selection = useAppSelector(selectSelection);
   const people = useCrew().filter(({userId}) => userId in selection);
@@ -49,7 +49,7 @@ export default function SelectionChips(): ReactElement {
             label="More"
             aria-label="More for the selection"
             icon="more-horizontal"
-            onPress={() => openSheet(<ActionsSheet userIds={people.map(({userId}) => userId)} />)}
+            onPress={() => present(<ActionsSheet userIds={people.map(({userId}) => userId)} />)}
           />
         </>
       )}

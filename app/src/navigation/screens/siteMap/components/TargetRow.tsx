@@ -4,7 +4,7 @@ import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
 import type {Chosen} from '@jobsite/core/map';
 import {IconButton} from 'src/components';
 import {COLORS, SCREENS, SIZES, SPACING} from 'src/constants';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {selectAim, targetChosen} from 'src/redux/targetSlice';
@@ -18,7 +18,7 @@ import CrewSheet from './sheets/CrewSheet';
 /** Everyone, the user's groups and the Off Sites, after what can be done with a selection. */
 export default function TargetRow(): ReactElement {
   const {site, map} = useScene();
-  const {openSheet} = useSheets();
+  const {present} = useSheetHost();
   const {width} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
@@ -36,7 +36,7 @@ export default function TargetRow(): ReactElement {
           icon="search"
           label="Find people"
           size={SIZES.glove}
-          onPress={() => openSheet(<CrewSheet />)}
+          onPress={() => present(<CrewSheet />)}
         />
         {/* A new selection starts the row afresh, so that its actions are in view. */}
         <ScrollView

@@ -5,7 +5,7 @@ import {isInsider} from '@jobsite/core/map';
 import type {Site, SiteMap} from '@jobsite/core/protocol';
 import {AppText, Badge, IconButton} from 'src/components';
 import {SCREENS, SIZES} from 'src/constants';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {countOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
@@ -26,7 +26,7 @@ function summaryOf({status, tokenBalance, onShiftCount}: Site): string {
 }
 
 export default function TopBar({site, map}: Props): ReactElement {
-  const sheets = useSheets();
+  const sheets = useSheetHost();
   const navigation = useAppNavigation();
   const standing = useAppSelector(selectStanding);
   // The server gives anyone else zeros, which are not true.
@@ -64,7 +64,7 @@ export default function TopBar({site, map}: Props): ReactElement {
           icon="more-vertical"
           label="Site menu"
           size={SIZES.glove}
-          onPress={() => sheets.openSheet(<MenuSheet />)}
+          onPress={() => sheets.present(<MenuSheet />)}
         />
       )}
     </View>

@@ -1,7 +1,7 @@
 import {useMemo} from 'react';
 
 import type {Circle} from '@jobsite/core/protocol';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 
 import ActionsSheet from '../components/sheets/ActionsSheet';
 import CallsSheet from '../components/sheets/CallsSheet';
@@ -13,7 +13,7 @@ import type {OpenSheet, ShowOnMap} from '../types';
 /** The screen's contexts, as the props that `CrewMap` takes. */
 export function useMapScreen(): {frame: Circle[]; onOpen: OpenSheet; onShow: ShowOnMap} {
   const scene = useScene();
-  const {openSheet, closeSheet} = useSheets();
+  const {present, dismiss} = useSheetHost();
   const showOnMap = useShowOnMap();
   const focus = useMapFocus();
   const {lat, lng, radiusM} = scene.site;
@@ -22,13 +22,13 @@ export function useMapScreen(): {frame: Circle[]; onOpen: OpenSheet; onShow: Sho
     [focus, lat, lng, radiusM],
   );
   const onShow: ShowOnMap = circles => showOnMap({circles});
-  const props = {...scene, onShow, onClose: closeSheet};
+  const props = {...scene, onShow, onClose: dismiss};
   const onOpen: OpenSheet = sheet => {
-    if (!sheet) closeSheet();
-    else if (sheet.kind === 'actions') openSheet(<ActionsSheet userIds={sheet.userIds} />);
-    else if (sheet.kind === 'cluster') openSheet(<CrewSheet userIds={sheet.userIds} />);
-    else if (sheet.kind === 'calls') openSheet(<CallsSheet {...props} />);
-    else openSheet(<PlacesSheet {...props} />);
+    if (!sheet) dismiss();
+    else if (sheet.kind === 'actions') present(<ActionsSheet userIds={sheet.userIds} />);
+    else if (sheet.kind === 'cluster') present(<CrewSheet userIds={sheet.userIds} />);
+    else if (sheet.kind === 'calls') present(<CallsSheet {...props} />);
+    else present(<PlacesSheet {...props} />);
   };
   return {frame, onOpen, onShow};
 }

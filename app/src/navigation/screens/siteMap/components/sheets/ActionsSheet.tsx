@@ -2,7 +2,7 @@ import {type ReactElement, useState} from 'react';
 
 import {AppText, Button, FieldError, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {countOf} from 'src/helpers/text';
 import type {Decision} from 'src/hooks/map/decide';
 import {useAppNavigation} from 'src/navigation/types';
@@ -19,7 +19,7 @@ interface Props {
 /** A foreman's Approve, Reject and Mute, for one pin or a whole selection. */
 export default function ActionsSheet({userIds}: Props): ReactElement {
   const {site} = useScene();
-  const {closeSheet: onClose} = useSheets();
+  const {dismiss: onClose} = useSheetHost();
   const navigation = useAppNavigation();
   const people = usePeople(userIds);
   const {run, busy, error} = useDecision(people, onClose);

@@ -13,7 +13,7 @@ import {
   TextField,
 } from 'src/components';
 import {COLORS, SIZES, SPACING} from 'src/constants';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {countOf} from 'src/helpers/text';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {peopleToggled, selectSelection} from 'src/redux/targetSlice';
@@ -35,7 +35,7 @@ const collator = new Intl.Collator();
 /** The same choices as the pins, by name or trade. It is also the map for a screen reader. */
 export default function CrewSheet({userIds}: Props): ReactElement {
   const {site} = useScene();
-  const {openSheet, closeSheet: close} = useSheets();
+  const {present, dismiss: close} = useSheetHost();
   const showOnMap = useShowOnMap();
   const dispatch = useAppDispatch();
   const selection = useAppSelector(selectSelection);
@@ -69,7 +69,7 @@ export default function CrewSheet({userIds}: Props): ReactElement {
           label={`More for ${person.displayName}`}
           size={SIZES.glove}
           style={styles.more}
-          onPress={() => openSheet(<ActionsSheet userIds={[person.userId]} />)}
+          onPress={() => present(<ActionsSheet userIds={[person.userId]} />)}
         />
       )}
     </View>

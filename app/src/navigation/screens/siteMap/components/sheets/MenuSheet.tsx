@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Badge, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
-import {useSheets} from 'src/contexts/SheetContext';
+import {useSheetHost} from 'src/contexts/SheetHost';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
 
@@ -13,17 +13,17 @@ import MenuRow from './MenuRow';
 
 export default function MenuSheet(): ReactElement {
   const {site, map} = useScene();
-  const {openSheet, closeSheet} = useSheets();
+  const {present, dismiss} = useSheetHost();
   const {navigate} = useAppNavigation();
   const hasCalls = useAppSelector(state => state.radio.recentCalls.length > 0);
   const siteId = site.id;
   const foreman = site.role === 'foreman';
   const leaving = (go: () => void) => (): void => {
-    closeSheet();
+    dismiss();
     go();
   };
   return (
-    <Sheet flush title="Site menu" onClose={closeSheet}>
+    <Sheet flush title="Site menu" onClose={dismiss}>
       {foreman && (
         <MenuRow
           icon="user-plus"
@@ -41,7 +41,7 @@ export default function MenuSheet(): ReactElement {
         <MenuRow
           icon="rotate-ccw"
           title="Recent calls"
-          onPress={() => openSheet(<CallsSheet onClose={closeSheet} />)}
+          onPress={() => present(<CallsSheet onClose={dismiss} />)}
         />
       )}
       <MenuRow

@@ -10,28 +10,28 @@ import {
 
 interface Sheets {
   /** Takes the place of any open sheet. Its props stay as given, so it reads live data by hooks. */
-  openSheet: (sheet: ReactElement) => void;
-  closeSheet: () => void;
+  present: (sheet: ReactElement) => void;
+  dismiss: () => void;
 }
 
-const SheetContext = createContext<Sheets | null>(null);
+const HostContext = createContext<Sheets | null>(null);
 
 /** Shows one sheet at a time, which outlives the row or chip that opened it. */
-export function SheetProvider({children}: {children: ReactNode}): ReactElement {
+export function SheetHost({children}: {children: ReactNode}): ReactElement {
   const [open, setOpen] = useState<{sheet: ReactElement; key: number} | null>(null);
   const sheets = useMemo<Sheets>(
     () => ({
-      openSheet: sheet => setOpen(last => ({sheet, key: (last?.key ?? 0) + 1})),
-      closeSheet: () => setOpen(null),
+      present: sheet => setOpen(last => ({sheet, key: (last?.key ?? 0) + 1})),
+      dismiss: () => setOpen(null),
     }),
     [],
   );
   return (
-    <SheetContext value={sheets}>
+    <HostContext value={sheets}>
       {children}
       {open && <Fragment key={open.key}>{open.sheet}</Fragment>}
-    </SheetContext>
+    </HostContext>
   );
 }
 
-export const useSheets = (): Sheets => useContext(SheetContext)!;
+export const useSheetHost = (): Sheets => useContext(HostContext)!;
