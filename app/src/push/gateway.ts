@@ -6,17 +6,18 @@ import {api} from 'src/apis';
 import {store} from 'src/redux';
 import {pushChanged} from 'src/redux/pushSlice';
 
-import {type PushMessage, messagesFor} from './messages';
+import {messagesFor} from './messages';
+import type {Notice} from './notice';
 
 export interface PushGateway {
   /** Stores this device's push-to-talk token and push token on the server. */
   register(deviceId: string): Promise<void>;
-  onMessage(handler: (message: PushMessage) => void): Cancel;
+  onMessage(handler: (message: Notice) => void): Cancel;
 }
 
 /** The gateway with no vendor behind it: the socket feeds it, and so can a test. */
 export class LocalPushGateway implements PushGateway {
-  private readonly handlers = new Set<(message: PushMessage) => void>();
+  private readonly handlers = new Set<(message: Notice) => void>();
   private lastRegistration: Promise<unknown> = Promise.resolve();
 
   async register(deviceId: string): Promise<void> {
@@ -30,12 +31,12 @@ export class LocalPushGateway implements PushGateway {
     await registration;
   }
 
-  onMessage(handler: (message: PushMessage) => void): Cancel {
+  onMessage(handler: (message: Notice) => void): Cancel {
     this.handlers.add(handler);
     return () => void this.handlers.delete(handler);
   }
 
-  deliver(message: PushMessage): void {
+  deliver(message: Notice): void {
     for (const handler of this.handlers) handler(message);
   }
 

@@ -8,7 +8,6 @@ import {LocalPushGateway} from './gateway';
 import {showNotification, startNotifications} from './notifications';
 
 export type {PushGateway} from './gateway';
-export type {PushMessage} from './messages';
 
 export const pushGateway = new LocalPushGateway();
 

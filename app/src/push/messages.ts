@@ -1,14 +1,7 @@
 import type {NearbySite, ServerEvent, Standing} from '@jobsite/core/protocol';
 import {countOf} from 'src/helpers/text';
 
-export interface PushMessage {
-  kind: 'joined' | 'workers_waiting' | 'out_of_tokens';
-  siteId: string;
-  title: string;
-  body: string;
-  /** Tapping it starts a shift on the site. */
-  startsShift?: boolean;
-}
+import type {Notice} from './notice';
 
 /** What the user has been told, by site. The server repeats itself on every connection. */
 export interface Told {
@@ -17,12 +10,10 @@ export interface Told {
   shortageSince: Record<string, string>;
 }
 
-export const TAP_TO_START = 'Tap to start your shift.';
-
 export const TOLD_NOTHING: Told = {joinedAt: {}, pendingCount: {}, shortageSince: {}};
 
 /** The messages that an event calls for, and what has been told once they are shown. */
-export function messagesFor(event: ServerEvent, told: Told): {messages: PushMessage[]; told: Told} {
+export function messagesFor(event: ServerEvent, told: Told): {messages: Notice[]; told: Told} {
   switch (event.type) {
     case 'standing': {
       const joined = event.standing.sites.filter(
@@ -42,7 +33,10 @@ export function messagesFor(event: ServerEvent, told: Told): {messages: PushMess
       const title = `${countOf(pendingCount, 'worker')} waiting at ${name}`;
       const body = 'They hear nothing until you approve them.';
       return {
-        messages: pendingCount > before ? [{kind: 'workers_waiting', siteId, title, body}] : [],
+        messages:
+          pendingCount > before
+            ? [{id: `workers_waiting:${siteId}`, onScreenAlready: true, title, body}]
+            : [],
         told: {...told, pendingCount: {...told.pendingCount, [siteId]: pendingCount}},
       };
     }
@@ -51,7 +45,9 @@ export function messagesFor(event: ServerEvent, told: Told): {messages: PushMess
       if (told.shortageSince[siteId] === since) break;
       const body = `Workers at ${siteName} are off the channel until you top it up.`;
       return {
-        messages: [{kind: 'out_of_tokens', siteId, title: 'Out of tokens', body}],
+        messages: [
+          {id: `out_of_tokens:${siteId}`, onScreenAlready: true, title: 'Out of tokens', body},
+        ],
         told: {...told, shortageSince: {...told.shortageSince, [siteId]: since}},
       };
     }
@@ -59,15 +55,13 @@ export function messagesFor(event: ServerEvent, told: Told): {messages: PushMess
   return {messages: [], told};
 }
 
-function joinedMessage(site: NearbySite, {onShift}: Standing): PushMessage {
+function joinedMessage(site: NearbySite, {onShift}: Standing): Notice {
   const sentences = [`Its foreman is ${site.foremanName}.`];
   if (site.state === 'pending') sentences.push('You are waiting for approval.');
-  if (!onShift) sentences.push(TAP_TO_START);
   return {
-    kind: 'joined',
-    siteId: site.siteId,
+    id: `joined:${site.siteId}`,
     title: `You joined ${site.name}`,
     body: sentences.join(' '),
-    startsShift: !onShift,
+    startsShiftAt: onShift ? undefined : site.siteId,
   };
 }

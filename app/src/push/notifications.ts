@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import * as Notifications from 'expo-notifications';
 import {Platform} from 'react-native';
 
@@ -7,14 +8,16 @@ import {warn} from 'src/helpers/warn';
 import {type RootState, store} from 'src/redux';
 import {follow} from 'src/redux/follow';
 import {isGranted} from 'src/redux/locationSlice';
-import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
+import {destinationChanged, selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {pushChanged} from 'src/redux/pushSlice';
 import {selectToken} from 'src/redux/sessionSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
-import type {PushMessage} from './messages';
+import type {Notice} from './notice';
 
 const CHANNEL_ID = 'sites';
+
+type OnTap = Pick<Notice, 'opens' | 'startsShiftAt'>;
 
 export async function askForNotifications(): Promise<void> {
   await createChannel();
@@ -26,21 +29,27 @@ export async function askForNotifications(): Promise<void> {
 async function createChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: 'Site news',
+    name: t`Site news`,
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
-export async function showNotification(message: PushMessage): Promise<void> {
-  const {kind, siteId, title, body, startsShift = false} = message;
+export async function showNotification(notice: Notice): Promise<void> {
+  const {id, title, onScreenAlready, opens, startsShiftAt} = notice;
+  if (onScreenAlready && selectAppOpen(store.getState())) return;
+  const body = startsShiftAt ? `${notice.body} ${t`Tap to start your shift.`}` : notice.body;
+  const data: OnTap = {opens, startsShiftAt};
   await createChannel();
   await Notifications.scheduleNotificationAsync({
-    // A newer count of waiting workers takes the place of the last.
-    identifier: `${kind}:${siteId}`,
-    content: {title, body, sound: true, data: {siteId, startsShift}},
+    identifier: id,
+    content: {title, body, sound: true, data},
     trigger: Platform.OS === 'android' ? {channelId: CHANNEL_ID} : null,
   });
 }
+
+/** Takes back a notice that is no longer true. */
+export const dismissNotification = (id: string): Promise<void> =>
+  Notifications.dismissNotificationAsync(id);
 
 export function startNotifications(startShift: (siteId: string) => Promise<void>): void {
   Notifications.setNotificationHandler({
@@ -55,11 +64,12 @@ export function startNotifications(startShift: (siteId: string) => Promise<void>
   const onTap = (response: Notifications.NotificationResponse | null): void => {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
-    const {siteId, startsShift} = response.notification.request.content.data ?? {};
+    const {opens, startsShiftAt}: OnTap = response.notification.request.content.data ?? {};
+    if (opens) store.dispatch(destinationChanged(opens));
     const state = store.getState();
     // A shift costs a token, so yesterday's notification starts none.
-    const site = selectStanding(state)?.sites.find(near => near.siteId === siteId);
-    if (!startsShift || !site || selectWorking(state)) return;
+    const site = selectStanding(state)?.sites.find(near => near.siteId === startsShiftAt);
+    if (!site || selectWorking(state)) return;
     startShift(site.siteId).catch(error => showToast(errorMessage(error)));
   };
   Notifications.addNotificationResponseReceivedListener(onTap);

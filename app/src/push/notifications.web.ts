@@ -1,6 +1,10 @@
 import {showToast} from 'src/components/indicators/toast';
+import {store} from 'src/redux';
+import {destinationChanged} from 'src/redux/phoneSlice';
 
-import {type PushMessage, TAP_TO_START} from './messages';
+import type {Notice} from './notice';
+
+const posted = new Map<string, Notification>();
 
 export function startNotifications(): void {}
 
@@ -9,14 +13,20 @@ export async function askForNotifications(): Promise<void> {
   await globalThis.Notification?.requestPermission();
 }
 
-export async function showNotification(message: PushMessage): Promise<void> {
-  const {kind, siteId, title} = message;
-  // A page starts a shift from its own button.
-  const body = message.body.replace(TAP_TO_START, '').trim();
+/** A page starts a shift from its own button, never from a tap here. */
+export async function showNotification(notice: Notice): Promise<void> {
+  const {id, title, body, onScreenAlready, opens} = notice;
   if (document.hidden && globalThis.Notification?.permission === 'granted') {
-    new Notification(title, {body, tag: `${kind}:${siteId}`}).onclick = () => window.focus();
-  } else if (kind === 'joined') {
-    // The other two have a badge and a banner on the page.
-    showToast(`${title}. ${body}`);
-  }
+    const notification = new Notification(title, {body, tag: id});
+    notification.onclick = () => {
+      window.focus();
+      if (opens) store.dispatch(destinationChanged(opens));
+    };
+    posted.set(id, notification);
+  } else if (!onScreenAlready) showToast(`${title}. ${body}`);
+}
+
+export async function dismissNotification(id: string): Promise<void> {
+  posted.get(id)?.close();
+  posted.delete(id);
 }

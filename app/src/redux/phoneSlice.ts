@@ -4,15 +4,26 @@ import {serverEventReceived} from './serverEvents';
 import {selectStanding} from './standingSlice';
 import type {RootState} from './store';
 
+/** A screen that code with no navigator, such as a notification's tap, can ask for. */
+export type Destination =
+  {screen: 'Sites'} | {screen: 'SiteMap' | 'Pending' | 'Groups' | 'Tokens'; siteId: string};
+
 export interface PhoneState {
   /** Null until the OS has said, which after a sign-out is at once. */
   appOpen: boolean | null;
   /** The shift was ended here, and the server has yet to hear of it. */
   endingShift: boolean;
   batteryAsked: boolean;
+  /** Asked for, and not yet shown. */
+  destination: Destination | null;
 }
 
-const initialState: PhoneState = {appOpen: null, endingShift: false, batteryAsked: false};
+const initialState: PhoneState = {
+  appOpen: null,
+  endingShift: false,
+  batteryAsked: false,
+  destination: null,
+};
 
 const phoneSlice = createSlice({
   name: 'phone',
@@ -24,6 +35,9 @@ const phoneSlice = createSlice({
     batteryAsked(state) {
       state.batteryAsked = true;
     },
+    destinationChanged(state, {payload}: PayloadAction<Destination | null>) {
+      state.destination = payload;
+    },
     endingShiftChanged(state, {payload}: PayloadAction<boolean>) {
       state.endingShift = payload;
     },
@@ -34,7 +48,8 @@ const phoneSlice = createSlice({
     }),
 });
 
-export const {appOpenChanged, batteryAsked, endingShiftChanged} = phoneSlice.actions;
+export const {appOpenChanged, batteryAsked, destinationChanged, endingShiftChanged} =
+  phoneSlice.actions;
 export default phoneSlice.reducer;
 
 export const selectAppOpen = (state: RootState): boolean => state.phone.appOpen === true;

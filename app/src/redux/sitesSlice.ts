@@ -4,6 +4,7 @@ import type {Site} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
 
 import {serverEventReceived} from './serverEvents';
+import {selectUser} from './sessionSlice';
 import type {RootState} from './store';
 
 export interface SitesState {
@@ -83,7 +84,23 @@ export const selectSites = createSelector(
   },
 );
 
-/** The sites that the user runs, and has not archived. */
-export const selectOwnSites = createSelector(selectSites, sites =>
+/** The sites where the user is a foreman, as their owner or named by them, but for archived ones. */
+export const selectForemanSites = createSelector(selectSites, sites =>
   sites.filter(site => site.role === 'foreman' && site.status !== 'archived'),
 );
+
+/** The sites that the user owns and pays for, but for archived ones. */
+export const selectOwnSites = createSelector(selectForemanSites, selectUser, (sites, user) =>
+  sites.filter(site => site.ownerId === user?.id),
+);
+
+export const selectOwnsSite = (state: RootState, siteId: string | null | undefined): boolean => {
+  const site = selectSite(state, siteId);
+  return site !== undefined && site.ownerId === selectUser(state)?.id;
+};
+
+/** Every job has a "North gate", so away from its own map an Off Site is named with its Main Site. */
+export function selectSiteLabel(state: RootState, site: Pick<Site, 'id' | 'name'>): string {
+  const main = selectSite(state, selectSite(state, site.id)?.parentSiteId);
+  return main ? `${site.name} (${main.name})` : site.name;
+}

@@ -15,6 +15,7 @@ import {selectStanding} from 'src/redux/standingSlice';
 import NoSites from './components/NoSites';
 import OwnPhoto from './components/OwnPhoto';
 import SiteRow from './components/SiteRow';
+import {useDestination} from './useDestination';
 import {useOpenOnShift} from './useOpenOnShift';
 
 const NOTES = {
@@ -32,6 +33,7 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
   const reload = useCallback(() => void dispatch(loadSites()), [dispatch]);
   useFocusEffect(reload);
   useOpenOnShift();
+  useDestination();
 
   const createSite = (): void => navigation.navigate(SCREENS.SITE_FORM);
 
