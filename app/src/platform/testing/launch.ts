@@ -26,6 +26,7 @@ export type Phone = ReturnType<typeof install>;
 /** The app's services on a fresh stand-in phone, signed in and not yet launched. */
 export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT) {
   jest.resetModules();
+  require('src/i18n');
   const clock = new ManualClock();
   const sockets = new ScriptedSockets(() => clock.now());
   const suffix = platform === 'android' ? '.android' : '';

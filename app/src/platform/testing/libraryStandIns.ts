@@ -116,6 +116,7 @@ export function locationStandIn(now: () => number) {
 }
 
 interface Notice {
+  identifier: string;
   content: {title: string; body: string};
 }
 
@@ -125,12 +126,19 @@ export function notificationsStandIn() {
     shown: [] as Notice[],
     tap: (request: Notice) => onTap({notification: {request}}),
   };
+  const dismiss = (id: string) => {
+    tray.shown = tray.shown.filter(({identifier}) => identifier !== id);
+  };
   return {
     tray,
     setNotificationHandler() {},
     getPermissionsAsync: async () => ({granted: true}),
     getDevicePushTokenAsync: async () => ({data: 'apns-token'}),
-    scheduleNotificationAsync: async (notice: Notice) => void tray.shown.push(notice),
+    async scheduleNotificationAsync(notice: Notice) {
+      dismiss(notice.identifier);
+      tray.shown.push(notice);
+    },
+    dismissNotificationAsync: async (id: string) => dismiss(id),
     dismissAllNotificationsAsync: async () => void (tray.shown = []),
     addNotificationResponseReceivedListener: (listener: typeof onTap) => (onTap = listener),
     getLastNotificationResponse: () => null,
