@@ -34,6 +34,17 @@ export class Cushion {
   }
 }
 
+/** A speaker on one bar of signal must not make everyone else's calls late. */
+export class Cushions {
+  private readonly bySpeaker = new Map<string, Cushion>();
+
+  of(speakerId: string): Cushion {
+    const cushion = this.bySpeaker.get(speakerId) ?? new Cushion();
+    this.bySpeaker.set(speakerId, cushion);
+    return cushion;
+  }
+}
+
 /** A call's audio, which grows as it arrives. */
 export interface Tape {
   readonly packets: readonly Uint8Array[];

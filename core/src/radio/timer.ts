@@ -6,6 +6,10 @@ export class Timer {
 
   constructor(private readonly clock: Clock) {}
 
+  get isSet(): boolean {
+    return this.cancel !== null;
+  }
+
   set(ms: number, run: () => void): void {
     this.clear();
     this.cancel = this.clock.after(ms, () => {
