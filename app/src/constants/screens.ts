@@ -16,4 +16,6 @@ export const SCREENS = {
   PROFILE: 'Profile',
   BLOCKED_SITES: 'BlockedSites',
   PRETEND_LOCATION: 'PretendLocation',
+  RADIO_CHECK: 'RadioCheck',
+  SITE_PLAN: 'SitePlan',
 } as const;

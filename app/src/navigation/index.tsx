@@ -1,4 +1,4 @@
-import {NavigationContainer} from '@react-navigation/native';
+import {NavigationContainer, type NavigationContainerProps} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {enableScreens} from 'react-native-screens';
 
@@ -22,11 +22,17 @@ function selectStage({session, settings, location}: RootState): keyof typeof NAV
   return !session.user?.displayName || mustExplain ? 'setup' : 'main';
 }
 
-export default function AppNavigation(): ReactElement {
+export default function AppNavigation(
+  props: Pick<NavigationContainerProps, 'initialState' | 'onStateChange'>,
+): ReactElement {
   const Navigator = NAVIGATORS[useAppSelector(selectStage)];
   useServerInfo();
   return (
-    <NavigationContainer theme={THEME} documentTitle={{enabled: false}} linking={LINKING}>
+    <NavigationContainer
+      {...props}
+      theme={THEME}
+      documentTitle={{enabled: false}}
+      linking={LINKING}>
       <Navigator />
     </NavigationContainer>
   );

@@ -29,6 +29,8 @@ export type StackParams = {
   Profile: undefined;
   BlockedSites: undefined;
   PretendLocation: undefined;
+  RadioCheck: undefined;
+  SitePlan: {siteId: string};
 };
 
 export type ScreenProps<Name extends keyof StackParams> = StackScreenProps<StackParams, Name>;
