@@ -5,12 +5,15 @@ export interface SettingsState {
   latchTalk: boolean;
   /** Off until asked for: any app on the phone can imitate these keys. */
   hardwareKeys: boolean;
+  /** Off until asked for: the same button plays and pauses music. */
+  headsetButton: boolean;
   locationExplained: boolean;
 }
 
 const initialState: SettingsState = {
   latchTalk: false,
   hardwareKeys: false,
+  headsetButton: false,
   locationExplained: false,
 };
 

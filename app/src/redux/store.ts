@@ -5,9 +5,11 @@ import {persistStore} from 'redux-persist';
 import {linkSession} from 'src/apis/client';
 import {queries} from 'src/apis/queries';
 
+import groupReview from './groupReviewSlice';
 import {keychain} from './keychain';
 import location from './locationSlice';
 import map from './mapSlice';
+import moves from './movesSlice';
 import {saved, transient} from './persistence';
 import phone from './phoneSlice';
 import push from './pushSlice';
@@ -25,7 +27,9 @@ export const rootReducer = combineReducers({
   sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
   standing: saved('standing', standing),
   map: saved('map', map, {whitelist: ['lastKnown']}),
-  target: saved('target', target),
+  target: saved('target', target, {blacklist: ['reply']}),
+  groupReview: saved('groupReview', groupReview),
+  moves: saved('moves', moves),
   location: saved('location', location, {
     whitelist: ['permission', 'pretend', 'rings', 'approach'],
   }),
