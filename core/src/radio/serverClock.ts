@@ -1,7 +1,5 @@
 import type {Clock} from './ports';
 
-/** A reading that took longer than this says more about the link than about the time. */
-const SLOWEST_ROUND_TRIP_MS = 1000;
 /** Smaller corrections are noise, and would let one fix be dated before the one it follows. */
 const TOLERANCE_MS = 500;
 
@@ -16,8 +14,10 @@ export class ServerClock {
   }
 
   correct(serverTime: string, roundTripMs: number): void {
-    if (roundTripMs < 0 || roundTripMs > SLOWEST_ROUND_TRIP_MS) return;
+    if (roundTripMs < 0) return;
     const offsetMs = Math.round(Date.parse(serverTime) + roundTripMs / 2 - this.clock.now());
-    if (Math.abs(offsetMs - this.offsetMs) > TOLERANCE_MS) this.offsetMs = offsetMs;
+    // A slow reading is vague, and can still show that a clock is minutes out.
+    const doubtMs = Math.max(TOLERANCE_MS, roundTripMs);
+    if (Math.abs(offsetMs - this.offsetMs) > doubtMs) this.offsetMs = offsetMs;
   }
 }

@@ -5,6 +5,7 @@ import {PACKET_MS, decodeAudioFrame} from '@jobsite/core/protocol';
 
 import type {Frame} from '../socket/frames';
 import {FanOut} from './fanOut';
+import {VoiceLoad} from './voiceLoad';
 
 vi.mock('node:perf_hooks', () => ({performance: {now: () => Date.now()}}));
 beforeEach(() => void vi.useFakeTimers({now: 0}));
@@ -14,6 +15,7 @@ const packet = (index: number) => Uint8Array.of(0x48, index);
 const upTo = (count: number) => Array.from({length: count}, (_, index) => index);
 
 class Ear {
+  packetsPerMessage = 1;
   messages: {at: number; indexes: number[]}[] = [];
 
   writeVoice(frames: Frame[]) {
@@ -31,8 +33,8 @@ class Ear {
   }
 }
 
-function callTo(listeners: number, packets: number) {
-  const fanOut = new FanOut<Ear>(1, null);
+function callTo(listeners: number, packets: number, load = new VoiceLoad(null)) {
+  const fanOut = new FanOut<Ear>(1, load);
   const ears = upTo(listeners).map(() => new Ear());
   for (const ear of ears) fanOut.join(ear);
   for (const index of upTo(packets)) {
@@ -43,8 +45,8 @@ function callTo(listeners: number, packets: number) {
 }
 
 test.each([
-  [256, 0],
-  [257, 20],
+  [400, 0],
+  [600, 20],
   [1000, 40],
   [2000, 60],
   [5000, 100],
@@ -54,6 +56,30 @@ test.each([
   );
   expect(new Set(waits.map(([first]) => first))).toEqual(new Set([ms]));
   expect(Math.max(...waits.flat())).toBe(ms);
+});
+
+test('many small calls lengthen messages, until they end', () => {
+  const load = new VoiceLoad(null);
+  const others = upTo(50).map(() => new FanOut<Ear>(2, load));
+  for (const other of others) {
+    upTo(9).forEach(() => other.join(new Ear()));
+    other.add([packet(0)]);
+  }
+  expect(callTo(9, 12, load)[0]!.messages).toHaveLength(6);
+  for (const other of others) other.flush();
+  expect(callTo(9, 12, load)[0]!.messages).toHaveLength(12);
+});
+
+test('a weak link gets longer messages, and holds nobody else up', () => {
+  const fanOut = new FanOut<Ear>(1, new VoiceLoad(null));
+  const [weak, good] = [Object.assign(new Ear(), {packetsPerMessage: 4}), new Ear()];
+  for (const ear of [weak, good]) fanOut.join(ear);
+  for (const index of upTo(8)) {
+    fanOut.add([packet(index)]);
+    vi.advanceTimersByTime(PACKET_MS);
+  }
+  expect(weak.messages.map(({at}) => at)).toEqual([60, 140]);
+  expect(good.messages.map(({at}) => at)).toEqual(upTo(8).map(index => index * PACKET_MS));
 });
 
 test('after the first message, a large audience shares out the writes between packets', () => {
@@ -78,7 +104,7 @@ test('whenever sockets join and leave, each gets its packets once, in order, and
   });
   const groups = fc.integer({min: 1, max: 5});
   const property = fc.property(groups, fc.array(step, {maxLength: 25}), (group, steps) => {
-    const fanOut = new FanOut<Ear>(1, group);
+    const fanOut = new FanOut<Ear>(1, new VoiceLoad(group));
     const listening: [Ear, number][] = [];
     const gone: [Ear, number[]][] = [];
     for (const {packets, waitMs, joinFrom, leaves} of steps) {

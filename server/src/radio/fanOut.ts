@@ -2,10 +2,10 @@ import {performance} from 'node:perf_hooks';
 
 import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
 
-import {chunksOf} from '../db/storage';
 import {getOrSet} from '../getOrSet';
 import type {Connection} from '../socket/connection';
 import {type Frame, binaryFrame} from '../socket/frames';
+import {VoiceLoad} from './voiceLoad';
 
 /** One second of speech a message. */
 const CATCH_UP_PACKETS = 50;
@@ -13,20 +13,11 @@ const CATCH_UP_PACKETS = 50;
 const GROUP_SLACK_MS = 10;
 /** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
-/** Past each of these audiences, a message holds one more packet. */
-const AUDIENCE_STEPS = [256, 512, 1024, 2048, 4096];
 
-/**
- * The kernel's write is most of what a listener costs, so larger audiences get fewer, longer
- * messages. Each packet grouped adds 20 ms of delay.
- */
-function packetsPerMessage(listeners: number): number {
-  return 1 + AUDIENCE_STEPS.filter(step => listeners > step).length;
-}
+export type Listener = Pick<Connection, 'writeVoice' | 'packetsPerMessage'>;
 
-export type Listener = Pick<Connection, 'writeVoice'>;
-
-interface Seat {
+/** How far one listener has got. */
+interface Progress {
   /** Decides which packets end this listener's messages. */
   readonly turn: number;
   sentCount: number;
@@ -38,41 +29,44 @@ interface Seat {
  * each packet costs a share of the writes and nobody waits behind the whole audience.
  */
 export class FanOut<Socket extends Listener> {
-  private readonly seats = new Map<Socket, Seat>();
-  private nextSeat = 0;
+  private readonly audience = new Map<Socket, Progress>();
+  private joinCount = 0;
   private readonly packets: Uint8Array[] = [];
   private readonly arrivals: number[] = [];
   private timer: NodeJS.Timeout | undefined;
   private roundQueued = false;
+  private readonly load: VoiceLoad;
 
   constructor(
     private readonly stream: number,
-    private readonly fixedPacketsPerMessage: number | null,
-  ) {}
+    load: VoiceLoad | number | null,
+  ) {
+    this.load = load instanceof VoiceLoad ? load : new VoiceLoad(load);
+  }
 
   get packetCount(): number {
     return this.packets.length;
   }
 
   listeners(): Iterable<Socket> {
-    return this.seats.keys();
+    return this.audience.keys();
   }
 
   /** Undefined for a socket that is not listening. */
   sentCountOf(socket: Socket): number | undefined {
-    return this.seats.get(socket)?.sentCount;
+    return this.audience.get(socket)?.sentCount;
   }
 
   /** Sends the socket every packet from `from` on. */
   join(socket: Socket, from = 0): void {
     const sentCount = Math.min(from, this.packetCount);
-    const turn = Math.floor(this.nextSeat++ / LISTENERS_PER_TURN);
-    this.seats.set(socket, {turn, sentCount, hasBegun: false});
+    const turn = Math.floor(this.joinCount++ / LISTENERS_PER_TURN);
+    this.audience.set(socket, {turn, sentCount, hasBegun: false});
     if (sentCount < this.packetCount) this.queueRound();
   }
 
   leave(socket: Socket): boolean {
-    return this.seats.delete(socket);
+    return this.audience.delete(socket);
   }
 
   add(packets: Uint8Array[]): void {
@@ -81,22 +75,25 @@ export class FanOut<Socket extends Listener> {
       this.packets.push(packet);
       this.arrivals.push(now);
     }
+    this.load.set(this, this.audience.size);
     this.queueRound();
   }
 
-  /** Sends everyone all that they are owed, whoever's turn it is. */
+  /** The call is over: sends everyone all that they are owed, whoever's turn it is. */
   flush(): void {
+    this.load.delete(this);
     clearTimeout(this.timer);
     this.write(() => true);
   }
 
   /** The packets from `from` on, framed. */
   framesFrom(from: number): Frame[] {
-    return [...chunksOf(this.packets.slice(from), CATCH_UP_PACKETS)].map((packets, chunk) =>
-      binaryFrame(
-        encodeAudioFrame({stream: this.stream, index: from + chunk * CATCH_UP_PACKETS, packets}),
-      ),
-    );
+    const frames: Frame[] = [];
+    for (let index = from; index < this.packetCount; index += CATCH_UP_PACKETS) {
+      const packets = this.packets.slice(index, index + CATCH_UP_PACKETS);
+      frames.push(binaryFrame(encodeAudioFrame({stream: this.stream, index, packets})));
+    }
+    return frames;
   }
 
   /** Whatever else has already arrived joins the round, so a busy node falls no further behind. */
@@ -111,34 +108,34 @@ export class FanOut<Socket extends Listener> {
     clearTimeout(this.timer);
     const startedAt = performance.now();
     const {packetCount, arrivals} = this;
-    const group = this.fixedPacketsPerMessage ?? packetsPerMessage(this.seats.size);
-    const patienceMs = (group - 1) * PACKET_MS + GROUP_SLACK_MS;
+    const shortest = this.load.packetsPerMessage;
+    let nextDueAt = Infinity;
 
-    const oldestOwed = this.write(({turn, sentCount, hasBegun}) => {
+    this.write((socket, {turn, sentCount, hasBegun}) => {
+      const group = Math.max(shortest, socket.packetsPerMessage);
       // A phone times its playback by its first message, so that one is always full.
-      const dueCount = hasBegun ? group - ((sentCount + turn) % group) : group;
-      return packetCount - sentCount >= dueCount || startedAt - arrivals[sentCount]! >= patienceMs;
+      const takesTurns = hasBegun && group === shortest;
+      const dueCount = takesTurns ? group - ((sentCount + turn) % group) : group;
+      const dueAt = arrivals[sentCount]! + (group - 1) * PACKET_MS + GROUP_SLACK_MS;
+      if (packetCount - sentCount >= dueCount || startedAt >= dueAt) return true;
+      nextDueAt = Math.min(nextDueAt, dueAt);
+      return false;
     });
 
-    if (oldestOwed === packetCount) return;
-    const waitMs = Math.max(1, arrivals[oldestOwed]! + patienceMs - performance.now());
-    this.timer = setTimeout(() => this.queueRound(), waitMs);
+    if (nextDueAt === Infinity) return;
+    this.timer = setTimeout(() => this.queueRound(), Math.max(1, nextDueAt - performance.now()));
   };
 
-  /** Writes to those who are due. Returns the first packet that someone is still owed. */
-  private write(isDue: (seat: Seat) => boolean): number {
+  /** Writes to those who are owed packets, and are due. */
+  private write(isDue: (socket: Socket, progress: Progress) => boolean): void {
     const {packetCount} = this;
     const frames = new Map<number, Frame[]>();
-    let oldestOwed = packetCount;
-    for (const [socket, seat] of this.seats) {
-      const from = seat.sentCount;
-      if (from === packetCount) continue;
-      if (isDue(seat)) {
-        seat.sentCount = packetCount;
-        seat.hasBegun = true;
-        socket.writeVoice(getOrSet(frames, from, () => this.framesFrom(from)));
-      } else oldestOwed = Math.min(oldestOwed, from);
+    for (const [socket, progress] of this.audience) {
+      const from = progress.sentCount;
+      if (from === packetCount || !isDue(socket, progress)) continue;
+      progress.sentCount = packetCount;
+      progress.hasBegun = true;
+      socket.writeVoice(getOrSet(frames, from, () => this.framesFrom(from)));
     }
-    return oldestOwed;
   }
 }

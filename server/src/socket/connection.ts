@@ -1,26 +1,48 @@
 import type {ServerWebSocket} from 'bun';
 import {randomInt} from 'node:crypto';
+import {performance} from 'node:perf_hooks';
 
-import {CLOSE, type ClientHeartbeat, LINK_DEAD_MS, type ServerEvent} from '@jobsite/core/protocol';
+import {
+  CLOSE,
+  type ClientHeartbeat,
+  LINK_DEAD_MS,
+  RESTING_HEARTBEAT_MS,
+  SECOND_MS,
+  type ServerEvent,
+  type ServerEventOf,
+} from '@jobsite/core/protocol';
 
 import type {Caller} from '../http/handlers';
+import {BulkLane, type Burst} from './bulkLane';
 import {type Frame, eventFrame} from './frames';
+import {LinkMeter} from './linkMeter';
 import type {Pacer, TurnResult} from './pacer';
 
 /** What `send` returns when the socket is closed, or too far behind to take more. */
 const DROPPED = 0;
 /** Bulk frames are shared between sockets, so a long queue of them costs little. */
 const MAX_BULK_BYTES = 8 * 1024 * 1024;
-/** One TLS record. Voice never waits behind more bulk than this. */
-const BULK_TURN_BYTES = 16 * 1024;
-/** A second of a full site's moves. It adds little to a write that is being made anyway. */
-const RIDE_BYTES = 4 * 1024;
+/** A second of a 10,000-person site's moves. It adds little to a write that is made anyway. */
+const RIDE_BYTES = 14 * 1024;
 /** Each socket's rides fall on different messages, so a second's moves hold up none for long. */
 const MESSAGES_PER_RIDE = 5;
+/** A pong costs about what a message does, so a link that keeps well is timed ever more seldom. */
+const MESSAGES_PER_PING = {least: 4, most: 40};
+/** So many round trips are timed before a call needs to know the quickest. */
+const BASELINE_SAMPLES = 3;
+/** Bulk is sent on the strength of no older a round trip. */
+const BULK_PING_MS = 3 * SECOND_MS;
+const QUIET_AFTER_MS = SECOND_MS;
+const PACKETS_PER_RECEIPT = 12;
+const SPELL_MS = LINK_DEAD_MS / 2;
+const RESTING_SPELLS = Math.floor((RESTING_HEARTBEAT_MS + LINK_DEAD_MS) / SPELL_MS);
+/** Tells the answer to our ping from a pong that was sent unasked. */
+const PING_PAYLOAD = '?';
 
 /**
  * One phone's socket, with two lanes. Voice and floor events are written at once. The roster and
  * positions queue as bulk, in order, and go out with voice or when the pacer gives it a turn.
+ * WebSocket pings travel among both, and their round trips fit each lane to the link.
  */
 export class Connection implements Caller {
   readonly userId: string;
@@ -29,17 +51,22 @@ export class Connection implements Caller {
   isResting = false;
   /** Called as it stops resting. */
   onWake?: () => void;
-  private wasPinged = false;
-  /** A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours. */
-  private readonly silence = setInterval(() => {
-    if (this.wasPinged) this.socket.terminate();
-    else this.socket.ping();
-    this.wasPinged = true;
-  }, LINK_DEAD_MS / 2).unref();
-  private bulk: Frame[] = [];
-  private bulkBytes = 0;
+  private readonly meter = new LinkMeter();
+  private readonly bulk = new BulkLane();
+  private readonly silence = setInterval(() => this.onSilentSpell(), SPELL_MS).unref();
+  private silentSpells = 0;
+  private isOnLastSpell = false;
+  /** The one ping that may be unanswered. */
+  private ping: Burst | null = null;
+  private pingedAt = 0;
+  private messagesPerPing = MESSAGES_PER_PING.least;
+  private messagesToPing = randomInt(MESSAGES_PER_PING.least, 3 * MESSAGES_PER_PING.least);
+  /** What the phone believes of its link. Null for one that has not asked to be told. */
+  private signal: ServerEventOf<'signal'> | null = null;
+  private packetsSinceReceipt = 0;
   private voiceMessages = randomInt(MESSAGES_PER_RIDE);
   private hadVoiceSinceTurn = false;
+  private quietFrom = 0;
 
   constructor(
     {userId, sessionId}: Caller,
@@ -48,23 +75,62 @@ export class Connection implements Caller {
   ) {
     this.userId = userId;
     this.sessionId = sessionId;
+    this.sendPing();
   }
 
   get isOpen(): boolean {
     return this.socket.readyState === WebSocket.OPEN;
   }
 
+  /** How much bulk is still waiting for the link. */
+  get queuedBytes(): number {
+    return this.bulk.queuedBytes;
+  }
+
+  /** The fewest packets that a message of speech should hold on this link. */
+  get packetsPerMessage(): number {
+    return this.meter.packetsPerMessage;
+  }
+
+  private get isQuiet(): boolean {
+    return !this.hadVoiceSinceTurn && performance.now() >= this.quietFrom;
+  }
+
   noteLife(): void {
-    this.wasPinged = false;
+    this.silentSpells = 0;
+    this.isOnLastSpell = false;
     this.silence.refresh();
   }
 
-  onPong(_payload: Buffer): void {
+  onPong(payload: Buffer): void {
     this.noteLife();
+    const {ping, meter, bulk} = this;
+    if (!ping || payload.length !== PING_PAYLOAD.length) return;
+    this.ping = null;
+    bulk.confirm(ping, meter.add(performance.now() - this.pingedAt, ping.burstBytes));
+    if (meter.isInDoubt) this.messagesToPing = this.messagesPerPing = MESSAGES_PER_PING.least;
+    if (bulk.queuedBytes > 0) this.pacer.request(this);
+    this.tellChangeOfSignal();
   }
 
-  onHeartbeat(_heartbeat: ClientHeartbeat, now: string): void {
+  onHeartbeat({isResting = false, adapts}: ClientHeartbeat, now: string): void {
+    if (adapts) {
+      this.bulk.maySplit = true;
+      this.signal ??= {type: 'signal', quality: 'good', packetsPerMessage: 1};
+    }
+    if (this.meter.isInDoubt || this.meter.sampleCount < BASELINE_SAMPLES) this.sendPing();
     this.send({type: 'heartbeat', now});
+    const wakes = this.isResting && !isResting;
+    this.isResting = isResting;
+    if (wakes) this.onWake?.();
+  }
+
+  /** The phone has sent speech. Receipts let its user know at once when that stops arriving. */
+  onVoice(packetCount: number): void {
+    if (this.countMessage()) this.sendPing();
+    this.packetsSinceReceipt += packetCount;
+    if (this.packetsSinceReceipt >= PACKETS_PER_RECEIPT) this.tellSignal();
+    else this.tellChangeOfSignal();
   }
 
   onClosed(): void {
@@ -75,14 +141,19 @@ export class Connection implements Caller {
     if (this.socket.send(data) === DROPPED) this.socket.terminate();
   }
 
-  /** A write costs far more than its bytes do, so a short queue of bulk rides along. */
+  /** A write costs far more than its bytes do, so a ping or a short queue of bulk rides along. */
   writeVoice(frames: Frame[]): void {
-    const {bulkBytes} = this;
+    const {queuedBytes} = this.bulk;
     this.hadVoiceSinceTurn = true;
     const isRide = ++this.voiceMessages % MESSAGES_PER_RIDE === 0;
-    if (!isRide || bulkBytes === 0 || bulkBytes > RIDE_BYTES) return this.writeTogether(frames);
-    this.bulkBytes = 0;
-    this.writeTogether([...frames, ...this.bulk.splice(0)]);
+    const hasRiders = isRide && queuedBytes > 0 && queuedBytes <= RIDE_BYTES;
+    const isPingDue = this.countMessage();
+    if (frames.length === 1 && !hasRiders && !isPingDue) return this.write(frames[0]!);
+    this.socket.cork(() => {
+      for (const frame of frames) this.write(frame);
+      if (hasRiders) this.writeBulk();
+      if (isPingDue) this.sendPing();
+    });
   }
 
   send(event: ServerEvent): void {
@@ -91,43 +162,79 @@ export class Connection implements Caller {
 
   queue(frame: Frame): void {
     if (!this.isOpen) return;
-    this.bulk.push(frame);
-    this.bulkBytes += frame.bytes;
-    if (this.bulkBytes > MAX_BULK_BYTES) this.close(CLOSE.tooSlow, 'Too far behind');
+    this.bulk.add(frame);
+    if (this.bulk.queuedBytes > MAX_BULK_BYTES) this.close(CLOSE.tooSlow, 'Too far behind');
     else this.pacer.request(this);
   }
 
   unqueue(isStale: (frame: Frame) => boolean): void {
-    this.bulk = this.bulk.filter(frame => !isStale(frame));
-    this.bulkBytes = this.bulk.reduce((sum, {bytes}) => sum + bytes, 0);
+    this.bulk.remove(isStale);
   }
 
   /** Writes one turn's bulk, unless voice is likely to carry it. */
   takeTurn(): TurnResult {
-    const mayRide = this.hadVoiceSinceTurn && this.bulkBytes <= RIDE_BYTES;
+    const {bulk} = this;
+    const mayRide = this.hadVoiceSinceTurn && bulk.queuedBytes <= RIDE_BYTES;
+    if (this.hadVoiceSinceTurn) this.quietFrom = performance.now() + QUIET_AFTER_MS;
     this.hadVoiceSinceTurn = false;
-    if (!this.isOpen) this.bulk = [];
-    if (this.bulk.length === 0) return 'done';
+    if (!this.isOpen || bulk.queuedBytes === 0) return 'done';
     if (mayRide) return 'later';
-    if (this.socket.getBufferedAmount() > 0) return 'more';
-    let count = 0;
-    let bytes = 0;
-    for (const frame of this.bulk) {
-      if (count > 0 && bytes + frame.bytes > BULK_TURN_BYTES) break;
-      count += 1;
-      bytes += frame.bytes;
-    }
-    this.bulkBytes -= bytes;
-    this.writeTogether(this.bulk.splice(0, count));
-    return this.bulk.length > 0 ? 'more' : 'done';
+    this.socket.cork(() => this.writeBulk());
+    // A full lane gets its next turn when the pong comes.
+    return bulk.queuedBytes > 0 && !bulk.isFull(this.isQuiet) ? 'more' : 'done';
   }
 
   close(code: number, reason: string): void {
     this.socket.close(code, reason);
   }
 
-  private writeTogether(frames: Frame[]): void {
-    if (frames.length === 1) this.write(frames[0]!);
-    else this.socket.cork(() => frames.forEach(frame => this.write(frame)));
+  private writeBulk(): void {
+    const {bulk, isQuiet} = this;
+    const before = bulk.unconfirmedBytes;
+    for (const frame of bulk.take(isQuiet)) this.write(frame);
+    if (bulk.isFull(isQuiet) || performance.now() - this.pingedAt >= BULK_PING_MS) {
+      this.sendPing(bulk.unconfirmedBytes - before);
+    }
+  }
+
+  /** Counts a message of speech, in either direction. Returns whether a ping is due. */
+  private countMessage(): boolean {
+    const {ping} = this;
+    if (ping) this.meter.noteUnanswered(performance.now() - this.pingedAt, ping.burstBytes);
+    if (--this.messagesToPing > 0 || ping) return false;
+    this.messagesPerPing = Math.min(2 * this.messagesPerPing, MESSAGES_PER_PING.most);
+    // Uneven, so that an audience does not answer all at once.
+    this.messagesToPing = this.messagesPerPing * (1 + Math.random() / 2);
+    return true;
+  }
+
+  private sendPing(burstBytes = 0): void {
+    if (this.ping) return;
+    this.ping = {bytes: this.bulk.unconfirmedBytes, burstBytes, isQuiet: this.isQuiet};
+    this.pingedAt = performance.now();
+    this.socket.ping(PING_PAYLOAD);
+  }
+
+  private tellChangeOfSignal(): void {
+    const {signal, meter} = this;
+    const isSame =
+      signal?.quality === meter.quality && signal.packetsPerMessage === meter.packetsPerMessage;
+    if (!isSame) this.tellSignal();
+  }
+
+  private tellSignal(): void {
+    if (!this.signal) return;
+    const {quality, packetsPerMessage} = this.meter;
+    this.signal = {type: 'signal', quality, packetsPerMessage};
+    this.packetsSinceReceipt = 0;
+    this.send(this.signal);
+  }
+
+  /** A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours. */
+  private onSilentSpell(): void {
+    if (this.isOnLastSpell) return this.socket.terminate();
+    if (++this.silentSpells < RESTING_SPELLS && this.isResting && !this.ping) return;
+    this.isOnLastSpell = true;
+    this.sendPing();
   }
 }
