@@ -1,9 +1,12 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
 import {
+  type Caller,
+  type Delivery,
   type LinkState,
+  type MissedTransmission,
   type RadioState,
-  type RecentCall,
+  type RecentTransmission,
   STOPPED_RADIO,
   type TalkState,
   type Talker,
@@ -27,4 +30,11 @@ export const selectLink = (state: RootState): LinkState => state.radio.link;
 export const selectIsOnline = (state: RootState): boolean => state.radio.link === 'online';
 export const selectTalk = (state: RootState): TalkState => state.radio.talk;
 export const selectTalker = (state: RootState): Talker | null => state.radio.talker;
-export const selectRecentCalls = (state: RootState): RecentCall[] => state.radio.recentCalls;
+export const selectDeliveries = (state: RootState): Delivery[] => state.radio.deliveries;
+export const selectRecent = (state: RootState): RecentTransmission[] => state.radio.recent;
+export const selectMissed = (state: RootState): MissedTransmission[] => state.radio.missed;
+export const selectLastCaller = (state: RootState): Caller | null => state.radio.lastCaller;
+export const selectLastCallerId = (state: RootState): string | null =>
+  state.radio.lastCaller?.speaker.id ?? null;
+export const selectSignalIsWeak = ({radio}: RootState): boolean =>
+  radio.link === 'online' && (radio.signal === 'weak' || radio.signal === 'stalled');

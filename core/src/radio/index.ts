@@ -1,3 +1,4 @@
+export {wasHeardByAll} from './deliveries';
 export * from './demo';
 export * from './timeStretcher';
 export * from './ports';

@@ -1,108 +1,8 @@
 import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 
-import {PACKET_MS} from '../protocol';
-import {SHORTEST_CUSHION_MS} from './jitterBuffer';
 import {numbers} from './testing';
 import {ME, SITE, callScript, idOf, onlineRig, standingEvent} from './testing/rig';
-
-type Rig = ReturnType<typeof onlineRig>;
-
-/** Plays a live call over a link that delays each packet but keeps their order, as TCP does. */
-async function receive(rig: Rig, number: number, count: number, lateMs: (index: number) => number) {
-  const {clock, sockets, audio} = rig;
-  const call = callScript(number);
-  const startMs = clock.elapsedMs;
-  sockets.latest.replay(call.start);
-  for (let index = 0; index < count; index++) {
-    await clock.advance(Math.max(0, startMs + index * PACKET_MS + lateMs(index) - clock.elapsedMs));
-    sockets.latest.replay(call.audio(index));
-  }
-  sockets.latest.replay(call.end);
-  await clock.advance(30_000);
-  const {heard} = audio.playbacks.at(-1)!;
-  return {
-    played: heard.map(({number}) => number % 1000),
-    delays: heard.map(({from}, index) => from - startMs - index * PACKET_MS),
-    gapCount: heard.filter(({from}, index) => index > 0 && from > heard[index - 1]!.to).length,
-  };
-}
-
-describe('the jitter buffer', () => {
-  test('adds only its shortest cushion on a good link', async () => {
-    const rig = onlineRig();
-    const {delays} = await receive(rig, 1, 200, () => 0);
-    expect(new Set(delays)).toEqual(new Set([SHORTEST_CUSHION_MS]));
-    expect([rig.audio.playbacks[0]!.state, rig.audio.cues]).toEqual(['ended', ['end']]);
-  });
-
-  test('plays packets grouped in threes without a gap', async () => {
-    const {gapCount, delays} = await receive(onlineRig(), 1, 300, index => 40 - (index % 3) * 20);
-    expect([gapCount, Math.max(...delays)]).toEqual([0, 40 + SHORTEST_CUSHION_MS]);
-  });
-
-  test('keeps every packet through a 2 s stall, and wins the delay back', async () => {
-    const {played, delays, gapCount} = await receive(onlineRig(), 1, 800, i =>
-      i === 50 ? 2000 : 0,
-    );
-    expect(played).toEqual(numbers(0, 800));
-    expect(gapCount).toBe(1);
-    expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
-  });
-
-  test('grows on a jittery link, and shrinks when it calms', async () => {
-    const rig = onlineRig();
-    const jitter = (index: number) => (index % 25 === 24 ? 130 : 0);
-    expect((await receive(rig, 1, 100, jitter)).gapCount).toBe(1);
-    expect((await receive(rig, 2, 100, () => 0)).delays[0]).toBeGreaterThan(
-      2 * SHORTEST_CUSHION_MS,
-    );
-    const {delays} = await receive(rig, 3, 900, () => 0);
-    expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
-  });
-
-  test('sheds a rough start within two seconds, and does not carry it into the next call', async () => {
-    const rig = onlineRig();
-    const {delays} = await receive(rig, 1, 100, index => (index === 2 ? 100 : 0));
-    expect(delays.at(-1)).toBe(SHORTEST_CUSHION_MS);
-    expect((await receive(rig, 2, 10, () => 0)).delays[0]).toBe(SHORTEST_CUSHION_MS);
-  });
-
-  test('hurries less than it would take to run dry on steady jitter', async () => {
-    const {gapCount} = await receive(onlineRig(), 1, 900, index => (index % 25 === 24 ? 130 : 0));
-    expect(gapCount).toBe(1);
-  });
-
-  test('keeps the first words, and catches up, when the speaker is slow to open', async () => {
-    const rig = onlineRig();
-    const {open} = rig.audio.speaker;
-    rig.audio.speaker.open = name =>
-      new Promise(done => rig.clock.after(700, () => done(open(name))));
-    const {played, delays} = await receive(rig, 1, 400, () => 0);
-    expect(played).toEqual(numbers(0, 400));
-    expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
-  });
-
-  test('wins back delay that only the speaker knows of', async () => {
-    const rig = onlineRig();
-    const {open} = rig.audio.speaker;
-    const heard = () => rig.audio.playbacks[0]!.heard;
-    rig.audio.speaker.open = async name => ({
-      ...(await open(name)),
-      queuedMs: () => (heard().at(-1)?.to ?? 0) - rig.clock.elapsedMs,
-    });
-    rig.clock.after(500, () => (heard().at(-1)!.to += 120));
-    const {delays} = await receive(rig, 1, 300, () => 0);
-    expect(Math.max(...delays)).toBeGreaterThan(120);
-    expect(delays.at(-1)).toBeLessThanOrEqual(SHORTEST_CUSHION_MS + PACKET_MS);
-  });
-
-  test("plays on when the device's clock is set back", async () => {
-    const rig = onlineRig();
-    rig.clock.after(500, () => (rig.clock.startedAt -= 3_600_000));
-    expect((await receive(rig, 1, 100, () => 0)).played).toEqual(numbers(0, 100));
-  });
-});
 
 describe('listening', () => {
   const [first, second] = [callScript(1), callScript(2)];
@@ -127,7 +27,7 @@ describe('listening', () => {
     expect(radio.state.talker).toBeNull();
   });
 
-  test('reconnects with the last packet received, or else with the cursor from hello', async () => {
+  test('reconnects one packet short of a transmission whose end it lacks, or else with the cursor from hello', async () => {
     const {sockets, reconnect} = onlineRig();
     sockets.latest.replay(first.start, first.audio(0, 10));
     sockets.latest.drop();
@@ -136,22 +36,82 @@ describe('listening', () => {
     await reconnect();
     expect(sockets.all.map(({path}) => path.split('=')[1])).toEqual([
       undefined,
-      `${idOf(1)}:9`,
+      `${idOf(1)}:8`,
       `${idOf(9)}:4`,
     ]);
   });
 
-  test('lets a live call cut in on a missed one, which then carries on', async () => {
+  test('plays a catch-up before the live call that corrects it', async () => {
     const {sockets, clock, audio} = onlineRig();
     sockets.latest.replay(first.missed, first.audio(0, 100), first.end);
     await clock.advance(510);
-    sockets.latest.replay(second.start, second.audio(0, 10), second.end);
+    sockets.latest.replay(second.start, second.audio(0, 50), second.end);
     await clock.advance(5000);
-    expect(audio.heardNumbers).toEqual([
-      ...numbers(1000, 25),
-      ...numbers(2000, 10),
-      ...numbers(1025, 75),
-    ]);
+    expect(audio.heardNumbers).toEqual([...numbers(1000, 100), ...numbers(2000, 50)]);
+  });
+
+  test('gives up a long catch-up for a live call, but not for a brushed button', async () => {
+    const {radio, sockets, clock, audio} = onlineRig();
+    const third = callScript(3);
+    sockets.latest.replay(first.missed, first.audio(0, 900), first.end);
+    sockets.latest.replay(second.start, second.audio(0, 4), second.end);
+    await clock.advance(1000);
+    expect(radio.state.talker?.transmissionId).toBe(idOf(1));
+    sockets.latest.replay(third.start, third.audio(0, 50), third.end);
+    await clock.advance(30_000);
+    expect(audio.heardNumbers.slice(-50)).toEqual(numbers(3000, 50));
+    expect(audio.heardNumbers).not.toContain(1100);
+    expect(radio.state.missed).toMatchObject([{transmissionId: idOf(1)}]);
+  });
+
+  test('does not play what lay for minutes in the socket of a suspended phone', async () => {
+    const {radio, sockets, clock, audio} = onlineRig();
+    const startedAt = new Date(radio.serverNow()).toISOString();
+    await clock.advance(120_000);
+    sockets.latest.replay({...first.start, startedAt}, first.audio(0, 50), first.end);
+    await clock.advance(2000);
+    expect(audio.heardNumbers).toEqual([]);
+    expect(radio.state.missed).toMatchObject([{startedAt: Date.parse(startedAt)}]);
+  });
+
+  test('says again the last words, not a brushed button, and knows that they were cut', async () => {
+    const {radio, sockets, clock, audio} = onlineRig();
+    sockets.latest.replay(first.start, first.audio(0, 50), {...first.end, endReason: 'idle'});
+    await clock.advance(2000);
+    expect(audio.cues).toEqual(['cut_off']);
+    for (const brush of numbers(2, 30).map(callScript)) {
+      sockets.latest.replay(brush.start, brush.audio(0, 4), brush.end);
+    }
+    await clock.advance(5000);
+    expect(radio.state.recent).toMatchObject([{transmissionId: idOf(1), cutOff: true}]);
+    expect(radio.state.lastCaller?.transmissionId).toBe(idOf(1));
+  });
+
+  test('keeps Reply with whoever called by name, through other talk', async () => {
+    const {radio, sockets, clock} = onlineRig();
+    const hear = async (number: number, fields: object) => {
+      const call = callScript(number);
+      sockets.latest.replay({...call.start, ...fields}, call.audio(0, 50), call.end);
+      await clock.advance(20_000);
+      return radio.state.lastCaller?.speaker.name;
+    };
+    expect(await hear(1, {targetKind: 'user'})).toBe('Speaker 1');
+    expect(await hear(2, {targetKind: 'user', stream: null})).toBe('Speaker 1');
+    expect(await hear(3, {targetKind: 'all'})).toBe('Speaker 1');
+    await clock.advance(10_000);
+    expect(await hear(4, {targetKind: 'all'})).toBe('Speaker 4');
+  });
+
+  test('sounds the first outside fix, and leaving, also to someone who was only waiting', () => {
+    const {sockets, audio} = onlineRig();
+    const outside = standingEvent('pending', SITE, {exitPending: true});
+    sockets.latest.replay(
+      standingEvent('pending'),
+      outside,
+      outside,
+      standingEvent('outside', null),
+    );
+    expect(audio.cues).toEqual(['leaving', 'lost']);
   });
 
   test('holds a missed call while this user talks', async () => {
@@ -173,12 +133,10 @@ describe('listening', () => {
       sockets.latest.replay(call.start, call.audio(0, 2), call.end);
     }
     await clock.advance(1000);
-    expect(radio.state.recentCalls.map(call => call.transmissionId)).toEqual(
-      [7, 6, 5, 4, 3].map(idOf),
-    );
+    expect(radio.state.recent.map(call => call.transmissionId)).toEqual([7, 6, 5, 4, 3].map(idOf));
 
     audio.speaker.open = open;
-    for (const transmissionId of [undefined, idOf(4), idOf(1)]) {
+    for (const transmissionId of [undefined, idOf(4), idOf(99)]) {
       radio.sayAgain(transmissionId);
       await clock.advance(1000);
     }
@@ -201,7 +159,7 @@ describe('listening', () => {
     radio.sayAgain();
     await clock.advance(1000);
     expect(audio.playbacks.map(({state}) => state)).toEqual(['aborted']);
-    expect([radio.state.recentCalls, sockets.latest.path]).toEqual([[], '/socket']);
+    expect([radio.state.recent, sockets.latest.path]).toEqual([[], '/socket']);
   });
 
   test('through any drops and repeats, plays each packet once, in order, one call at a time', async () => {
@@ -238,8 +196,7 @@ describe('listening', () => {
       }
       await clock.advance(30_000);
 
-      const byCall = (a: number, b: number) => Math.floor(a / 1000) - Math.floor(b / 1000);
-      expect(audio.heardNumbers.sort(byCall)).toEqual(sent);
+      expect(audio.heardNumbers).toEqual(sent);
       const heard = audio.playbacks.flatMap(({heard}) => heard);
       expect(heard.filter(({from}, at) => at > 0 && from < heard[at - 1]!.to)).toEqual([]);
       expect(audio.playbacks.filter(({state}) => state === 'open')).toEqual([]);

@@ -1,110 +1,163 @@
-import {Cushion, JitterBuffer, type Tape} from './jitterBuffer';
+import {CATCH_UP_MS, SECOND_MS} from '../protocol';
+import type {IncomingTransmission} from './incoming';
+import {Cushions, JitterBuffer} from './jitterBuffer';
 import type {Playback, RadioPorts} from './ports';
-import type {Talker} from './state';
+import {Timer} from './timer';
 
-export interface Playable extends Tape {
-  talker: Talker;
-  /** The speaker let go, as opposed to the link breaking. */
-  readonly complete: boolean;
+/** Someone on the air waits behind no more audio than this. */
+export const LONGEST_BACKLOG_MS = 10 * SECOND_MS;
+/** An answer often starts over the question's last word, which is better finished than kept. */
+const LAST_WORD_MS = SECOND_MS;
+
+export interface PlayerOwner {
+  onChange(): void;
+  /** It has left the queue. `heard` is whether all of it came out of the speaker. */
+  onDone(transmission: IncomingTransmission, heard: boolean): void;
 }
 
 interface Playing {
-  call: Playable;
+  transmission: IncomingTransmission;
   /** Null while the speaker opens. */
-  buffer: JitterBuffer | null;
+  output: {playback: Playback; buffer: JitterBuffer} | null;
 }
 
-const isLive = (call: Playable): boolean => call.talker.source === 'live';
+const isReplay = ({talker}: IncomingTransmission): boolean => talker.source === 'replay';
 
-/** Plays one call at a time. Missed calls and replays give way to a live call, and to talking. */
+/**
+ * Plays transmissions one at a time, in the order spoken. What cannot keep its place is skipped,
+ * never played late: it might come after its own correction. A replay gives way to all of them.
+ */
 export class Player {
-  private queue: Playable[] = [];
+  private queue: IncomingTransmission[] = [];
   private playing: Playing | null = null;
   private userIsTalking = false;
-  private readonly cushion = new Cushion();
+  private readonly cushions = new Cushions();
+  private readonly staleTimer: Timer;
 
   constructor(
     private readonly ports: RadioPorts,
-    private readonly onChange: () => void,
-  ) {}
-
-  get talker(): Talker | null {
-    return this.playing?.call.talker ?? null;
+    private readonly owner: PlayerOwner,
+  ) {
+    this.staleTimer = new Timer(ports.clock);
   }
 
-  add(call: Playable): void {
-    if (call.talker.source === 'replay') {
-      if (this.talker?.source === 'replay') this.interrupt();
-      this.queue = this.queue.filter(({talker}) => talker.source !== 'replay');
-    }
-    if (!this.queue.includes(call)) this.queue.push(call);
+  get current(): IncomingTransmission | null {
+    return this.playing?.transmission ?? null;
+  }
+
+  get isSounding(): boolean {
+    return Boolean(this.playing?.output);
+  }
+
+  has(transmissionId: string): boolean {
+    return this.queue.some(({talker}) => talker.transmissionId === transmissionId);
+  }
+
+  add(transmission: IncomingTransmission): void {
+    if (transmission.skipped) return;
+    this.skip(this.queue.filter(isReplay));
+    if (!this.queue.includes(transmission)) this.queue.push(transmission);
     this.advance();
   }
 
-  /** The call has grown or ended. */
-  update(call: Playable): void {
-    if (this.playing?.call === call) this.playing.buffer?.update();
+  /** It has grown or ended. */
+  update(transmission: IncomingTransmission): void {
+    if (this.current === transmission) return this.playing?.output?.buffer.update();
+    if (transmission.talker.source === 'live' && !transmission.isBrush)
+      this.makeWayFor(transmission);
+  }
+
+  remove(matches: (transmission: IncomingTransmission) => boolean): void {
+    this.skip(this.queue.filter(matches));
+    this.advance();
   }
 
   setUserTalking(userIsTalking: boolean): void {
     if (userIsTalking === this.userIsTalking) return;
     this.userIsTalking = userIsTalking;
+    if (userIsTalking) this.staleTimer.set(CATCH_UP_MS, () => this.remove(({ended}) => ended));
+    else this.staleTimer.clear();
     this.advance();
   }
 
   stop(): void {
+    this.staleTimer.clear();
     this.interrupt();
     this.queue = [];
   }
 
-  private advance(): void {
-    const next = this.queue.find(isLive) ?? (this.userIsTalking ? undefined : this.queue[0]);
-    if (this.playing && this.playing.call !== next) {
-      // Among equals, the one that has begun carries on.
-      const keeps = isLive(this.playing.call) || (next && !isLive(next));
-      if (!keeps) this.interrupt();
-    }
-    if (!this.playing && next) void this.open(next);
-    if (this.playing?.buffer) this.playing.buffer.urgent = this.queue.filter(isLive).length > 1;
-    this.onChange();
+  /** Skips the oldest first, so that what does play is the newest, and still in order. */
+  private makeWayFor(live: IncomingTransmission): void {
+    const ahead = this.queue.slice(0, Math.max(0, this.queue.indexOf(live)));
+    let backlogMs = 0;
+    const excess = ahead
+      .reverse()
+      .filter(each => (backlogMs += each.unplayedMs) > LONGEST_BACKLOG_MS);
+    if (excess.length > 0) this.remove(each => excess.includes(each));
   }
 
-  /** A missed call keeps its place and resumes later. A replay can be asked for again. */
+  private advance(): void {
+    const [next] = this.queue;
+    const mustWait = this.userIsTalking && next && (next.ended || next.talker.source !== 'live');
+    if (mustWait && this.playing && next.unplayedMs > LAST_WORD_MS) this.interrupt();
+    if (mustWait && isReplay(next)) this.skip([next]);
+    if (next && !mustWait && !this.playing) void this.open(next);
+    const buffer = this.playing?.output?.buffer;
+    if (buffer) buffer.urgent = this.queue.slice(1).some(({talker}) => talker.source === 'live');
+    this.owner.onChange();
+  }
+
+  private skip(transmissions: IncomingTransmission[]): void {
+    for (const transmission of transmissions) {
+      if (this.current === transmission) this.interrupt();
+      transmission.skipped = true;
+      this.leaveQueue(transmission, false);
+    }
+  }
+
+  /** It keeps its place in the queue, and resumes from what was not heard. */
   private interrupt(): void {
     const {playing} = this;
-    if (!playing) return;
     this.playing = null;
-    playing.buffer?.abort();
-    if (playing.call.talker.source === 'replay') this.remove(playing.call);
+    playing?.output?.buffer.abort();
+    if (playing?.output?.playback.wasAudible?.() === false) playing.transmission.silenced = true;
   }
 
-  private async open(call: Playable): Promise<void> {
-    const playing: Playing = {call, buffer: null};
+  private async open(transmission: IncomingTransmission): Promise<void> {
+    const playing: Playing = {transmission, output: null};
     this.playing = playing;
     let playback: Playback;
     try {
-      playback = await this.ports.audio.speaker.open(call.talker.speaker.name);
+      playback = await this.ports.audio.speaker.open(transmission.talker.speaker.name);
     } catch {
-      // A phone call has the speaker, say. The call is still there for "Say again".
-      if (this.playing === playing) this.finish(call);
+      // A phone call has the speaker, say.
+      if (this.playing === playing) this.remove(each => each === transmission);
       return;
     }
     if (this.playing !== playing) return playback.abort();
-    playing.buffer = new JitterBuffer(this.ports.clock, this.cushion, call, playback, () => {
-      if (call.complete && call.position > 0 && !this.userIsTalking) this.ports.audio.cue('end');
-      this.finish(call);
-    });
+    const cushion = this.cushions.of(transmission.talker.speaker.id);
+    const buffer = new JitterBuffer(this.ports.clock, cushion, transmission, playback, () =>
+      this.onPlayedOut(transmission, playback),
+    );
+    playing.output = {playback, buffer};
     this.advance();
-    this.update(call);
+    this.update(transmission);
   }
 
-  private finish(call: Playable): void {
+  private onPlayedOut(transmission: IncomingTransmission, playback: Playback): void {
+    if (this.current !== transmission) return;
     this.playing = null;
-    this.remove(call);
+    if (playback.wasAudible?.() === false) transmission.silenced = true;
+    const {endReason, position, isWhole, silenced} = transmission;
+    if (endReason && position > 0 && !this.userIsTalking) {
+      this.ports.audio.cue(endReason === 'released' ? 'end' : 'cut_off');
+    }
+    this.leaveQueue(transmission, isWhole && !silenced);
     this.advance();
   }
 
-  private remove(call: Playable): void {
-    this.queue = this.queue.filter(queued => queued !== call);
+  private leaveQueue(transmission: IncomingTransmission, heard: boolean): void {
+    this.queue = this.queue.filter(queued => queued !== transmission);
+    this.owner.onDone(transmission, heard);
   }
 }

@@ -38,6 +38,8 @@ export interface Playback {
   end(): void;
   /** Silences it at once. */
   abort(): void;
+  /** False if any of it met zero volume, a phone call or a dead device. Asked once it is over. */
+  wasAudible?(): boolean;
 }
 
 export interface Speaker {
@@ -48,7 +50,23 @@ export interface Speaker {
   open(speakerName: string): Promise<Playback>;
 }
 
-export type Cue = 'go_ahead' | 'busy' | 'end' | 'countdown' | 'joined' | 'lost';
+export type Cue =
+  | 'go_ahead'
+  | 'busy'
+  /** The floor that a press was refused is free. */
+  | 'free'
+  | 'countdown'
+  /** What the user is saying waits for the link. */
+  | 'stalled'
+  | 'end'
+  | 'cut_off'
+  | 'unheard'
+  | 'missed'
+  | 'reply_ended'
+  | 'joined'
+  /** The first fix outside the fence. */
+  | 'leaving'
+  | 'lost';
 
 export interface RadioAudio {
   microphone: Microphone;

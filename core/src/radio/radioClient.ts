@@ -13,13 +13,15 @@ import {PING_STORAGE_KEY} from './pingQueue';
 import type {Cancel, RadioPorts} from './ports';
 import {ServerClock} from './serverClock';
 import {type Credentials, Session} from './session';
-import {type RadioState, STOPPED_RADIO} from './state';
+import {type RadioState, STOPPED_RADIO, type SpeakerTest} from './state';
 
 /** The radio, as the app, the simulated crew and the benchmarks all drive it. */
 export class RadioClient {
   private snapshot = STOPPED_RADIO;
   private session: Session | null = null;
   private watchedSiteId: string | null = null;
+  private isResting = false;
+  private microphoneIsBlocked = false;
   private storageAtRest = Promise.resolve();
   private readonly serverClock: ServerClock;
   private readonly states = new Emitter<RadioState>();
@@ -82,6 +84,7 @@ export class RadioClient {
       },
     });
     this.session = session;
+    session.connection.setResting(this.isResting);
     session.connection.start();
   }
 
@@ -96,14 +99,32 @@ export class RadioClient {
     return this.forget('stopped');
   }
 
-  /** Call when the network changes or the app wakes, to reconnect without waiting. */
+  /** Call when the screen goes off or comes on. A resting radio lets the modem sleep. */
+  setResting(isResting: boolean): void {
+    this.isResting = isResting;
+    this.session?.connection.setResting(isResting);
+    if (!isResting) this.session?.receipts.recheck();
+  }
+
+  /** Call when the phone moves to another network, or gets a new address. */
+  onNetworkChange(): void {
+    this.session?.connection.onNetworkChange();
+  }
+
+  /** Call when the app wakes or the signal changes, to reconnect without waiting. */
   checkLink(): void {
     this.session?.connection.check();
   }
 
   /** Talks to `target` until `release`. The target is fixed for the whole press. */
   press(siteId: string, target: Target): void {
-    this.session?.talk.press(siteId, target);
+    if (this.microphoneIsBlocked) this.session?.talk.refuse({kind: 'microphone', fault: 'denied'});
+    else this.session?.talk.press(siteId, target);
+  }
+
+  /** While it is blocked, a press is refused here, and never takes the floor. */
+  setMicrophoneBlocked(isBlocked: boolean): void {
+    this.microphoneIsBlocked = isBlocked;
   }
 
   /** Safe to call at any time. */
@@ -115,9 +136,22 @@ export class RadioClient {
     this.session?.talk.dismissOutcome();
   }
 
-  /** Replays one of `state.recentCalls`, the newest unless named. */
+  dismissDeliveries(): void {
+    this.session?.deliveries.dismiss();
+  }
+
+  /** Plays one of `state.recent` or `state.missed`: the most recent, unless named. */
   sayAgain(transmissionId?: string): void {
-    this.session?.receiver.sayAgain(transmissionId);
+    this.session?.sayAgain(transmissionId);
+  }
+
+  markMissedSeen(): void {
+    this.session?.receipts.markSeen();
+  }
+
+  /** Drops the names and voices of people whom the job may no longer name. */
+  forgetSpeakers(isGone: SpeakerTest): void {
+    this.session?.forgetSpeakers(isGone);
   }
 
   /** Names the site whose map is on screen. It is sent again on each connection. */

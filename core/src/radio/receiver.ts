@@ -1,144 +1,244 @@
 import {
   type AudioFrame,
-  PACKET_MS,
+  CATCH_UP_MS,
+  type EndReason,
+  MINUTE_MS,
   type ServerEventOf,
   TRANSMISSION_CAP_MS,
   TRANSMISSION_IDLE_MS,
 } from '../protocol';
-import {type Playable, Player} from './player';
+import {IncomingTransmission} from './incoming';
+import {Player} from './player';
 import type {Cancel, RadioPorts} from './ports';
 import type {ServerClock} from './serverClock';
-import type {RadioState, RecentCall, Talker} from './state';
+import type {Caller, RecentTransmission, SpeakerTest, StateListener, Talker} from './state';
 
-const RECENT_CALLS = 5;
-/** More than a catch-up can hold, so that a call announced twice is known the second time. */
-const REMEMBERED_CALLS = 20;
+const RECENT_COUNT = 5;
+/** More than a catch-up can hold, so that one announced twice is known the second time. */
+const REMEMBERED_COUNT = 20;
+/** For this long, a broadcast does not take Reply from someone who called this user by name. */
+const NAMED_CALLER_KEPT_MS = MINUTE_MS;
 
-interface Call extends Playable {
-  at: number;
-  packets: Uint8Array[];
-  /** The index that the next new packet will have. */
-  nextIndex: number;
-  ended: boolean;
-  complete: boolean;
+export interface ReceiverOwner {
+  onState: StateListener;
+  onHeard(transmissionId: string): void;
+  /** It is over, and this phone did not play all of it. */
+  onUnheard(transmission: RecentTransmission): void;
 }
 
+/** A transmission between its opening and closing `talker`. */
 interface Floor {
   talker: Talker;
   stream: number | null;
   /** Null when this phone is not sent the audio. */
-  call: Call | null;
+  transmission: IncomingTransmission | null;
   cancelExpiry: Cancel;
 }
 
-/** Turns the server's talker events and audio into calls, and keeps the last few in memory. */
+function sourceOf({stream, missed, replayed}: ServerEventOf<'talker'>): Talker['source'] {
+  if (stream === null) return 'others';
+  if (replayed) return 'replay';
+  return missed ? 'catch_up' : 'live';
+}
+
+const isByName = ({targetKind}: Pick<Talker, 'targetKind'>): boolean =>
+  targetKind === 'user' || targetKind === 'selection';
+
+/** Turns the server's talker events and audio into transmissions, and keeps the last few. */
 export class Receiver {
-  /** The last packet received, as the server's catch-up cursor. */
-  heard: string | null = null;
+  /** Where the server's catch-up should resume. */
+  cursor: string | null = null;
+  private connectedAt = 0;
   private readonly floors = new Map<string, Floor>();
-  private calls: Call[] = [];
+  /** Newest first. */
+  private remembered: IncomingTransmission[] = [];
+  private lastCaller: {caller: Caller; from: IncomingTransmission} | null = null;
   private readonly player: Player;
 
   constructor(
     private readonly ports: RadioPorts,
     private readonly serverClock: ServerClock,
     private readonly userId: string,
-    private readonly onState: (state: Partial<Pick<RadioState, 'talker' | 'recentCalls'>>) => void,
+    private readonly owner: ReceiverOwner,
   ) {
-    this.player = new Player(ports, () => this.showTalker());
+    this.player = new Player(ports, {
+      onChange: () => this.showTalker(),
+      onDone: (transmission, heard) => {
+        if (heard) owner.onHeard(transmission.talker.transmissionId);
+        else this.reportUnheard(transmission);
+      },
+    });
+  }
+
+  get isCatchingUp(): boolean {
+    return [...this.floors.values()].some(({talker}) => talker.source === 'catch_up');
+  }
+
+  /** Whether it is still arriving or playing, so that it may yet be heard. */
+  isUnderWay(transmissionId: string): boolean {
+    return this.floors.has(transmissionId) || this.player.has(transmissionId);
+  }
+
+  onHello({heard, now}: ServerEventOf<'hello'>): void {
+    this.cursor = heard;
+    this.connectedAt = Date.parse(now);
   }
 
   onTalker(event: ServerEventOf<'talker'>): void {
-    const {transmissionId, siteId, speaker, targetKind, stream, missed} = event;
-    if (!speaker) return this.closeFloor(transmissionId, true);
+    const {transmissionId, siteId, speaker, targetKind, stream} = event;
+    if (!speaker) return this.closeFloor(transmissionId, event.endReason);
     if (speaker.id === this.userId) return;
-    this.closeFloor(transmissionId, false);
+    this.closeFloor(transmissionId);
 
-    const source = stream === null ? 'others' : missed ? 'missed' : 'live';
-    const talker: Talker = {transmissionId, siteId, speaker, targetKind, source};
-    const call = stream === null ? null : this.openCall(talker);
-    // Someone moved to another channel in mid-call may never be told of its end.
+    const talker: Talker = {transmissionId, siteId, speaker, targetKind, source: sourceOf(event)};
+    const transmission = stream === null ? null : this.open(talker, event.startedAt);
+    // Someone moved to another channel meanwhile may never be told of its end.
     const cancelExpiry = this.ports.clock.after(TRANSMISSION_CAP_MS + TRANSMISSION_IDLE_MS, () =>
-      this.closeFloor(transmissionId, false),
+      this.closeFloor(transmissionId),
     );
-    this.floors.set(transmissionId, {talker, stream, call, cancelExpiry});
-    if (call) this.player.add(call);
-    else this.showTalker();
+    this.floors.set(transmissionId, {talker, stream, transmission, cancelExpiry});
+    if (transmission) this.player.add(transmission);
+    this.showTalker();
   }
 
-  onAudio({stream, index, packets}: AudioFrame): void {
-    let call: Call | null = null;
-    for (const floor of this.floors.values()) if (floor.stream === stream) call = floor.call;
-    if (!call || index + packets.length <= call.nextIndex) return;
-    call.packets.push(...packets.slice(Math.max(0, call.nextIndex - index)));
-    call.nextIndex = index + packets.length;
-    this.heard = `${call.talker.transmissionId}:${call.nextIndex - 1}`;
-    this.player.update(call);
+  onAudio(frame: AudioFrame): void {
+    let transmission: IncomingTransmission | null = null;
+    for (const floor of this.floors.values()) {
+      if (floor.stream === frame.stream) transmission = floor.transmission;
+    }
+    if (!transmission) return;
+    const wasBrush = transmission.isBrush;
+    transmission.add(frame);
+    // One packet short, so that if only the end is lost, the server still has something to resume.
+    this.moveCursor(transmission, transmission.nextIndex - 2);
+    this.player.update(transmission);
+    if (wasBrush && !transmission.isBrush) this.showTalker();
   }
 
   /** Nothing more will arrive for now. What has arrived is still played. */
   closeFloors(): void {
-    for (const transmissionId of [...this.floors.keys()]) this.closeFloor(transmissionId, false);
+    for (const transmissionId of [...this.floors.keys()]) this.closeFloor(transmissionId);
   }
 
   setUserTalking(userIsTalking: boolean): void {
     this.player.setUserTalking(userIsTalking);
   }
 
-  sayAgain(transmissionId?: string): void {
-    const call = this.replayable().find(
-      ({talker}) => !transmissionId || talker.transmissionId === transmissionId,
-    );
-    if (!call) return;
-    const talker: Talker = {...call.talker, source: 'replay'};
-    this.player.add({talker, packets: [...call.packets], position: 0, ended: true, complete: true});
+  /** This phone's copy of a transmission that is over, the most recent unless named. */
+  copyOf(transmissionId?: string): IncomingTransmission | undefined {
+    if (!transmissionId) return this.recent()[0];
+    return this.playable().find(({talker}) => talker.transmissionId === transmissionId);
+  }
+
+  replay(transmission: IncomingTransmission): void {
+    this.player.add(transmission.asReplay());
+  }
+
+  /** Drops these people's names and voices. */
+  forget(isGone: SpeakerTest): void {
+    const isTheirs = ({talker}: {talker: Talker}): boolean =>
+      isGone(talker.speaker.id, talker.siteId);
+    if (this.lastCaller && isTheirs(this.lastCaller.from)) this.lastCaller = null;
+    this.remembered = this.remembered.filter(each => !isTheirs(each));
+    this.player.remove(isTheirs);
+    for (const [id, floor] of this.floors) if (isTheirs(floor)) this.closeFloor(id);
+    this.showRecent();
   }
 
   stop(): void {
     this.player.stop();
-    this.calls = [];
+    this.remembered = [];
     this.closeFloors();
   }
 
-  private openCall(talker: Talker): Call {
-    const known = this.calls.find(call => call.talker.transmissionId === talker.transmissionId);
-    if (known) return Object.assign(known, {talker, ended: false, complete: false});
-    const call: Call = {
-      talker,
-      at: this.serverClock.now(),
-      packets: [],
-      position: 0,
-      nextIndex: 0,
-      ended: false,
-      complete: false,
-    };
-    this.calls = [call, ...this.calls].slice(0, REMEMBERED_CALLS);
-    return call;
+  private open(talker: Talker, startTime?: string): IncomingTransmission {
+    const known = this.remembered.find(
+      each => each.talker.transmissionId === talker.transmissionId,
+    );
+    if (known && talker.source !== 'replay') {
+      return Object.assign(known, {talker, ended: false, endReason: null});
+    }
+    const now = this.serverClock.now();
+    const startedAt = startTime ? Date.parse(startTime) : now;
+    const transmission = new IncomingTransmission(talker, startedAt);
+    // A phone that was suspended finds old instructions waiting in its socket.
+    const inTransitMs = now - Math.max(startedAt, this.connectedAt);
+    transmission.skipped = talker.source !== 'replay' && inTransitMs > CATCH_UP_MS;
+    const others = this.remembered.filter(each => each !== known);
+    const recent = this.recent();
+    this.remembered = [transmission, ...others].filter(
+      (each, place) => place < REMEMBERED_COUNT || recent.includes(each),
+    );
+    return transmission;
   }
 
-  private closeFloor(transmissionId: string, complete: boolean): void {
+  private closeFloor(transmissionId: string, endReason: EndReason | null = null): void {
     const floor = this.floors.get(transmissionId);
     if (!floor) return;
     this.floors.delete(transmissionId);
     floor.cancelExpiry();
-    if (floor.call) {
-      Object.assign(floor.call, {ended: true, complete});
-      this.player.update(floor.call);
-      this.onState({recentCalls: this.replayable().map(summarise)});
+    const {transmission} = floor;
+    if (transmission) {
+      Object.assign(transmission, {ended: true, endReason});
+      if (endReason) this.moveCursor(transmission, transmission.nextIndex - 1);
+      if (transmission.skipped) this.reportUnheard(transmission);
+      this.player.update(transmission);
+      this.showRecent();
     }
     this.showTalker();
   }
 
-  private replayable(): Call[] {
-    return this.calls.filter(call => call.ended && call.packets.length > 0).slice(0, RECENT_CALLS);
+  private moveCursor({talker}: IncomingTransmission, index: number): void {
+    if (talker.source !== 'replay' && index >= 0) this.cursor = `${talker.transmissionId}:${index}`;
+  }
+
+  /** Without an end it may yet resume, and whether it was missed is for the server to say. */
+  private reportUnheard(transmission: IncomingTransmission): void {
+    const {endReason, packets, talker} = transmission;
+    if (endReason && packets.length > 0 && talker.source !== 'replay') {
+      this.owner.onUnheard(transmission.summary());
+    }
+  }
+
+  private playable(): IncomingTransmission[] {
+    return this.remembered.filter(({ended, packets}) => ended && packets.length > 0);
+  }
+
+  /** A brushed button never takes the place of words. */
+  private recent(): IncomingTransmission[] {
+    const playable = this.playable();
+    const spoken = playable.filter(({isBrush}) => !isBrush);
+    return (spoken.length > 0 ? spoken : playable).slice(0, RECENT_COUNT);
+  }
+
+  private showRecent(): void {
+    this.owner.onState({recent: this.recent().map(each => each.summary())});
   }
 
   private showTalker(): void {
-    const holder = [...this.floors.values()].filter(({talker}) => talker.source !== 'missed').pop();
-    this.onState({talker: this.player.talker ?? holder?.talker ?? null});
+    this.followCaller();
+    const holder = [...this.floors.values()]
+      .filter(({talker}) => talker.source === 'live' || talker.source === 'others')
+      .pop();
+    this.owner.onState({
+      talker: this.player.current?.talker ?? holder?.talker ?? null,
+      lastCaller: this.lastCaller?.caller ?? null,
+    });
   }
-}
 
-function summarise({talker: {source, ...info}, at, packets}: Call): RecentCall {
-  return {...info, at, durationMs: packets.length * PACKET_MS};
+  private followCaller(): void {
+    const {current, isSounding} = this.player;
+    const last = this.lastCaller;
+    const now = this.serverClock.now();
+    if (last?.caller.playedUntil === null) {
+      if (last.from === current) return;
+      last.caller = {...last.caller, playedUntil: now};
+    }
+    if (!current || !isSounding || current.isBrush) return;
+    const {source, ...info} = current.talker;
+    const keepsReply =
+      last && isByName(last.caller) && now - last.caller.playedUntil! < NAMED_CALLER_KEPT_MS;
+    if (!isByName(info) && (keepsReply || source === 'replay')) return;
+    this.lastCaller = {caller: {...info, playedFrom: now, playedUntil: null}, from: current};
+  }
 }

@@ -1,11 +1,13 @@
 import {AUDIO_FRAME, type ServerEvent, type Standing, decodeAudioFrame} from '../protocol';
 import {Connection} from './connection';
+import {Deliveries} from './deliveries';
 import {PingQueue} from './pingQueue';
 import type {RadioPorts} from './ports';
+import {Receipts} from './receipts';
 import {Receiver} from './receiver';
 import type {ServerClock} from './serverClock';
 import {channelOf, standingCue} from './standingCue';
-import type {LinkState, RadioState} from './state';
+import type {LinkState, SpeakerTest, StateListener} from './state';
 import {Talk} from './talk';
 
 export interface Credentials {
@@ -17,7 +19,7 @@ export interface SessionOwner {
   serverClock: ServerClock;
   /** Settles when the sign-in before this one has finished with storage. */
   storageAtRest: Promise<void>;
-  onState(change: Partial<RadioState>): void;
+  onState: StateListener;
   onEvent(event: ServerEvent): void;
   /** A position frame or a roster frame. */
   onMapFrame(bytes: Uint8Array): void;
@@ -27,8 +29,10 @@ export interface SessionOwner {
 export class Session {
   readonly connection: Connection;
   readonly talk: Talk;
-  readonly receiver: Receiver;
+  readonly deliveries: Deliveries;
+  readonly receipts: Receipts;
   readonly pings: PingQueue;
+  private readonly receiver: Receiver;
   private standing: Standing | null = null;
 
   constructor(
@@ -37,30 +41,63 @@ export class Session {
     private readonly owner: SessionOwner,
   ) {
     const {token, userId} = credentials;
-    this.receiver = new Receiver(ports, owner.serverClock, userId, owner.onState);
-    this.connection = new Connection(ports, token, owner.serverClock, {
-      heard: () => this.receiver.heard,
+    const {serverClock, onState} = owner;
+    this.receiver = new Receiver(ports, serverClock, userId, {
+      onState,
+      onHeard: transmissionId => this.receipts.onHeard(transmissionId),
+      onUnheard: transmission => this.receipts.onUnheard(transmission),
+    });
+    this.connection = new Connection(ports, token, serverClock, {
+      heard: () => this.receiver.cursor,
       onLink: link => this.onLink(link),
+      onSignal: signal => {
+        this.talk.onStall(signal === 'stalled');
+        onState({signal});
+      },
       onEvent: event => this.onEvent(event),
       onBinary: bytes => this.onBinary(bytes),
     });
-    this.talk = new Talk(ports, this.connection, talk => {
-      this.receiver.setUserTalking(talk.phase !== 'idle');
-      owner.onState({talk});
+    this.receipts = new Receipts(ports, serverClock, this.connection, this.receiver, onState);
+    this.deliveries = new Deliveries(ports, onState);
+    this.talk = new Talk(ports, this.connection, this.deliveries, change => {
+      if (change.talk) this.receiver.setUserTalking(change.talk.phase !== 'idle');
+      onState(change);
     });
     this.pings = new PingQueue(ports, this.connection, userId, owner.storageAtRest);
+  }
+
+  /** From this phone's own copy if that is whole, and else from the server while it has one. */
+  sayAgain(transmissionId?: string): void {
+    const copy = this.receiver.copyOf(transmissionId);
+    const id = transmissionId ?? copy?.talker.transmissionId;
+    if (!id) return;
+    const serverHasIt = (this.receipts.find(id)?.playableUntil ?? 0) > this.owner.serverClock.now();
+    if (!copy?.isWhole && serverHasIt && this.connection.online) {
+      this.connection.send({type: 'replay', transmissionId: id});
+    } else if (copy) this.receiver.replay(copy);
+  }
+
+  forgetSpeakers(isGone: SpeakerTest): void {
+    this.receiver.forget(isGone);
+    this.receipts.forget(isGone);
   }
 
   /** Resolves once storage is at rest. */
   stop(): Promise<void> {
     this.receiver.stop();
+    this.receipts.stop();
     this.talk.stop();
+    this.deliveries.dismiss();
     this.connection.stop('stopped');
     return this.pings.close();
   }
 
   private onLink(link: LinkState): void {
-    if (link === 'online') void this.pings.upload();
+    if (link === 'online') {
+      this.talk.onLinkBack();
+      this.receipts.onLinkBack();
+      void this.pings.upload();
+    }
     if (link === 'reconnecting') {
       this.talk.onLinkLost();
       this.receiver.closeFloors();
@@ -72,7 +109,11 @@ export class Session {
   private onEvent(event: ServerEvent): void {
     switch (event.type) {
       case 'hello':
-        this.receiver.heard = event.heard;
+        this.receiver.onHello(event);
+        this.owner.onState({isWatched: false});
+        break;
+      case 'watched':
+        this.owner.onState({isWatched: event.isWatched});
         break;
       case 'standing':
         this.onStanding(event.standing);
@@ -86,6 +127,15 @@ export class Session {
       case 'floor_ended':
         this.talk.onFloor(event);
         break;
+      case 'floor_free':
+        this.talk.onFloorFree(event.transmissionId);
+        break;
+      case 'delivery':
+        this.deliveries.onCount(event);
+        break;
+      case 'replay_refused':
+        this.receipts.onReplayRefused(event.transmissionId);
+        break;
     }
     this.owner.onEvent(event);
   }
@@ -94,6 +144,7 @@ export class Session {
     const cue = standingCue(this.standing, standing);
     this.standing = standing;
     if (!channelOf(standing)) this.receiver.closeFloors();
+    this.receipts.setOnShift(standing.onShift);
     if (cue) this.ports.audio.cue(cue);
   }
 

@@ -6,6 +6,9 @@ export const channelOf = ({status, activeSiteId}: Standing): string | null =>
 
 /** The first standing after launch is not news, so it has no cue. */
 export function standingCue(before: Standing | null, after: Standing): Cue | null {
-  if (!before || channelOf(before) === channelOf(after)) return null;
-  return channelOf(after) ? 'joined' : 'lost';
+  if (!before) return null;
+  if (channelOf(before) !== channelOf(after)) return channelOf(after) ? 'joined' : 'lost';
+  if (!after.onShift) return null;
+  if (before.activeSiteId && !after.activeSiteId) return 'lost';
+  return after.exitPending && !before.exitPending ? 'leaving' : null;
 }

@@ -1,13 +1,9 @@
-import {
-  SECOND_MS,
-  type ServerEventOf,
-  TRANSMISSION_CAP_MS,
-  type Target,
-  encodeAudioFrame,
-} from '../protocol';
+import {SECOND_MS, TRANSMISSION_CAP_MS, type Target} from '../protocol';
 import type {Connection} from './connection';
-import type {Capture, RadioPorts} from './ports';
-import type {TalkOutcome, TalkState} from './state';
+import type {Deliveries} from './deliveries';
+import {type Address, type FloorEvent, type OutgoingOwner, OutgoingTransmission} from './outgoing';
+import type {Capture, MicrophoneFault, RadioPorts} from './ports';
+import type {StateListener, TalkOutcome} from './state';
 import {Timer} from './timer';
 
 /** People let go as they say their last syllable, so the microphone stays open a moment. */
@@ -18,185 +14,234 @@ const OUTCOME_SHOWN_MS = 4 * SECOND_MS;
 const COUNTDOWN_SECONDS = 10;
 const COUNTDOWN_TONES = 3;
 
-export type FloorEvent = ServerEventOf<
-  'floor_granted' | 'floor_busy' | 'floor_denied' | 'floor_ended'
->;
-
-interface Request {
-  siteId: string;
-  target: Target;
-}
-
-interface Press extends Request {
-  id: number;
+/** The open microphone, and the transmission that it feeds. */
+interface Recording {
+  transmission: OutgoingTransmission;
   stage: 'held' | 'tail' | 'flushing';
   capture: Capture | null;
-  packetCount: number;
-  /** Null until the floor is granted. */
-  recipientCount: number | null;
+  /** The last tone told the user to speak. */
+  goneAhead: boolean;
+  secondsLeft: number | null;
 }
 
-/** One press at a time, from the button going down to the server's word on how it went. */
+/** The talk button: its microphone, its tones, and the transmissions that are still going out. */
 export class Talk {
-  private current: Press | null = null;
-  /** Pressed while the last press was still closing. It keeps its own target. */
-  private waiting: Request | null = null;
-  /** The released press whose result has yet to arrive. */
-  private unsettledId: number | null = null;
-  private lastId = 0;
+  private recording: Recording | null = null;
+  /** Pressed while the microphone was still closing. It keeps its own target. */
+  private waiting: Address | null = null;
+  private unsettled: OutgoingTransmission[] = [];
+  /** The transmission that the last press was refused for. */
+  private busyWith: string | null = null;
+  private stalled = false;
+  private speechHeld = false;
+  private lastPressId = 0;
   private readonly timer: Timer;
+  private readonly asOwner: OutgoingOwner;
 
   constructor(
     private readonly ports: RadioPorts,
-    private readonly connection: Pick<Connection, 'online' | 'send'>,
-    private readonly onState: (state: TalkState) => void,
+    private readonly connection: Connection,
+    private readonly deliveries: Deliveries,
+    private readonly onState: StateListener,
   ) {
     this.timer = new Timer(ports.clock);
+    this.asOwner = {
+      ports,
+      connection,
+      nextPressId: () => (this.lastPressId = (this.lastPressId + 1) & 0xffff),
+      onProgress: () => this.showProgress(),
+      onSent: sent => deliveries.add(sent),
+      onOver: (transmission, outcome) => this.onOver(transmission, outcome),
+    };
   }
 
   press(siteId: string, aimed: Target): void {
+    const {recording} = this;
     const target = {...aimed, recipientIds: aimed.recipientIds && [...aimed.recipientIds]};
-    if (!this.connection.online) return this.finish({kind: 'offline'});
-    if (!this.current) return this.begin({siteId, target});
-    if (this.current.stage === 'held' || this.waiting) return;
+    if (!recording) return this.begin({siteId, target});
+    if (recording.stage === 'held' || this.waiting) return;
     this.waiting = {siteId, target};
-    this.flush(this.current);
-    this.onState({phase: 'requesting', target});
+    this.flush(recording);
+    this.onState({talk: {phase: 'requesting', target}});
+  }
+
+  /** Answers a press that cannot be made. */
+  refuse(outcome: TalkOutcome): void {
+    if (this.recording) return;
+    this.ports.audio.cue('busy');
+    this.showOutcome(outcome);
   }
 
   release(): void {
-    const press = this.current;
-    if (!press || (press.stage !== 'held' && !this.waiting)) return;
+    const {recording} = this;
+    if (!recording || (recording.stage !== 'held' && !this.waiting)) return;
     this.waiting = null;
-    if (press.stage === 'held') {
-      press.stage = 'tail';
-      this.timer.set(RELEASE_TAIL_MS, () => this.flush(press));
+    if (recording.stage === 'held') {
+      recording.stage = 'tail';
+      this.timer.set(RELEASE_TAIL_MS, () => this.flush(recording));
     }
-    this.onState({phase: 'releasing', target: press.target});
+    this.onState({talk: {phase: 'releasing', target: recording.transmission.address.target}});
   }
 
   dismissOutcome(): void {
-    if (this.current) return;
-    this.timer.clear();
-    this.onState({phase: 'idle', outcome: null});
-  }
-
-  onLinkLost(): void {
-    if (this.current || this.unsettledId !== null) this.finish({kind: 'dropped'});
+    if (!this.recording) this.showOutcome(null);
   }
 
   stop(): void {
-    this.finish(null);
+    for (const transmission of this.unsettled.splice(0)) transmission.stop();
+    if (this.recording) void this.closeMicrophone(this.recording);
+    this.recording = this.waiting = null;
+    this.showOutcome(null);
   }
 
   onFloor(event: FloorEvent): void {
-    const press = this.current;
-    if (event.pressId !== (press?.id ?? this.unsettledId)) return;
-    if (event.type === 'floor_granted') {
-      if (!press) return;
-      press.recipientCount = event.recipientCount;
-      this.goAheadIfReady(press);
-    } else if (press && this.waiting) {
-      this.handOver(press);
-    } else if (event.type === 'floor_busy') {
-      this.finish({kind: 'busy', speakerName: event.speakerName});
-    } else if (event.type === 'floor_denied') {
-      this.finish({kind: 'denied', reason: event.reason});
-    } else {
-      this.finish({kind: 'sent', reason: event.reason, reachedCount: event.reachedCount});
-    }
+    for (const transmission of this.unsettled) transmission.onFloor(event);
   }
 
-  private begin(request: Request): void {
-    const id = (this.lastId = (this.lastId + 1) & 0xffff);
-    const press: Press = {
-      ...request,
-      id,
+  onFloorFree(transmissionId: string): void {
+    if (transmissionId !== this.busyWith) return;
+    this.busyWith = null;
+    this.ports.audio.cue('free');
+    this.showOutcome({kind: 'free'});
+  }
+
+  onStall(stalled: boolean): void {
+    this.stalled = stalled;
+    for (const transmission of this.unsettled) transmission.onStall(stalled);
+  }
+
+  onLinkLost(): void {
+    // `floor_free` goes only to the socket that was refused.
+    if (this.busyWith) this.dismissOutcome();
+    this.busyWith = null;
+    for (const transmission of this.unsettled) transmission.onLinkLost();
+  }
+
+  onLinkBack(): void {
+    const resumed = this.unsettled.map(transmission => transmission.onLinkBack());
+    void Promise.all(resumed).then(() => this.deliveries.refresh());
+  }
+
+  private begin(address: Address): void {
+    if (!this.connection.online) return this.refuse({kind: 'offline'});
+    for (const earlier of this.unsettled) earlier.supersede();
+    const transmission = new OutgoingTransmission(this.asOwner, address);
+    const recording: Recording = {
+      transmission,
       stage: 'held',
       capture: null,
-      packetCount: 0,
-      recipientCount: null,
+      goneAhead: false,
+      secondsLeft: null,
     };
-    this.current = press;
-    this.unsettledId = null;
+    this.recording = recording;
+    this.busyWith = null;
+    this.setUnsettled([...this.unsettled, transmission]);
     this.timer.set(TRANSMISSION_CAP_MS - COUNTDOWN_SECONDS * SECOND_MS, () =>
-      this.countDown(press, COUNTDOWN_SECONDS),
+      this.countDown(recording, COUNTDOWN_SECONDS),
     );
-    this.connection.send({type: 'key_up', pressId: id, siteId: press.siteId, ...press.target});
-    this.onState({phase: 'requesting', target: press.target});
-    if (this.current !== press) return;
-    press.capture = this.ports.audio.microphone.open(
-      packet => this.sendPacket(press, packet),
-      fault => {
-        if (this.current !== press) return;
-        this.connection.send({type: 'key_down', pressId: id});
-        this.finish({kind: 'microphone', fault});
+    this.onState({talk: {phase: 'requesting', target: address.target}});
+    transmission.onStall(this.stalled);
+    if (this.recording !== recording) return;
+    recording.capture = this.ports.audio.microphone.open(
+      packet => {
+        if (this.recording !== recording) return;
+        transmission.add(packet);
+        if (transmission.packetCount === 1) this.showProgress();
       },
+      fault => this.onFault(recording, fault),
     );
-    if (this.current !== press) void this.closeMicrophone(press);
+    if (this.recording !== recording) void this.closeMicrophone(recording);
   }
 
-  private sendPacket(press: Press, packet: Uint8Array): void {
-    if (this.current !== press) return;
-    const index = press.packetCount++;
-    this.connection.send(encodeAudioFrame({stream: press.id, index, packets: [packet]}));
-    if (index === 0) this.goAheadIfReady(press);
+  private onFault(recording: Recording, fault: MicrophoneFault): void {
+    if (this.recording !== recording) return;
+    this.recording = this.waiting = null;
+    recording.transmission.microphoneFailed = true;
+    recording.transmission.close();
+    void this.closeMicrophone(recording);
+    this.refuse({kind: 'microphone', fault});
   }
 
-  /** The tone promises that the next word is heard, so it waits for the microphone too. */
-  private goAheadIfReady(press: Press): void {
-    if (press.stage !== 'held' || press.recipientCount === null || press.packetCount === 0) return;
+  private showProgress(): void {
+    const speechHeld = this.unsettled.some(({isHeld}) => isHeld);
+    if (speechHeld && !this.speechHeld) this.ports.audio.cue('stalled');
+    this.onState({speechHeld: (this.speechHeld = speechHeld)});
+
+    const {recording} = this;
+    if (recording?.stage !== 'held') return;
+    // The tone promises that the next word is heard, so it waits for the microphone too.
+    const {recipientCount, packetCount, isHeld} = recording.transmission;
+    const isReady = recipientCount !== null && packetCount > 0 && !isHeld;
+    if (isReady === recording.goneAhead) return;
+    recording.goneAhead = isReady;
+    if (!isReady) return;
     this.ports.audio.cue('go_ahead');
-    this.showTalking(press, null);
+    this.showTalking(recording);
   }
 
-  private countDown(press: Press, secondsLeft: number): void {
-    // The server ends the call at 0. This closes the microphone if its word never comes.
+  private countDown(recording: Recording, secondsLeft: number): void {
+    // The server ends it at 0. This closes the microphone if its word never comes.
     if (secondsLeft < 0) return this.release();
-    this.timer.set(SECOND_MS, () => this.countDown(press, secondsLeft - 1));
+    this.timer.set(SECOND_MS, () => this.countDown(recording, secondsLeft - 1));
     if (secondsLeft > 0 && secondsLeft <= COUNTDOWN_TONES) this.ports.audio.cue('countdown');
-    this.showTalking(press, secondsLeft);
+    recording.secondsLeft = secondsLeft;
+    this.showTalking(recording);
   }
 
-  private showTalking({target, recipientCount}: Press, secondsLeft: number | null): void {
+  private showTalking({transmission: {address, recipientCount}, secondsLeft}: Recording): void {
     if (recipientCount === null) return;
-    this.onState({phase: 'talking', target, recipientCount, secondsLeft});
+    this.onState({talk: {phase: 'talking', target: address.target, recipientCount, secondsLeft}});
   }
 
-  private flush(press: Press): void {
-    if (press.stage === 'flushing') return;
-    press.stage = 'flushing';
-    this.timer.set(FLUSH_LIMIT_MS, () => this.handOver(press));
-    void this.closeMicrophone(press).then(() => this.handOver(press));
+  private showOutcome(outcome: TalkOutcome | null): void {
+    const shownMs = outcome?.kind === 'busy' ? TRANSMISSION_CAP_MS : OUTCOME_SHOWN_MS;
+    if (outcome) this.timer.set(shownMs, () => this.dismissOutcome());
+    else this.timer.clear();
+    this.onState({talk: {phase: 'idle', outcome}});
+  }
+
+  private flush(recording: Recording): void {
+    if (recording.stage === 'flushing') return;
+    recording.stage = 'flushing';
+    this.timer.set(FLUSH_LIMIT_MS, () => this.handOver(recording));
+    void this.closeMicrophone(recording).then(() => this.handOver(recording));
   }
 
   /** Gives up the floor after the last packet, and starts the press that was waiting. */
-  private handOver(press: Press): void {
-    if (this.current !== press) return;
+  private handOver(recording: Recording): void {
+    if (this.recording !== recording) return;
     const {waiting} = this;
-    this.current = this.waiting = null;
-    this.unsettledId = press.id;
-    this.connection.send({type: 'key_down', pressId: press.id});
+    this.recording = this.waiting = null;
+    recording.transmission.close();
     if (waiting) this.begin(waiting);
-    else this.dismissOutcome();
+    else this.showOutcome(null);
   }
 
-  private finish(outcome: TalkOutcome | null): void {
-    if (this.current) void this.closeMicrophone(this.current);
-    this.current = this.waiting = this.unsettledId = null;
-    this.timer.clear();
-    if (outcome) {
-      const wasHeard = outcome.kind === 'sent' && outcome.reachedCount > 0;
-      this.ports.audio.cue(wasHeard ? 'end' : 'busy');
-      const needsAnswer = outcome.kind === 'microphone' && outcome.fault === 'denied';
-      if (!needsAnswer) this.timer.set(OUTCOME_SHOWN_MS, () => this.dismissOutcome());
+  private onOver(transmission: OutgoingTransmission, outcome: TalkOutcome | null): void {
+    const {recording} = this;
+    const isLatest = this.unsettled.at(-1) === transmission;
+    if (recording?.transmission === transmission) {
+      void this.closeMicrophone(recording);
+      if (this.waiting || !outcome) this.handOver(recording);
+      else this.recording = null;
     }
-    this.onState({phase: 'idle', outcome});
+    if (outcome && isLatest && !this.recording && !transmission.microphoneFailed) {
+      if (outcome.kind === 'busy') this.busyWith = outcome.transmissionId;
+      this.refuse(outcome);
+    }
+    this.setUnsettled(this.unsettled.filter(other => other !== transmission));
+    this.showProgress();
   }
 
-  private async closeMicrophone(press: Press): Promise<void> {
-    const {capture} = press;
-    press.capture = null;
+  private setUnsettled(unsettled: OutgoingTransmission[]): void {
+    this.unsettled = unsettled;
+    this.connection.setTalking(unsettled.length > 0);
+    this.deliveries.setUserTalking(unsettled.length > 0);
+  }
+
+  private async closeMicrophone(recording: Recording): Promise<void> {
+    const {capture} = recording;
+    recording.capture = null;
     // A failed flush loses the last packet at most, and the floor must still be given up.
     await capture?.stop().catch(() => {});
   }

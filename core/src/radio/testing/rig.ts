@@ -22,7 +22,7 @@ export function callScript(number: number) {
   return {
     start: talker,
     missed: {...talker, missed: true as const},
-    end: {...talker, speaker: null},
+    end: {...talker, speaker: null, endReason: 'released' as const},
     audio: (index: number, count = 1) => ({
       stream: number,
       index,
@@ -31,9 +31,16 @@ export function callScript(number: number) {
   };
 }
 
-export function standingEvent(status: Standing['status'], activeSiteId = SITE) {
+export function standingEvent(
+  status: Standing['status'],
+  activeSiteId: string | null = SITE,
+  fields: Partial<Standing> = {},
+) {
   const standing = {status, activeSiteId, onShift: true, shiftEndsAt: null, muted: false};
-  return {type: 'standing' as const, standing: {...standing, exitPending: false, sites: []}};
+  return {
+    type: 'standing' as const,
+    standing: {...standing, exitPending: false, sites: [], ...fields},
+  };
 }
 
 /** A client with every port faked. Pass the same `disk` to another rig to restart the app. */
@@ -43,12 +50,17 @@ export function createRig(disk = new Map<string, string>()) {
   const sockets = new ScriptedSockets(() => serverStartedAt + clock.elapsedMs);
   const audio = new FakeAudio({now: () => clock.elapsedMs});
   /** `status` is what HTTP answers, or null while it is unreachable. */
-  const http = {status: null as number | null, batches: [] as BodyOf<'sendPings'>[]};
+  const http = {
+    status: null as number | null,
+    batches: [] as BodyOf<'sendPings'>[],
+    replies: {} as Record<string, unknown>,
+  };
   const writes: string[] = [];
 
   const api = async (name: string, request: {body: BodyOf<'sendPings'>}) => {
     if (http.status !== 200) throw http.status;
     if (name === 'sendPings') http.batches.push(request.body);
+    return http.replies[name];
   };
   const radio = new RadioClient({
     server: {
