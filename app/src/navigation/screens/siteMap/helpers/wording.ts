@@ -1,5 +1,5 @@
 import {type Audience, type Person, hindranceOf} from '@jobsite/core/map';
-import type {DenialReason, EndReason, TargetKind} from '@jobsite/core/protocol';
+import type {DenialReason, TargetKind} from '@jobsite/core/protocol';
 import type {MicrophoneFault, TalkOutcome, Talker} from '@jobsite/core/radio';
 import {HINDRANCES} from 'src/components/map';
 import {countOf} from 'src/helpers/text';
@@ -32,26 +32,10 @@ const FAULTS: Record<MicrophoneFault, string> = {
   unavailable: 'The microphone did not open',
 };
 
-const ENDINGS: Record<EndReason, string> = {
-  released: '',
-  time_limit: 'Stopped at 60 seconds. ',
-  idle: 'Stopped: no sound was getting through. ',
-  removed: 'Stopped: you are off the channel. ',
-  disconnected: 'Cut off: the connection dropped. ',
-  ended_by_foreman: 'A foreman ended your call. ',
-  unavailable: 'Cut off by the server. ',
-};
-
 export function describeOutcome(outcome: TalkOutcome): {text: string; good: boolean} {
   switch (outcome.kind) {
-    case 'sent': {
-      const {reason, reachedCount} = outcome;
-      const reach =
-        reachedCount > 0
-          ? `Reached ${countOf(reachedCount, 'person', 'people')}`
-          : 'Nobody was reached';
-      return {text: ENDINGS[reason] + reach, good: reason === 'released' && reachedCount > 0};
-    }
+    case 'free':
+      return {text: 'The channel is free', good: true};
     case 'busy':
       return {text: `Busy: ${outcome.speakerName} is talking`, good: false};
     case 'denied':
@@ -60,8 +44,8 @@ export function describeOutcome(outcome: TalkOutcome): {text: string; good: bool
       return {text: FAULTS[outcome.fault], good: false};
     case 'offline':
       return {text: 'Not sent: no connection', good: false};
-    case 'dropped':
-      return {text: 'The connection dropped. Say it again', good: false};
+    case 'empty':
+      return {text: 'Nothing was sent', good: false};
   }
 }
 

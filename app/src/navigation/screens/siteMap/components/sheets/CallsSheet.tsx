@@ -4,7 +4,7 @@ import {IconButton, Sheet} from 'src/components';
 import {SIZES} from 'src/constants';
 import {clockTime} from 'src/helpers/time';
 import {useAppDispatch, useAppSelector} from 'src/redux';
-import {selectRecentCalls} from 'src/redux/radioSlice';
+import {selectRecent} from 'src/redux/radioSlice';
 import {selectionReplaced} from 'src/redux/targetSlice';
 import {radio} from 'src/socket/radio';
 
@@ -13,10 +13,10 @@ import MenuRow from './MenuRow';
 
 export default function CallsSheet({onClose}: {onClose: () => void}): ReactElement {
   const dispatch = useAppDispatch();
-  const calls = useAppSelector(selectRecentCalls);
+  const calls = useAppSelector(selectRecent);
   return (
     <Sheet flush title="Recent calls" subtitle="Kept only until the app closes" onClose={onClose}>
-      {calls.map(({transmissionId, speaker, targetKind, at}) => (
+      {calls.map(({transmissionId, speaker, targetKind, startedAt: at}) => (
         <MenuRow
           key={transmissionId}
           icon="play"
