@@ -1,6 +1,5 @@
-import {SECOND_MS, type Standing} from '@jobsite/core/protocol';
-import {distanceM, judgeFix} from '@jobsite/core/rules';
-import type {Fix} from 'src/redux/locationSlice';
+import {type Circle, SECOND_MS, type Standing} from '@jobsite/core/protocol';
+import {type Estimate, distanceM, judgeFix} from '@jobsite/core/rules';
 
 /** The least time between two reports. Even the slowest is far inside a pin's five minutes. */
 export const GAP_MS = {
@@ -9,31 +8,59 @@ export const GAP_MS = {
   /** The server is waiting for a fix to settle an exit, or to open the channel. */
   wanted: 3 * SECOND_MS,
   moving: 5 * SECOND_MS,
-  /** Outside every site, where a foreman may be drawing one around this spot. */
+  /** In the app outside every site, where a foreman may be drawing one around this spot. */
   waiting: 10 * SECOND_MS,
+  /** Long enough for the modem to sleep. */
   still: 30 * SECOND_MS,
 } as const;
 
 const STEP_M = 4;
 const LEAP_M = 40;
 
-export type Situation = Pick<Standing, 'status' | 'exitPending' | 'sites'> | null;
-
-/** How long after the `reported` fix the next is due, given the `latest` one seen since. */
-export function gapMs(reported: Fix, latest: Fix | null, situation: Situation): number {
-  const movedM = latest ? distanceM(reported, latest) : 0;
-  // A phone lying still wanders about inside its own error.
-  const noiseM = latest ? Math.min(reported.accuracyM, latest.accuracyM) / 2 : 0;
-
-  if (movedM > Math.max(LEAP_M, noiseM)) return GAP_MS.leap;
-  if (latest && crossesFence(reported, latest, situation)) return GAP_MS.leap;
-  if (situation?.exitPending || situation?.status === 'needs_fix') return GAP_MS.wanted;
-  if (movedM > Math.max(STEP_M, noiseM)) return GAP_MS.moving;
-  return situation?.sites.length ? GAP_MS.still : GAP_MS.waiting;
+export interface Situation {
+  standing: (Pick<Standing, 'status' | 'exitPending'> & {sites: Circle[]}) | null;
+  isAppOpen: boolean;
+  /** Somebody has this worker's map open. */
+  isWatched: boolean;
+  /** Rough circles around the sites nearby, or null while they are unknown. */
+  wakeRings: Circle[] | null;
 }
 
-function crossesFence(reported: Fix, latest: Fix, situation: Situation): boolean {
-  return (situation?.sites ?? []).some(fence => {
+/** How long after the `reported` fix the next is due, given the `latest` one seen since. */
+export function gapMs(reported: Estimate, latest: Estimate | null, situation: Situation): number {
+  const {standing, isAppOpen} = situation;
+  const fences = standing?.sites ?? [];
+  const movedM =
+    latest && movesMatter(latest, situation) ? sureMoveM(reported, latest, isAppOpen) : 0;
+
+  if (movedM > LEAP_M || (latest && crossesFence(reported, latest, fences))) return GAP_MS.leap;
+  if (standing?.exitPending) return GAP_MS.wanted;
+  if (standing?.status === 'needs_fix') {
+    // Indoors every fix may be too blurry to count, all day.
+    const mayCount = !latest || fences.some(fence => judgeFix(latest, fence) !== 'neither');
+    if (mayCount || isAppOpen) return GAP_MS.wanted;
+  }
+  if (movedM > STEP_M) return GAP_MS.moving;
+  return isAppOpen && fences.length === 0 ? GAP_MS.waiting : GAP_MS.still;
+}
+
+/** The phone sees for itself when it leaves a fence. Only the server knows where the next begins. */
+function movesMatter(fix: Estimate, situation: Situation): boolean {
+  const {standing, isAppOpen, isWatched, wakeRings} = situation;
+  if (isAppOpen || isWatched) return true;
+  if (standing?.sites.some(fence => judgeFix(fix, fence) !== 'outside')) return false;
+  return wakeRings?.some(ring => distanceM(fix, ring) <= ring.radiusM) ?? true;
+}
+
+/** A phone lying still wanders inside its own error. In a pocket a false move costs a wake. */
+function sureMoveM(from: Estimate, to: Estimate, isAppOpen: boolean): number {
+  const movedM = distanceM(from, to);
+  const errorM = Math.min(from.accuracyM, to.accuracyM);
+  return movedM > (isAppOpen ? errorM / 2 : 2 * errorM) ? movedM : 0;
+}
+
+function crossesFence(reported: Estimate, latest: Estimate, fences: Circle[]): boolean {
+  return fences.some(fence => {
     const verdict = judgeFix(latest, fence);
     return verdict !== 'neither' && verdict !== judgeFix(reported, fence);
   });

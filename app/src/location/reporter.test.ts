@@ -5,13 +5,20 @@ import {offsetM} from '@jobsite/core/rules';
 import type {Fix} from 'src/redux/locationSlice';
 import {aNearbySite, aStanding} from 'src/testing/records';
 
-import {GAP_MS, gapMs} from './cadence';
+import {GAP_MS, type Situation, gapMs} from './cadence';
 import {Reporter} from './reporter';
 
 const fixAt = (northM: number, accuracyM = 5, takenAt = 0): Fix => ({
   ...offsetM(aNearbySite(), northM),
   accuracyM,
   takenAt,
+});
+
+const inApp = (standing: Situation['standing']): Situation => ({
+  standing,
+  isAppOpen: true,
+  isWatched: false,
+  wakeRings: [{...aNearbySite(), radiusM: 280}],
 });
 
 test.each([
@@ -25,7 +32,31 @@ test.each([
   ['a server that needs a fix', fixAt(0), null, {status: 'needs_fix' as const}, 'wanted'],
   ['outside every site', fixAt(900), null, {sites: []}, 'waiting'],
 ] as const)('the gap for %s', (_name, reported, latest, standing, pace) => {
-  expect(gapMs(reported, latest, aStanding(standing as object))).toBe(GAP_MS[pace]);
+  expect(gapMs(reported, latest, inApp(aStanding(standing as object)))).toBe(GAP_MS[pace]);
+});
+
+const outside = {standing: aStanding({sites: []})};
+const needsFix = {standing: aStanding({status: 'needs_fix'})};
+test.each([
+  ['walking, with no map open', fixAt(0), fixAt(45), {}, 'still'],
+  ['walking, with a map open', fixAt(0), fixAt(12), {isWatched: true}, 'moving'],
+  ['wandering, with a map open', fixAt(0), fixAt(8), {isWatched: true}, 'still'],
+  ['one step over the fence', fixAt(199), fixAt(201), {}, 'leap'],
+  ['walking up to a fence', fixAt(260), fixAt(245), outside, 'moving'],
+  ['standing outside a fence', fixAt(260), fixAt(261), outside, 'still'],
+  ['driving far from any site', fixAt(3000), fixAt(3400), outside, 'still'],
+  [
+    'walking with no word of sites',
+    fixAt(900),
+    fixAt(915),
+    {...outside, wakeRings: null},
+    'moving',
+  ],
+  ['a fix that the server needs', fixAt(0), fixAt(1), needsFix, 'wanted'],
+  ['one too blurry for it', fixAt(0, 900), fixAt(1, 900), needsFix, 'still'],
+] as const)('in a pocket, the gap for %s', (_name, reported, latest, change, pace) => {
+  const situation = {...inApp(aStanding()), isAppOpen: false, ...change};
+  expect(gapMs(reported, latest, situation)).toBe(GAP_MS[pace]);
 });
 
 /** Like a browser, its receiver speaks only when it moves or is asked. */
@@ -36,7 +67,7 @@ function rig() {
   const read = () => ({...fixAt(world.northM, 5, clock.now()), northM: world.northM});
   const reporter: Reporter = new Reporter({
     clock,
-    situation: () => world.standing,
+    situation: () => inApp(world.standing),
     askForFix: () => void Promise.resolve().then(() => world.answers && reporter.offer(read())),
     report: fix =>
       reports.push({northM: (fix as ReturnType<typeof read>).northM, atMs: clock.elapsedMs}),

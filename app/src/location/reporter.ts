@@ -1,15 +1,17 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import type {Cancel, Clock} from '@jobsite/core/radio';
-import type {Fix} from 'src/redux/locationSlice';
+import type {Estimate} from '@jobsite/core/rules';
 
 import {GAP_MS, type Situation, gapMs} from './cadence';
 
 /** A fix older than this when its turn comes is followed by a new reading. */
 const HELD_FIX_KEEPS_MS = 10 * SECOND_MS;
 
+type Fix = Estimate & {takenAt: number};
+
 export interface ReporterPorts {
   clock: Clock;
-  situation(): Situation;
+  situation(): Situation | Situation['standing'];
   /** Asks for a reading, which arrives through `offer`. A watch is silent while nothing moves. */
   askForFix(): void;
   report(fix: Fix): void;
@@ -53,7 +55,7 @@ export class Reporter {
     const {reported, held, ports} = this;
     const now = ports.clock.now();
     if (reported && reported.at <= now) {
-      const waitMs = reported.at + gapMs(reported.fix, held, ports.situation()) - now;
+      const waitMs = reported.at + gapMs(reported.fix, held, this.situation()) - now;
       if (waitMs > 0) return this.reviewIn(waitMs);
     }
     if (!held) return this.ask();
@@ -62,8 +64,14 @@ export class Reporter {
     this.reported = {fix: held, at: now};
     // An old fix still tells where the phone was, but not where it is.
     if (now - held.takenAt > HELD_FIX_KEEPS_MS) this.ask();
-    else this.reviewIn(gapMs(held, null, ports.situation()));
+    else this.reviewIn(gapMs(held, null, this.situation()));
     ports.report(held);
+  }
+
+  private situation(): Situation {
+    const given = this.ports.situation();
+    if (given && 'standing' in given) return given;
+    return {standing: given, isAppOpen: true, isWatched: true, wakeRings: null};
   }
 
   private ask(): void {

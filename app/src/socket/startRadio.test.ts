@@ -3,9 +3,10 @@ import NetInfo from '@react-native-community/netinfo';
 import {waitFor} from '@testing-library/react-native';
 
 import {CLOSE} from '@jobsite/core/protocol';
-import type {ScriptedSockets} from '@jobsite/core/radio/testing';
+import type {ManualClock, ScriptedSockets} from '@jobsite/core/radio/testing';
 import {http} from 'src/apis/client';
 import {store} from 'src/redux';
+import {appOpenChanged} from 'src/redux/phoneSlice';
 import {signedIn, signedOut} from 'src/redux/sessionSlice';
 import {aStanding, aUser} from 'src/testing/records';
 
@@ -18,6 +19,7 @@ jest.mock('src/platform/clock', () => ({
 jest.mock('./openSocket', () => new (require('@jobsite/core/radio/testing').ScriptedSockets)());
 
 const sockets = jest.requireMock<ScriptedSockets>('./openSocket');
+const {clock} = jest.requireMock<{clock: ManualClock}>('src/platform/clock');
 const USER_ID = '00000000-0000-4000-8000-000000000001';
 const standing = aStanding({status: 'outside', activeSiteId: null, sites: []});
 let stopRadio: () => void;
@@ -46,11 +48,38 @@ test('signing in connects, and the store follows the link and the standing', () 
   });
 });
 
+const report = (type: string, details: object | null) =>
+  jest.mocked(NetInfo.addEventListener).mock.lastCall![0]({
+    type,
+    isConnected: details !== null,
+    details,
+  } as never);
+
 test('a returning network is tried at once', () => {
+  report('none', null);
   sockets.latest.drop();
-  const [onNetworkChange] = jest.mocked(NetInfo.addEventListener).mock.lastCall!;
-  onNetworkChange({} as never);
+  report('cellular', {});
   expect(sockets.latest.closed).toBe(false);
+});
+
+test('a new address replaces the socket within a second, and a new strength does nothing', async () => {
+  const socket = sockets.latest;
+  const send = jest.spyOn(socket, 'send');
+  socket.answersHeartbeats = false;
+  report('wifi', {ipAddress: '192.0.2.1', strength: 80});
+  report('wifi', {ipAddress: '192.0.2.1', strength: 60});
+  expect(send).not.toHaveBeenCalled();
+  report('wifi', {ipAddress: '192.0.2.2', strength: 60});
+  await clock.advance(1000);
+  expect([socket.closed, sockets.latest.closed]).toEqual([true, false]);
+});
+
+test('the radio rests while the app is out of sight', () => {
+  const send = jest.spyOn(sockets.latest, 'send');
+  store.dispatch(appOpenChanged(false));
+  expect(send).toHaveBeenLastCalledWith('{"type":"heartbeat","isResting":true}');
+  store.dispatch(appOpenChanged(true));
+  expect(send).toHaveBeenLastCalledWith('{"type":"heartbeat"}');
 });
 
 test('being signed out by the server ends the session and deletes the queued pings', async () => {

@@ -1,16 +1,11 @@
-import NetInfo from '@react-native-community/netinfo';
-import {AppState} from 'react-native';
-
 import type {Cancel} from '@jobsite/core/radio';
 import {store, whenRehydrated} from 'src/redux';
 import {radioChanged} from 'src/redux/radioSlice';
 import {serverEventReceived} from 'src/redux/serverEvents';
 import {signedOut} from 'src/redux/sessionSlice';
 
+import {followNetwork} from './followNetwork';
 import {radio} from './radio';
-
-// Left alone, NetInfo tests the connection against a third party's server.
-NetInfo.configure({reachabilityShouldRun: () => false});
 
 /**
  * Keeps the radio connected for whoever is signed in, with or without a screen. Call it once.
@@ -28,18 +23,26 @@ export async function startRadio(): Promise<Cancel> {
     else void radio.signOut();
   };
 
-  const appState = AppState.addEventListener('change', state => {
-    if (state === 'active') radio.checkLink();
-  });
+  let wasOpen: boolean | null = null;
+  const followScreen = (): void => {
+    const {appOpen} = store.getState().phone;
+    if (appOpen === null || appOpen === wasOpen) return;
+    const wakes = wasOpen === false;
+    wasOpen = appOpen;
+    radio.setResting(!appOpen);
+    if (wakes) radio.checkLink();
+  };
+
   const subscriptions = [
     radio.subscribe(state =>
       store.dispatch(state.link === 'signed_out' ? signedOut() : radioChanged(state)),
     ),
     radio.onEvent(event => store.dispatch(serverEventReceived(event))),
     store.subscribe(followSession),
-    NetInfo.addEventListener(() => radio.checkLink()),
-    () => appState.remove(),
+    store.subscribe(followScreen),
+    followNetwork(),
   ];
+  followScreen();
   followSession();
 
   return () => {
