@@ -2,8 +2,12 @@ import * as Location from 'expo-location';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {warn} from 'src/helpers/warn';
+import {clock} from 'src/platform/clock';
 import type {Fix} from 'src/redux/locationSlice';
+import {radio} from 'src/socket/radio';
 
+import {toEstimate} from './estimate';
+import {ReceiverClock} from './receiverClock';
 import type {Gps} from './types';
 
 /** With no distance filter, a worker who stands still keeps getting fixes. */
@@ -14,16 +18,20 @@ export const GPS_OPTIONS: Location.LocationOptions = {
   mayShowUserSettingsDialog: false,
 };
 
-/** Blurry enough that the fence rules believe nothing of it. */
-const UNKNOWN_ACCURACY_M = 10_000;
+const receiver = new ReceiverClock({device: () => clock.now(), server: () => radio.serverNow()});
 
-export const toFix = ({coords, timestamp}: Location.LocationObject): Fix => ({
-  lat: coords.latitude,
-  lng: coords.longitude,
-  // iOS marks an invalid position with a negative accuracy.
-  accuracyM: coords.accuracy === null || coords.accuracy < 0 ? UNKNOWN_ACCURACY_M : coords.accuracy,
-  takenAt: Math.round(timestamp),
-});
+/** For locations that the OS has just handed over together. */
+export function toFixes(locations: Location.LocationObject[]): Fix[] {
+  if (locations.length === 0) return [];
+  const newest = Math.max(...locations.map(({timestamp}) => timestamp));
+  const skewMs = receiver.takenAt(newest) - newest;
+  return locations.map(({coords, timestamp}) => ({
+    ...toEstimate(coords),
+    takenAt: Math.round(timestamp + skewMs),
+  }));
+}
+
+export const toFix = (location: Location.LocationObject): Fix => toFixes([location])[0]!;
 
 export const gps: Gps = {
   watch(onFix) {

@@ -1,6 +1,7 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import type {Fix} from 'src/redux/locationSlice';
 
+import {toEstimate} from './estimate';
 import type {Gps} from './types';
 
 const READ_LIMIT_MS = 15 * SECOND_MS;
@@ -18,8 +19,7 @@ function restartWatch(): void {
   watchId = navigator.geolocation.watchPosition(
     ({coords}) => {
       // The browser dates a position by when it last changed, though it holds now.
-      const {latitude: lat, longitude: lng, accuracy: accuracyM} = coords;
-      const fix = {lat, lng, accuracyM, takenAt: Date.now()};
+      const fix = {...toEstimate(coords), takenAt: Date.now()};
       for (const listener of [...listeners]) listener(fix);
     },
     null,

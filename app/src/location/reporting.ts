@@ -2,7 +2,7 @@ import {warn} from 'src/helpers/warn';
 import {clock} from 'src/platform/clock';
 import {store} from 'src/redux';
 import {type Fix, fixTaken, selectPretendLocation} from 'src/redux/locationSlice';
-import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
+import {selectAppOpen, selectWorking, shiftFixSent} from 'src/redux/phoneSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
 
@@ -28,6 +28,8 @@ export const reporter: Reporter = new Reporter({
   report(fix) {
     lastDelivery = deliver(fix).catch(warn);
     store.dispatch(fixTaken(fix));
+    const state = store.getState();
+    if (selectWorking(state) && !state.phone.reportsShift) store.dispatch(shiftFixSent());
   },
 });
 

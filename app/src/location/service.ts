@@ -1,11 +1,10 @@
 import {warn} from 'src/helpers/warn';
 import {store} from 'src/redux';
 import {follow} from 'src/redux/follow';
-import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
+import {selectPretendLocation} from 'src/redux/locationSlice';
 import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectToken} from 'src/redux/sessionSlice';
 import {selectStanding} from 'src/redux/standingSlice';
-import {endShift} from 'src/shift';
 import {radio} from 'src/socket';
 
 import {startBackgroundLocation} from './background';
@@ -42,15 +41,4 @@ function followPermission(): void {
   const refresh = (): void => void refreshLocationAccess().catch(warn);
   follow(state => ({token: selectToken(state), appOpen: selectAppOpen(state)}), refresh);
   onPermissionChange(refresh);
-
-  // Only a withdrawal ends the shift: a foreman may run one without ever granting location. The
-  // permission is saved, because a phone closes the app when it is taken away.
-  let wasGranted = false;
-  follow(
-    state => isGranted(selectLocationPermission(state)),
-    granted => {
-      if (wasGranted && !granted && selectWorking(store.getState())) endShift().catch(warn);
-      wasGranted = granted;
-    },
-  );
 }

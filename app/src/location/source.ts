@@ -1,11 +1,13 @@
+import {t} from '@lingui/core/macro';
+
+import {MINUTE_MS} from '@jobsite/core/protocol';
 import type {Point} from '@jobsite/core/rules';
 import {clock} from 'src/platform/clock';
 import {store} from 'src/redux';
 import {
   type Fix,
-  isGranted,
   pretendChanged,
-  selectLocationPermission,
+  selectHasLocation,
   selectPretendLocation,
 } from 'src/redux/locationSlice';
 import {selectIsLocalMode} from 'src/redux/sessionSlice';
@@ -31,10 +33,12 @@ export async function readFix(): Promise<Fix> {
 /** For "use my location". It asks for permission if need be, and its errors are fit to show. */
 export async function currentFix(): Promise<Fix> {
   await askForLocationOnce();
-  if (!isGranted(selectLocationPermission(store.getState()))) {
-    throw new Error('Location is turned off for this app. Allow it in Settings.');
+  if (!selectHasLocation(store.getState())) {
+    throw new Error(t`Location is turned off for this app. Allow it in Settings.`);
   }
-  return readFix().catch(() => {
-    throw new Error('Your location was not found. Check that location is on, and try again.');
-  });
+  const fix = await readFix().catch(() => null);
+  if (!fix || clock.now() - fix.takenAt > MINUTE_MS) {
+    throw new Error(t`Your location was not found. Check that location is on, and try again.`);
+  }
+  return fix;
 }

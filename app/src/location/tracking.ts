@@ -1,5 +1,9 @@
 import type {RootState} from 'src/redux';
-import {isGranted, selectLocationPermission, selectPretendLocation} from 'src/redux/locationSlice';
+import {
+  selectHasLocation,
+  selectLocationPermission,
+  selectPretendLocation,
+} from 'src/redux/locationSlice';
 import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectUser} from 'src/redux/sessionSlice';
 
@@ -14,7 +18,7 @@ export const selectTracksInPocket = (state: RootState): boolean =>
 
 export const selectTracks = (state: RootState): boolean =>
   selectTracksInPocket(state) ||
-  (selectCanJoin(state) && selectAppOpen(state) && isGranted(selectLocationPermission(state)));
+  (selectCanJoin(state) && selectAppOpen(state) && selectHasLocation(state));
 
 export const selectUsesGps = (state: RootState): boolean =>
   selectTracks(state) && !selectPretendLocation(state);

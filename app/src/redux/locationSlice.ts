@@ -82,6 +82,9 @@ export const selectPretendLocation = (state: RootState): Point | null =>
 export const selectLocationPermission = (state: RootState): LocationPermission =>
   selectPretendLocation(state) ? 'always' : state.location.permission;
 
+export const selectHasLocation = (state: RootState): boolean =>
+  isGranted(selectLocationPermission(state));
+
 export const selectLocationPrecision = (state: RootState): LocationPrecision =>
   selectPretendLocation(state) ? 'precise' : state.location.precision;
 

@@ -1,6 +1,5 @@
 import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
 
-import {serverEventReceived} from './serverEvents';
 import {selectStanding} from './standingSlice';
 import type {RootState} from './store';
 
@@ -13,6 +12,8 @@ export interface PhoneState {
   appOpen: boolean | null;
   /** The shift was ended here, and the server has yet to hear of it. */
   endingShift: boolean;
+  /** This device has sent a fix during this shift. */
+  reportsShift: boolean;
   batteryAsked: boolean;
   /** Asked for, and not yet shown. */
   destination: Destination | null;
@@ -21,6 +22,7 @@ export interface PhoneState {
 const initialState: PhoneState = {
   appOpen: null,
   endingShift: false,
+  reportsShift: false,
   batteryAsked: false,
   destination: null,
 };
@@ -41,15 +43,24 @@ const phoneSlice = createSlice({
     endingShiftChanged(state, {payload}: PayloadAction<boolean>) {
       state.endingShift = payload;
     },
+    shiftFixSent(state) {
+      state.reportsShift = true;
+    },
+    /** The shift that this phone knew is over. */
+    shiftForgotten(state) {
+      state.endingShift = state.reportsShift = false;
+    },
   },
-  extraReducers: builder =>
-    builder.addCase(serverEventReceived, (state, {payload: event}) => {
-      if (event.type === 'standing' && !event.standing.onShift) state.endingShift = false;
-    }),
 });
 
-export const {appOpenChanged, batteryAsked, destinationChanged, endingShiftChanged} =
-  phoneSlice.actions;
+export const {
+  appOpenChanged,
+  batteryAsked,
+  destinationChanged,
+  endingShiftChanged,
+  shiftFixSent,
+  shiftForgotten,
+} = phoneSlice.actions;
 export default phoneSlice.reducer;
 
 export const selectAppOpen = (state: RootState): boolean => state.phone.appOpen === true;

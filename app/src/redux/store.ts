@@ -10,30 +10,32 @@ import {keychain} from './keychain';
 import location from './locationSlice';
 import map from './mapSlice';
 import moves from './movesSlice';
-import {saved, transient} from './persistence';
+import {lasting, saved, transient} from './persistence';
 import phone from './phoneSlice';
 import push from './pushSlice';
 import radio from './radioSlice';
+import {savedMap} from './savedMap';
 import session, {signedOut} from './sessionSlice';
 import settings from './settingsSlice';
+import signOuts from './signOutsSlice';
 import sites from './sitesSlice';
 import standing from './standingSlice';
 import target from './targetSlice';
 
-/** Each slice is `saved` or `transient`, and either way sign-out resets it. */
 export const rootReducer = combineReducers({
   session: saved('session', session, {storage: keychain}),
+  signOuts: lasting('signOuts', signOuts, {storage: keychain}),
   settings: saved('settings', settings),
   sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
-  standing: saved('standing', standing),
-  map: saved('map', map, {whitelist: ['lastKnown']}),
+  standing: saved('standing', standing, {whitelist: ['current']}),
+  map: saved('map', map, {whitelist: ['lastKnown'], transforms: [savedMap]}),
   target: saved('target', target, {blacklist: ['reply']}),
   groupReview: saved('groupReview', groupReview),
   moves: saved('moves', moves),
   location: saved('location', location, {
     whitelist: ['permission', 'pretend', 'rings', 'approach'],
   }),
-  phone: saved('phone', phone, {whitelist: ['endingShift', 'batteryAsked']}),
+  phone: saved('phone', phone, {whitelist: ['endingShift', 'reportsShift', 'batteryAsked']}),
   push: saved('push', push, {whitelist: ['told', 'pttToken']}),
   radio: transient(radio),
   queries: transient(queries.reducer),

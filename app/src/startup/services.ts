@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 
 import {startBilling} from 'src/billing';
+import {followSignOuts} from 'src/helpers/account';
 import {warn} from 'src/helpers/warn';
 import {startLocation} from 'src/location/service';
 import {os} from 'src/platform/os';
@@ -9,20 +10,20 @@ import {store, whenRehydrated} from 'src/redux';
 import {follow} from 'src/redux/follow';
 import {appOpenChanged} from 'src/redux/phoneSlice';
 import {endShift} from 'src/shift';
-import {radio, startRadio} from 'src/socket';
+import {followShift} from 'src/shift/service';
+import {startRadio} from 'src/socket';
 
 /** Starts everything that has to work in a pocket. None of it needs a screen. */
 export async function startServices(): Promise<void> {
   await whenRehydrated();
   followAppState();
   await startRadio();
+  followSignOuts();
+  followShift();
   startLocation();
   startPush();
   startBilling();
   os.start(() => void endShift().catch(warn));
-  radio.onEvent(event => {
-    if (event.type === 'hello' && store.getState().phone.endingShift) endShift().catch(warn);
-  });
 }
 
 function followAppState(): void {

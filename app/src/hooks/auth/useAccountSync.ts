@@ -2,6 +2,7 @@ import {useEffect} from 'react';
 
 import {api} from 'src/apis';
 import {useAppDispatch, useAppSelector} from 'src/redux';
+import {selectAppOpen} from 'src/redux/phoneSlice';
 import {selectIsOnline} from 'src/redux/radioSlice';
 import {userChanged} from 'src/redux/sessionSlice';
 import {loadSites} from 'src/redux/sitesSlice';
@@ -11,9 +12,10 @@ import {selectStanding} from 'src/redux/standingSlice';
 export function useAccountSync(): void {
   const dispatch = useAppDispatch();
   const online = useAppSelector(selectIsOnline);
+  const appOpen = useAppSelector(selectAppOpen);
   const memberships = useAppSelector(state =>
     selectStanding(state)
-      ?.sites.map(site => `${site.siteId} ${site.state}`)
+      ?.sites.map(site => `${site.siteId} ${site.state} ${site.role}`)
       .join(),
   );
 
@@ -22,11 +24,11 @@ export function useAccountSync(): void {
   }, [dispatch, online, memberships]);
 
   useEffect(() => {
-    if (!online) return;
-    // The saved profile serves until the next connection.
+    if (!online || !appOpen) return;
+    // Another device may have changed it. If this fails, the saved profile serves until the next time.
     api('getMe').then(
       user => dispatch(userChanged(user)),
       () => undefined,
     );
-  }, [dispatch, online]);
+  }, [dispatch, online, appOpen]);
 }
