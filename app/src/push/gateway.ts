@@ -3,11 +3,13 @@ import {Platform} from 'react-native';
 import {type ServerEvent, platform} from '@jobsite/core/protocol';
 import type {Cancel} from '@jobsite/core/radio';
 import {api} from 'src/apis';
+import {warn} from 'src/helpers/warn';
 import {store} from 'src/redux';
-import {pushChanged} from 'src/redux/pushSlice';
+import {userTold} from 'src/redux/pushSlice';
 
-import {messagesFor} from './messages';
+import {newsOf} from './news';
 import type {Notice} from './notice';
+import {dismissNotification} from './notifications';
 
 export interface PushGateway {
   /** Stores this device's push-to-talk token and push token on the server. */
@@ -41,9 +43,10 @@ export class LocalPushGateway implements PushGateway {
   }
 
   receive(event: ServerEvent): void {
-    const before = store.getState().push.told;
-    const {messages, told} = messagesFor(event, before);
-    if (told !== before) store.dispatch(pushChanged({told}));
-    for (const message of messages) this.deliver(message);
+    for (const {notices = [], withdrawnId, told} of newsOf(event, store.getState())) {
+      if (told) store.dispatch(userTold(told));
+      if (withdrawnId) dismissNotification(withdrawnId).catch(warn);
+      for (const notice of notices) this.deliver(notice);
+    }
   }
 }

@@ -36,8 +36,11 @@ const pushSlice = createSlice({
   initialState,
   reducers: {
     pushChanged: (state, {payload}: PayloadAction<Partial<PushState>>) => ({...state, ...payload}),
+    userTold(state, {payload}: PayloadAction<Partial<Told>>) {
+      Object.assign(state.told, payload);
+    },
   },
 });
 
-export const {pushChanged} = pushSlice.actions;
+export const {pushChanged, userTold} = pushSlice.actions;
 export default pushSlice.reducer;

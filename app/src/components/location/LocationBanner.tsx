@@ -1,3 +1,5 @@
+import {i18n} from '@lingui/core';
+import {msg, t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 
 import {Banner, Button, FieldError, Sheet} from 'src/components';
@@ -5,22 +7,23 @@ import {useAction} from 'src/hooks/ui/useAction';
 import {requestLocationPermission} from 'src/location';
 import {type RootState, useAppSelector} from 'src/redux';
 import {selectLocationPermission, selectLocationPrecision} from 'src/redux/locationSlice';
+import {selectOwnsSite} from 'src/redux/sitesSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import LocationReasons from './LocationReasons';
 import {openLocationSettings} from './openLocationSettings';
 
 const WARNINGS = {
-  refused: 'Location is off, so you cannot auto-join sites.',
-  approximate: 'Your location is approximate. Joining a site needs precise location.',
-  backgroundRefused:
-    'Location is not “Always”, so sites and your pin work only while the app is open.',
+  refused: msg`Location is off, so you cannot auto-join sites.`,
+  approximate: msg`Your location is approximate. Joining a site needs precise location.`,
+  backgroundRefused: msg`Location is not “Always”, so sites and your pin work only while the app is open.`,
 };
 
 function selectProblem(state: RootState): keyof typeof WARNINGS | null {
-  // A foreman is on their own site's channel wherever they are.
+  // An owner is on their own site's channel wherever they are.
   const standing = selectStanding(state);
-  if (standing?.status === 'on_channel' && standing.sites[0]?.role === 'foreman') return null;
+  if (standing?.status === 'on_channel' && selectOwnsSite(state, standing.activeSiteId))
+    return null;
 
   const permission = selectLocationPermission(state);
   if (permission === 'denied' || permission === 'undetermined') return 'refused';
@@ -46,23 +49,23 @@ export default function LocationBanner(): ReactElement | null {
   return (
     <>
       <Banner
-        message={WARNINGS[problem]}
-        action={{title: 'Allow', onPress: () => setExplaining(true)}}
+        message={i18n._(WARNINGS[problem])}
+        action={{title: t`Allow`, onPress: () => setExplaining(true)}}
       />
       {explaining && (
-        <Sheet title="Why your location" onClose={() => setExplaining(false)}>
+        <Sheet title={t`Why your location`} onClose={() => setExplaining(false)}>
           <LocationReasons />
           <FieldError message={allow.error} />
           {asks && (
             <Button
-              title="Allow location"
+              title={t`Allow location`}
               busy={allow.busy}
               onPress={() => allow.run(requestLocationPermission)}
             />
           )}
           <Button
             kind={asks ? 'plain' : 'primary'}
-            title="Open Settings"
+            title={t`Open Settings`}
             onPress={() => allow.run(openLocationSettings)}
           />
         </Sheet>

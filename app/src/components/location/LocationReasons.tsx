@@ -1,23 +1,24 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText, type IconName, IconTile} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
 
-const REASONS: {icon: IconName; text: string}[] = [
+const reasons = (): {icon: IconName; text: string}[] => [
   {
     icon: 'log-in',
-    text: 'Your location joins and leaves sites for you, even when the app is closed. Choose “Always”.',
+    text: t`Your location joins and leaves sites for you, even when the app is closed. Choose “Always”.`,
   },
-  {icon: 'users', text: 'On shift and on site, your crew sees your pin and can call you.'},
-  {icon: 'eye-off', text: 'Off shift or off site, it is never shown or stored.'},
+  {icon: 'users', text: t`On shift and on site, your crew sees your pin and can call you.`},
+  {icon: 'eye-off', text: t`Off shift or off site, it is never shown or stored.`},
 ];
 
 /** What the user is told before the phone asks for location. */
 export default function LocationReasons(): ReactElement {
   return (
     <View style={styles.reasons}>
-      {REASONS.map(({icon, text}) => (
+      {reasons().map(({icon, text}) => (
         <View key={icon} style={styles.reason}>
           <IconTile name={icon} size={40} ground={COLORS.white} />
           <AppText style={styles.text}>{text}</AppText>

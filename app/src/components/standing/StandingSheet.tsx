@@ -1,14 +1,18 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 
 import type {NearbySite, Standing} from '@jobsite/core/protocol';
 import {api} from 'src/apis';
-import {Button, ConfirmSheet, FieldError, Fields, IconTile, Row, Sheet} from 'src/components';
-import {COLORS, SCREENS} from 'src/constants';
+import {Button, ConfirmSheet, FieldError, Fields, Sheet} from 'src/components';
+import {SCREENS} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
+import {selectWorking} from 'src/redux/phoneSlice';
 import {selectIsLocalMode} from 'src/redux/sessionSlice';
 import {endShift, startShift} from 'src/shift';
+
+import NearbySiteRow from './NearbySiteRow';
 
 interface Props {
   standing: Standing;
@@ -16,65 +20,24 @@ interface Props {
   onClose: () => void;
 }
 
-/** The fences that the user is in: who runs each, and the ways to switch to it or block it. */
+/** The fences that the user is in: who runs each, and the ways to work there or block it. */
 export default function StandingSheet({standing, title, onClose}: Props): ReactElement {
   const navigation = useAppNavigation();
   const isLocalMode = useAppSelector(selectIsLocalMode);
+  const working = useAppSelector(selectWorking);
   const [blocking, setBlocking] = useState<NearbySite | null>(null);
-  const change = useAction(async (step: () => Promise<unknown>) => {
-    await step();
-    onClose();
-  });
+  const shift = useAction(() => (working ? endShift() : startShift()).then(onClose));
+  const mustPick = standing.status === 'must_pick';
 
   if (blocking) {
+    const {siteId: id, name, foremanName} = blocking;
     return (
       <ConfirmSheet
-        title={`Block ${blocking.name}?`}
-        message={`You leave it now and never join it again, so ${blocking.foremanName} cannot see or call you there. You can undo this in Settings.`}
-        confirmTitle="Block site"
-        onConfirm={() => api('blockSite', {id: blocking.siteId})}
+        title={t`Block ${name}?`}
+        message={t`You leave this job now and never join it again, so ${foremanName} cannot see or call you there. You can undo this in Settings.`}
+        confirmTitle={t`Block site`}
+        onConfirm={() => api('blockSite', {id})}
         onClose={onClose}
-      />
-    );
-  }
-
-  function renderSite(site: NearbySite): ReactElement {
-    const {siteId, name} = site;
-    const active = siteId === standing.activeSiteId;
-    const own = site.role === 'foreman';
-    return (
-      <Row
-        key={siteId}
-        left={
-          <IconTile
-            size={40}
-            name={active ? 'check' : 'map-pin'}
-            ground={active ? COLORS.periwinkle : undefined}
-          />
-        }
-        title={name}
-        subtitle={own ? 'You are the foreman' : `Foreman: ${site.foremanName}`}
-        accessory={
-          <>
-            {!active && site.state !== 'rejected' && (
-              <Button
-                compact
-                title="Switch"
-                aria-label={`Switch to ${name}`}
-                onPress={() => change.run(() => startShift(siteId))}
-              />
-            )}
-            {!own && (
-              <Button
-                compact
-                kind="secondary"
-                title="Block"
-                aria-label={`Block ${name}`}
-                onPress={() => setBlocking(site)}
-              />
-            )}
-          </>
-        }
       />
     );
   }
@@ -85,17 +48,35 @@ export default function StandingSheet({standing, title, onClose}: Props): ReactE
   }
 
   return (
-    <Sheet flush title={title} onClose={onClose}>
-      {standing.sites.map(renderSite)}
-      <Fields>
-        <FieldError message={change.error} />
-        <Button
-          kind={standing.onShift ? 'secondary' : 'primary'}
-          title={standing.onShift ? 'End shift' : 'Start shift'}
-          busy={change.busy}
-          onPress={() => change.run(standing.onShift ? endShift : startShift)}
+    <Sheet
+      flush
+      title={title}
+      subtitle={
+        mustPick ? t`Only the site that you choose hears you and pays for your day.` : undefined
+      }
+      onClose={onClose}>
+      {standing.sites.map(site => (
+        <NearbySiteRow
+          key={site.siteId}
+          site={site}
+          active={!mustPick && site.siteId === standing.activeSiteId}
+          onBlock={() => setBlocking(site)}
+          onDone={onClose}
         />
-        {isLocalMode && <Button kind="plain" title="Place yourself on a map" onPress={placeSelf} />}
+      ))}
+      <Fields>
+        <FieldError message={shift.error} />
+        {(working || !mustPick) && (
+          <Button
+            kind={working ? 'secondary' : 'primary'}
+            title={working ? t`End shift` : t`Start shift`}
+            busy={shift.busy}
+            onPress={shift.run}
+          />
+        )}
+        {isLocalMode && (
+          <Button kind="plain" title={t`Place yourself on a map`} onPress={placeSelf} />
+        )}
       </Fields>
     </Sheet>
   );

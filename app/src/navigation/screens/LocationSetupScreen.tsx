@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {Button, FencePicture, FieldError, OnboardingPage} from 'src/components';
@@ -15,13 +16,13 @@ export default function LocationSetupScreen(): ReactElement {
   return (
     <OnboardingPage
       ground={COLORS.lilac}
-      title="Walk in to join"
-      message="No codes and no tickets."
+      title={t`Walk in to join`}
+      message={t`No codes and no tickets.`}
       footer={
         <>
           <FieldError message={allow.error} />
-          <Button title="Allow location" busy={allow.busy} onPress={allow.run} />
-          <Button kind="plain" title="Not now" onPress={finish} />
+          <Button title={t`Allow location`} busy={allow.busy} onPress={allow.run} />
+          <Button kind="plain" title={t`Not now`} onPress={finish} />
         </>
       }>
       <FencePicture scene="arrive" />

@@ -1,7 +1,7 @@
+import {t} from '@lingui/core/macro';
 import {useFocusEffect} from '@react-navigation/native';
 import {type ReactElement, useCallback} from 'react';
 
-import type {Site} from '@jobsite/core/protocol';
 import {Button, ErrorState, Header, LoadingState, Screen} from 'src/components';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
@@ -10,7 +10,6 @@ import {SCREENS} from 'src/constants';
 import type {TabProps} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {loadSites, selectSites} from 'src/redux/sitesSlice';
-import {selectStanding} from 'src/redux/standingSlice';
 
 import NoSites from './components/NoSites';
 import OwnPhoto from './components/OwnPhoto';
@@ -18,30 +17,16 @@ import SiteRow from './components/SiteRow';
 import {useDestination} from './useDestination';
 import {useOpenOnShift} from './useOpenOnShift';
 
-const NOTES = {
-  pending: 'Waiting for approval',
-  rejected: 'Not approved today',
-  offered: 'Not joined',
-  approved: undefined,
-};
-
 export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElement {
   const dispatch = useAppDispatch();
   const sites = useAppSelector(selectSites);
   const {loaded, error} = useAppSelector(state => state.sites);
-  const standing = useAppSelector(selectStanding);
   const reload = useCallback(() => void dispatch(loadSites()), [dispatch]);
   useFocusEffect(reload);
   useOpenOnShift();
   useDestination();
 
   const createSite = (): void => navigation.navigate(SCREENS.SITE_FORM);
-
-  function noteOn(site: Site): string | undefined {
-    if (site.role === 'foreman') return undefined;
-    const nearby = standing?.sites.find(({siteId}) => siteId === site.id);
-    return nearby ? NOTES[nearby.state] : 'You are not on site';
-  }
 
   function content(): ReactElement | ReactElement[] {
     if (!loaded) return error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />;
@@ -50,7 +35,6 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
       <SiteRow
         key={site.id}
         site={site}
-        note={noteOn(site)}
         onPress={() => navigation.navigate(SCREENS.SITE_MAP, {siteId: site.id})}
       />
     ));
@@ -59,15 +43,17 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
   return (
     <Screen
       scroll
-      header={<Header title="Sites" right={<OwnPhoto />} />}
-      footer={sites.length > 0 && <Button icon="plus" title="Create site" onPress={createSite} />}>
+      header={<Header title={t`Sites`} right={<OwnPhoto />} />}
+      footer={
+        sites.length > 0 && <Button icon="plus" title={t`Create site`} onPress={createSite} />
+      }>
       <LocationBanner />
       {sites
         .filter(site => site.outOfTokens)
         .map(site => (
           <OutOfTokensBanner key={site.id} site={site} />
         ))}
-      {Boolean(sites.length || standing?.onShift) && <StandingLine />}
+      <StandingLine />
       {content()}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {api, errorMessage} from 'src/apis';
@@ -29,8 +30,8 @@ export default function BlockedSitesScreen(): ReactElement {
       return (
         <EmptyState
           icon="slash"
-          title="No blocked sites"
-          message="If you are joined to a site that is not yours, tap the status line on Sites to block it."
+          title={t`No blocked sites`}
+          message={t`If you are joined to a site that is not yours, tap the status line on Sites to block it.`}
         />
       );
     }
@@ -43,8 +44,8 @@ export default function BlockedSitesScreen(): ReactElement {
           <Button
             compact
             kind="secondary"
-            title="Unblock"
-            aria-label={`Unblock ${name}`}
+            title={t`Unblock`}
+            aria-label={t`Unblock ${name}`}
             onPress={() => unblock.run(siteId)}
           />
         }
@@ -53,7 +54,7 @@ export default function BlockedSitesScreen(): ReactElement {
   }
 
   return (
-    <Screen scroll header={<Header back title="Blocked sites" />}>
+    <Screen scroll header={<Header back title={t`Blocked sites`} />}>
       {content()}
     </Screen>
   );

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {Button, EmptyState, Section} from 'src/components';
@@ -14,20 +15,20 @@ export default function NoSites(): ReactElement {
     <>
       <EmptyState
         icon="map-pin"
-        title="Create your first site"
-        message="Running a job? Pin it and set a radius. It is free, and live at once."
-        action={{title: 'Create site', onPress: () => navigation.navigate(SCREENS.SITE_FORM)}}
+        title={t`Create your first site`}
+        message={t`Running a job? Pin it and set a radius. It is free, and live at once.`}
+        action={{title: t`Create site`, onPress: () => navigation.navigate(SCREENS.SITE_FORM)}}
       />
       <Section>
         <EmptyState
           icon="log-in"
-          title="Walk into a site to join"
-          message="It appears here when you arrive.">
+          title={t`Walk into a site to join`}
+          message={t`It appears here when you arrive.`}>
           {isLocalMode && (
             <Button
               compact
               kind="secondary"
-              title="Place yourself on a map"
+              title={t`Place yourself on a map`}
               onPress={() => navigation.navigate(SCREENS.PRETEND_LOCATION)}
               style={{marginTop: SPACING.sm}}
             />

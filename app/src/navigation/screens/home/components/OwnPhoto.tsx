@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -6,17 +7,25 @@ import {COLORS, SCREENS} from 'src/constants';
 import {initialsOf} from 'src/helpers/text';
 import {useAppNavigation} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
+import {selectWorking} from 'src/redux/phoneSlice';
+import {selectIsOnline} from 'src/redux/radioSlice';
 import {selectUser} from 'src/redux/sessionSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 export default function OwnPhoto(): ReactElement | null {
   const navigation = useAppNavigation();
   const user = useAppSelector(selectUser);
-  const onChannel = useAppSelector(state => selectStanding(state)?.status === 'on_channel');
+  const onChannel = useAppSelector(
+    state =>
+      selectIsOnline(state) &&
+      selectWorking(state) &&
+      selectStanding(state)?.status === 'on_channel',
+  );
   if (!user) return null;
+  const initials = initialsOf(user.displayName);
   return (
     <Touchable
-      aria-label={`${initialsOf(user.displayName)}, your profile`}
+      aria-label={t`${initials}, your profile`}
       onPress={() => navigation.navigate(SCREENS.PROFILE)}>
       <Avatar person={user} size={44} />
       <View style={styles.dot}>

@@ -1,28 +1,59 @@
+import {type MessageDescriptor, i18n} from '@lingui/core';
+import {msg, plural, t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Site, SiteStatus} from '@jobsite/core/protocol';
+import type {NearbySite, Site, SiteStatus} from '@jobsite/core/protocol';
 import {AppText, Badge, Dot, IconTile, Row} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
-import {countOf} from 'src/helpers/text';
+import {useAppSelector} from 'src/redux';
+import {selectSite} from 'src/redux/sitesSlice';
+import {selectStanding} from 'src/redux/standingSlice';
 
-const STATUS: Record<SiteStatus, {label: string; colour: string}> = {
-  live: {label: 'Live', colour: COLORS.green},
-  paused: {label: 'Paused', colour: COLORS.amber},
-  archived: {label: 'Archived', colour: COLORS.slate},
+const STATUS: Record<SiteStatus, {label: MessageDescriptor; colour: string}> = {
+  live: {label: msg`Live`, colour: COLORS.green},
+  paused: {label: msg`Paused`, colour: COLORS.amber},
+  archived: {label: msg`Archived`, colour: COLORS.slate},
 };
 
 interface Props {
   site: Site;
-  /** Said in place of the counts, which the server keeps from someone who is not approved. */
-  note?: string;
   onPress: () => void;
 }
 
-export default function SiteRow({site, note, onPress}: Props): ReactElement {
+/** The server keeps the counts from someone who is not approved, so they are told why instead. */
+function summaryOf(site: Site, membership: NearbySite['state'] | undefined): string {
+  if (site.role === 'foreman' || membership === 'approved') {
+    const {onShiftCount, tokenBalance} = site;
+    return [
+      plural(onShiftCount, {one: '# on shift', other: '# on shift'}),
+      plural(tokenBalance, {one: '# token', other: '# tokens'}),
+    ].join(' · ');
+  }
+  switch (membership) {
+    case 'pending':
+      return t`Waiting for approval`;
+    case 'rejected':
+      return t`Not approved today`;
+    case 'blocked':
+      return t`Blocked`;
+    case 'offered':
+      return t`Not joined`;
+    case undefined:
+      return t`You are not on site`;
+  }
+}
+
+export default function SiteRow({site, onPress}: Props): ReactElement {
+  const mainName = useAppSelector(state => selectSite(state, site.parentSiteId)?.name);
+  const membership = useAppSelector(
+    state => selectStanding(state)?.sites.find(({siteId}) => siteId === site.id)?.state,
+  );
   const {label, colour} = STATUS[site.status];
-  const counts = `${site.onShiftCount.toLocaleString()} on shift · ${countOf(site.tokenBalance, 'token')}`;
+  const {pendingCount} = site;
   const isOff = site.type === 'off';
+  const kind = mainName ? t`Off Site of ${mainName}` : t`Off Site`;
+  const summary = summaryOf(site, membership);
   const ground = isOff ? COLORS.cream : COLORS.periwinkle;
   return (
     <Row
@@ -35,16 +66,19 @@ export default function SiteRow({site, note, onPress}: Props): ReactElement {
         />
       }
       title={site.name}
-      subtitle={`${isOff ? 'Off Site · ' : ''}${note ?? counts}`}
+      subtitle={isOff ? `${kind}\n${summary}` : summary}
       right={
         <View style={styles.right}>
           <View style={styles.status}>
             <Dot color={colour} size={8} />
             <AppText variant="label" color={colour}>
-              {label}
+              {i18n._(label)}
             </AppText>
           </View>
-          <Badge count={site.pendingCount} suffix="pending" />
+          <Badge
+            count={pendingCount}
+            suffix={plural(pendingCount, {one: 'pending', other: 'pending'})}
+          />
         </View>
       }
     />

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -59,7 +60,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
       <PlaceSearch near={pin ?? parent ?? nearby} onPick={jumpTo} />
       <View style={styles.map}>
         <MapCanvas
-          label="Map. Tap to place the pin."
+          label={t`Map. Tap to place the pin.`}
           circles={circles}
           dropped={pin}
           frame={frame}
@@ -75,7 +76,7 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
           compact
           kind="secondary"
           icon="navigation"
-          title="Use my location"
+          title={t`Use my location`}
           busy={locate.busy}
           onPress={locate.run}
         />

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -30,13 +31,13 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
       <View style={styles.row}>
         <IconButton
           icon="minus"
-          label="Smaller"
+          label={t`Smaller`}
           disabled={radiusM <= min}
           onPress={() => set(radiusM - step)}
         />
         <Slider
           key={type}
-          aria-label="Radius in metres"
+          aria-label={t`Radius in metres`}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={radiusM}
@@ -54,7 +55,7 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
         />
         <IconButton
           icon="plus"
-          label="Larger"
+          label={t`Larger`}
           disabled={radiusM >= max}
           onPress={() => set(radiusM + step)}
         />
