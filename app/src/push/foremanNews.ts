@@ -74,7 +74,7 @@ export function groupNews(event: ServerEventOf<'group_joined'>): News {
       {
         // A whole trade can arrive in a minute, so each group has one notice, without a sound.
         id: `group_joined:${groupId}`,
-        quiet: true,
+        silent: true,
         title: t`${displayName} joined ${groupName}`,
         body: t`Their trade put them in. You can exclude them in Groups.`,
         opens: {screen: 'Groups', siteId},

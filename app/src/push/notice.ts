@@ -9,8 +9,8 @@ export interface Notice {
   body: string;
   /** The open app says this on its screens, so it is posted only while the app is out of sight. */
   onScreenAlready?: boolean;
-  /** Posted without a sound. */
-  quiet?: boolean;
+  /** No chime, which could talk over a call. */
+  silent?: boolean;
   /** Where a tap leads. Without it, a tap only opens the app. */
   opens?: Destination;
   /** A tap starts a shift on this site. */

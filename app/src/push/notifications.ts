@@ -42,7 +42,7 @@ export async function showNotification(notice: Notice): Promise<void> {
   await createChannel();
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: {title, body, sound: !notice.quiet, data},
+    content: {title, body, sound: !notice.silent, data},
     trigger: Platform.OS === 'android' ? {channelId: CHANNEL_ID} : null,
   });
 }

@@ -94,6 +94,13 @@ export const selectOwnSites = createSelector(selectForemanSites, selectUser, (si
   sites.filter(site => site.ownerId === user?.id),
 );
 
+/** A Main Site's Off Sites, but for archived ones. */
+export const selectOffSites = createSelector(
+  selectForemanSites,
+  (_state: RootState, mainSiteId: string) => mainSiteId,
+  (sites, mainSiteId) => sites.filter(site => site.parentSiteId === mainSiteId),
+);
+
 export const selectOwnsSite = (state: RootState, siteId: string | null | undefined): boolean => {
   const site = selectSite(state, siteId);
   return site !== undefined && site.ownerId === selectUser(state)?.id;

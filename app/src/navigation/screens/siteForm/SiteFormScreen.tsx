@@ -1,57 +1,42 @@
-import {type ReactElement, useMemo} from 'react';
+import {t} from '@lingui/core/macro';
+import {type ReactElement, useMemo, useRef} from 'react';
 import {useWatch} from 'react-hook-form';
 
-import {LIMITS, type Site} from '@jobsite/core/protocol';
-import {
-  AppText,
-  Button,
-  ChipChoice,
-  FieldError,
-  Fields,
-  FormField,
-  Header,
-  Screen,
-  Section,
-  ToggleRow,
-} from 'src/components';
+import type {Site} from '@jobsite/core/protocol';
+import {Button, FieldError, Fields, Header, Screen, Sheet} from 'src/components';
+import type {PlaceSearchHandle} from 'src/components/inputs/PlaceSearch';
 import {SCREENS} from 'src/constants';
+import {useAction} from 'src/hooks/ui/useAction';
 import {useDiscardGuard} from 'src/hooks/ui/useDiscardGuard';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
-import {selectOwnSites, selectSite} from 'src/redux/sitesSlice';
+import {selectOwnsSite, selectSite, selectSiteLabel} from 'src/redux/sitesSlice';
 
+import FenceChangeReview from './components/FenceChangeReview';
 import FenceEditor from './components/FenceEditor';
-import OffSiteFields from './components/OffSiteFields';
+import OwnerFields from './components/OwnerFields';
 import RadiusField from './components/RadiusField';
 import StatusControls from './components/StatusControls';
-import {useSiteForm} from './useSiteForm';
-
-const TYPES = [
-  {value: 'main', label: 'Main Site'},
-  {value: 'off', label: 'Off Site'},
-] as const;
-
-const TYPE_HINTS = {
-  main: 'Where the work is. Creating it is free.',
-  off: 'A small fence for a flagger or a gate, near or far.',
-};
-
-const CHANGED = {shouldDirty: true};
+import TypeFields from './components/TypeFields';
+import {CHANGED, useSiteForm} from './useSiteForm';
 
 export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteForm'>): ReactElement {
   const site = useAppSelector(state => selectSite(state, route.params?.siteId));
-  const mainSites = useAppSelector(selectOwnSites).filter(({type}) => type === 'main');
-  const {form, pool, setType, save} = useSiteForm(
-    {site, parentSiteId: route.params?.parentSiteId},
-    openMap,
-  );
-  const {control, setValue, formState} = form;
-  const [type, lat, lng, radiusM, approvalRequired, parentSiteId] = useWatch({
+  const label = useAppSelector(state => site && selectSiteLabel(state, site));
+  const isOwner = useAppSelector(state => !site || selectOwnsSite(state, site.id));
+  const siteForm = useSiteForm({site, parentSiteId: route.params?.parentSiteId}, openMap);
+  const {form, submit, fenceChange} = siteForm;
+  const {control, setValue} = form;
+  const {errors, isDirty} = form.formState;
+  const [type, lat, lng, radiusM, parentSiteId] = useWatch({
     control,
-    name: ['type', 'lat', 'lng', 'radiusM', 'approvalRequired', 'parentSiteId'],
+    name: ['type', 'lat', 'lng', 'radiusM', 'parentSiteId'],
   });
+  const parent = useAppSelector(state => selectSite(state, parentSiteId));
   const pin = useMemo(() => (lat === undefined ? null : {lat, lng}), [lat, lng]);
-  const guard = useDiscardGuard(formState.isDirty);
+  const guard = useDiscardGuard(isDirty);
+  const search = useRef<PlaceSearchHandle>(null);
+  const save = useAction(async () => (await search.current?.settle()) && submit());
 
   function openMap({id}: Site): void {
     guard.release();
@@ -64,31 +49,31 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
     navigation.popTo(SCREENS.TABS, {screen: SCREENS.SITES});
   }
 
+  // A text field with an error takes the focus. These have none to take, so they speak here.
+  const fieldError = errors.parentSiteId ?? errors.lat ?? errors.radiusM;
   return (
     <Screen
       scroll
-      header={<Header back title={site ? 'Edit site' : 'Create site'} />}
+      header={
+        <Header
+          back
+          title={!site ? t`Create site` : isOwner ? t`Edit site` : t`Move or resize`}
+          subtitle={label}
+        />
+      }
       footer={
         <>
-          <FieldError message={save.error ?? formState.errors.lat?.message} />
-          <Button title="Save site" busy={save.busy} onPress={save.run} />
+          <FieldError message={save.error ?? fieldError?.message} />
+          <Button title={t`Save site`} busy={save.busy} onPress={save.run} />
         </>
       }>
       <Fields>
-        {!site && (
-          <ChipChoice
-            label="Type"
-            hideLabel
-            options={TYPES}
-            value={type}
-            onChange={next => setType(next, mainSites[0]?.id)}
-            hint={TYPE_HINTS[type]}
-          />
-        )}
+        {!site && <TypeFields {...siteForm} />}
         <FenceEditor
           pin={pin}
           radiusM={radiusM}
-          parent={mainSites.find(({id}) => id === parentSiteId)}
+          parent={parent}
+          search={search}
           onMove={point => {
             setValue('lat', point.lat, CHANGED);
             setValue('lng', point.lng, CHANGED);
@@ -100,36 +85,14 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
           radiusM={radiusM}
           onChange={next => setValue('radiusM', next, CHANGED)}
         />
-        <FormField control={control} name="name" label="Site name" limit={LIMITS.siteNameLength} />
-        {type === 'off' && (
-          <OffSiteFields control={control} parents={site ? undefined : mainSites} />
-        )}
       </Fields>
-      <ToggleRow
-        title="Approve new workers"
-        subtitle="With this off, anyone with the app who walks in hears your crew and uses a token."
-        value={approvalRequired ?? true}
-        onChange={next => setValue('approvalRequired', next, CHANGED)}
-      />
-      <Section title="Tokens">
-        <Fields>
-          <AppText variant="quiet">
-            Each fence charges its own token, an Off Site too: one for each worker, each day.
-            {pool === 0 && ' Your pool is empty, so top up after you save.'}
-          </AppText>
-          {pool && site?.status !== 'archived' ? (
-            <FormField
-              control={control}
-              name="tokens"
-              label="Tokens to move here"
-              optional
-              inputMode="numeric"
-              placeholder={`${pool.toLocaleString()} in your pool`}
-            />
-          ) : null}
-        </Fields>
-      </Section>
-      {site && <StatusControls site={site} onArchived={openList} />}
+      {isOwner && <OwnerFields {...siteForm} archived={site?.status === 'archived'} />}
+      {isOwner && site && <StatusControls site={site} onArchived={openList} />}
+      {site && fenceChange && (
+        <Sheet flush title={t`Change the fence?`} onClose={fenceChange.onCancel}>
+          <FenceChangeReview site={site} {...fenceChange} />
+        </Sheet>
+      )}
       {guard.question}
     </Screen>
   );

@@ -1,11 +1,11 @@
 import {t} from '@lingui/core/macro';
-import {type ReactElement, useMemo, useState} from 'react';
+import {type ReactElement, type RefObject, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Circle, Site} from '@jobsite/core/protocol';
-import type {Point} from '@jobsite/core/rules';
+import type {Circle, Place, Site} from '@jobsite/core/protocol';
+import {BELIEVABLE_ACCURACY_M, type Point} from '@jobsite/core/rules';
 import {AppText, Button, FieldError} from 'src/components';
-import PlaceSearch from 'src/components/inputs/PlaceSearch';
+import PlaceSearch, {type PlaceSearchHandle} from 'src/components/inputs/PlaceSearch';
 import {MapCanvas} from 'src/components/map';
 import {COLORS, RADII, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
@@ -14,11 +14,14 @@ import {useAppSelector} from 'src/redux';
 import {selectOwnFix} from 'src/redux/locationSlice';
 import {selectSites} from 'src/redux/sitesSlice';
 
+import {formatDistance} from '../helpers/wording';
+
 interface Props {
   pin: Point | null;
   radiusM: number;
   /** An Off Site's Main Site, drawn for bearings. */
   parent?: Site;
+  search: RefObject<PlaceSearchHandle | null>;
   onMove: (point: Point) => void;
 }
 
@@ -26,12 +29,14 @@ interface Props {
 const FRAMED = {least: 0.25, most: 1};
 const ROOM_TO_GROW = 1.5;
 
-export default function FenceEditor({pin, radiusM, parent, onMove}: Props): ReactElement {
+export default function FenceEditor({pin, radiusM, parent, search, onMove}: Props): ReactElement {
   // With no pin yet, the best guess is where the user is, or else their newest site.
   const nearby = useAppSelector(state => selectOwnFix(state) ?? selectSites(state)[0] ?? null);
   const around = ({lat, lng}: Point): Circle[] => [{lat, lng, radiusM: radiusM * ROOM_TO_GROW}];
   const [frame, setFrame] = useState<Circle[]>([]);
   const [framedFor, setFramedFor] = useState<string>();
+  /** Why the pin may be far from the site. */
+  const [doubt, setDoubt] = useState<string | null>(null);
 
   const share = radiusM / (frame[0]?.radiusM ?? 0);
   if (pin) {
@@ -49,28 +54,51 @@ export default function FenceEditor({pin, radiusM, parent, onMove}: Props): Reac
     [parent, pin, radiusM],
   );
 
-  function jumpTo(point: Point): void {
-    onMove(point);
-    setFrame(around(point));
+  function onPick(place: Place): void {
+    const {label} = place;
+    onMove(place);
+    setFrame(around(place));
+    setDoubt(
+      place.rough ? t`This is only the centre of ${label}. Tap the map where the site is.` : null,
+    );
   }
-  const locate = useAction(async () => jumpTo(await currentFix()));
+
+  function onPress(point: Point): void {
+    search.current?.clear();
+    onMove(point);
+    setDoubt(null);
+  }
+
+  const locate = useAction(async () => {
+    const fix = await currentFix();
+    onPress(fix);
+    setFrame(around(fix));
+    if (fix.accuracyM <= BELIEVABLE_ACCURACY_M) return;
+    const accuracy = formatDistance(fix.accuracyM);
+    setDoubt(t`Your location may be off by ${accuracy}. Tap the map where the site is.`);
+  });
 
   return (
     <View style={styles.editor}>
-      <PlaceSearch near={pin ?? parent ?? nearby} onPick={jumpTo} />
+      <PlaceSearch ref={search} near={pin ?? parent ?? nearby} onPick={onPick} />
+      {doubt && (
+        <AppText role="status" variant="label" color={COLORS.amber}>
+          {doubt}
+        </AppText>
+      )}
       <View style={styles.map}>
         <MapCanvas
           label={t`Map. Tap to place the pin.`}
           circles={circles}
           dropped={pin}
           frame={frame}
-          onPress={onMove}
+          onPress={onPress}
           style={StyleSheet.absoluteFill}
         />
       </View>
       <View style={styles.below}>
         <AppText testID="pin-place" variant="quiet" style={styles.place}>
-          {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : 'Or tap the map'}
+          {pin ? `${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}` : t`Or tap the map`}
         </AppText>
         <Button
           compact

@@ -7,6 +7,8 @@ import {RADIUS_RANGE_M, type SiteType} from '@jobsite/core/protocol';
 import {AppText, IconButton} from 'src/components';
 import {COLORS, SIZES} from 'src/constants';
 
+import {formatDistance} from '../helpers/wording';
+
 const STEP_M = {main: 10, off: 5};
 const GPS_ERROR_M = 50;
 
@@ -20,12 +22,13 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
   const {min, max} = RADIUS_RANGE_M[type];
   const step = STEP_M[type];
   const set = (value: number): void => onChange(Math.min(max, Math.max(min, Math.round(value))));
+  const gpsError = formatDistance(GPS_ERROR_M);
   return (
     <View>
       <View style={styles.row}>
         <AppText variant="label">Radius</AppText>
         <AppText testID="radius" variant="strong">
-          {radiusM.toLocaleString()} m
+          {formatDistance(radiusM)}
         </AppText>
       </View>
       <View style={styles.row}>
@@ -62,8 +65,7 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
       </View>
       {radiusM < GPS_ERROR_M && (
         <AppText role="status" variant="quiet" color={COLORS.amber}>
-          A fence under {GPS_ERROR_M} m is close to GPS error. People near its edge may drop in and
-          out.
+          {t`A fence under ${gpsError} is close to GPS error. People near its edge may drop in and out.`}
         </AppText>
       )}
     </View>
