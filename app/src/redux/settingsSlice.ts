@@ -7,6 +7,7 @@ export interface SettingsState {
   hardwareKeys: boolean;
   /** Off until asked for: the same button plays and pauses music. */
   headsetButton: boolean;
+  satellite: boolean;
   locationExplained: boolean;
 }
 
@@ -14,6 +15,7 @@ const initialState: SettingsState = {
   latchTalk: false,
   hardwareKeys: false,
   headsetButton: false,
+  satellite: false,
   locationExplained: false,
 };
 

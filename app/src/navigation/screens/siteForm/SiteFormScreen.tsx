@@ -36,7 +36,10 @@ export default function SiteFormScreen({navigation, route}: ScreenProps<'SiteFor
   const pin = useMemo(() => (lat === undefined ? null : {lat, lng}), [lat, lng]);
   const guard = useDiscardGuard(isDirty);
   const search = useRef<PlaceSearchHandle>(null);
-  const save = useAction(async () => (await search.current?.settle()) && submit());
+  const save = useAction(async () => {
+    // What was pasted into the search counts, picked or not.
+    if ((await search.current?.settle()) !== false) await submit();
+  });
 
   function openMap({id}: Site): void {
     guard.release();
