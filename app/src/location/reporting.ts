@@ -3,10 +3,10 @@ import {clock} from 'src/platform/clock';
 import {store} from 'src/redux';
 import {type Fix, fixTaken, selectPretendLocation} from 'src/redux/locationSlice';
 import {selectAppOpen, selectWorking, shiftFixSent} from 'src/redux/phoneSlice';
-import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
 
 import {Reporter} from './reporter';
+import {selectSituation} from './situation';
 import {readFix} from './source';
 
 let lastDelivery = Promise.resolve();
@@ -16,7 +16,7 @@ export const whenDelivered = (): Promise<void> => lastDelivery;
 
 export const reporter: Reporter = new Reporter({
   clock,
-  situation: () => selectStanding(store.getState()),
+  situation: () => selectSituation(store.getState()),
   askForFix() {
     const pretend = selectPretendLocation(store.getState());
     readFix().then(

@@ -4,7 +4,6 @@ import {follow} from 'src/redux/follow';
 import {selectPretendLocation} from 'src/redux/locationSlice';
 import {selectAppOpen, selectWorking} from 'src/redux/phoneSlice';
 import {selectToken} from 'src/redux/sessionSlice';
-import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
 
 import {startBackgroundLocation} from './background';
@@ -12,6 +11,7 @@ import {gps} from './gps';
 import {refreshLocationAccess} from './permission';
 import {onPermissionChange} from './permissionChanges';
 import {reporter} from './reporting';
+import {selectSituation} from './situation';
 import {selectTracks, selectUsesGps} from './tracking';
 
 export function startLocation(): void {
@@ -28,7 +28,7 @@ export function startLocation(): void {
     }),
     ({tracks}) => (tracks ? reporter.start() : reporter.stop()),
   );
-  follow(selectStanding, () => reporter.review());
+  follow(selectSituation, () => reporter.review());
   // Only now is the clock that dates fixes corrected by the server's.
   radio.onEvent(({type}) => {
     if (type === 'hello' && selectTracks(store.getState())) reporter.start();
