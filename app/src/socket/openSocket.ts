@@ -5,8 +5,16 @@ const NativeSocket = WebSocket as unknown as new (
   url: string,
   protocols: null,
   options: {headers: Record<string, string>},
-) => RadioSocket;
+) => WebSocket;
+
+class ClosableSocket extends NativeSocket {
+  /** Android ignores a close during the handshake. The socket would open, and be sent every call. */
+  override close(): void {
+    if (this.readyState === this.CONNECTING) this.addEventListener('open', () => this.close());
+    super.close();
+  }
+}
 
 export function openSocket(url: string, token: string): RadioSocket {
-  return new NativeSocket(url, null, {headers: {Authorization: `Bearer ${token}`}});
+  return new ClosableSocket(url, null, {headers: {Authorization: `Bearer ${token}`}});
 }
