@@ -9,8 +9,11 @@ const USAGE = {
     'Your location joins you to the site that you are on, and shows you on its map during your shift.',
   locationAlways:
     'Walking onto a site joins its radio with your phone in your pocket. Your crew sees where you are only on site and on shift.',
-  camera: 'Take the photo that your crew sees on your map pin.',
-  photos: 'Choose the photo that your crew sees on your map pin.',
+  // The App Store refuses an app that links CoreMotion, as expo-location does, without this.
+  motion:
+    'This app does not read your motion activity. Its location library includes the code for it.',
+  camera: 'Take the photo for your map pin, or photograph a site plan for your crew.',
+  photos: 'Choose the photo for your map pin, or a site plan for your crew.',
 };
 
 const config: ExpoConfig = {
@@ -21,6 +24,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'light',
   icon: './assets/icons/icon.png',
+  locales: {es: './src/i18n/permissions.es.json'},
   updates: {enabled: false},
   web: {bundler: 'metro', output: 'single', favicon: './assets/icons/favicon.png'},
 
@@ -65,7 +69,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission: USAGE.locationWhileOpen,
         locationAlwaysAndWhenInUsePermission: USAGE.locationAlways,
         locationAlwaysPermission: USAGE.locationAlways,
-        motionUsagePermission: false,
+        motionUsagePermission: USAGE.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
@@ -75,8 +79,9 @@ const config: ExpoConfig = {
       'react-native-audio-api',
       {
         iosMicrophonePermission: USAGE.microphone,
-        // PushToTalk and the app's own service are what keep audio running.
-        iosBackgroundMode: false,
+        // For calls that PushToTalk will not play.
+        iosBackgroundMode: true,
+        // The app has a service of its own.
         androidForegroundService: false,
         androidPermissions: ['android.permission.RECORD_AUDIO'],
         disableFFmpeg: true,
@@ -90,6 +95,7 @@ const config: ExpoConfig = {
         androidGoogleMapsApiKey: env.GOOGLE_MAPS_ANDROID_KEY,
       },
     ],
+    ['expo-localization', {supportedLocales: ['en', 'es']}],
     ['expo-notifications', {icon: './assets/icons/notification.png', color: '#D53A94'}],
     './plugins/withBackgroundLaunch',
     './plugins/withoutFirebase',

@@ -115,3 +115,18 @@ for (const module of readdirSync(MODULES)) {
     });
   }
 }
+
+test('the installed react-native-maps has its patch', () => {
+  const source = (path: string) =>
+    readFileSync(join(MODULES, '../../node_modules/react-native-maps', path), 'utf8');
+  for (const view of ['Marker', 'Overlay']) {
+    const code = source(`ios/AirGoogleMaps/AIRGoogleMap${view}.m`);
+    // React Native's `currentBridge` returns nil, so an image loaded through it never comes.
+    assert.ok(!code.includes('moduleForName:@"ImageLoader"'), 'Run `npx patch-package`');
+    assert.ok(code.includes('AIRGoogleMapLoadImage('), view);
+  }
+  const managers = 'android/src/main/java/com/rnmaps/fabric';
+  assert.ok(source('src/MapOverlay.tsx').includes('bearing={bearing}'));
+  assert.ok(source(`${managers}/OverlayManager.java`).includes('setTransparency(1 - value)'));
+  assert.ok(source(`${managers}/MarkerManager.java`).includes('void setZIndex(MapMarker'));
+});
