@@ -48,7 +48,7 @@ test('a cancelled, refused or pending purchase changes nothing until it is paid'
     expect(await buyPack('tokens_10')).toEqual({status});
   }
   storeKit.purchase.mockRejectedValueOnce(new Error('Card declined'));
-  await expect(buyPack('tokens_10')).rejects.toThrow('Card declined');
+  await expect(buyPack('tokens_10')).rejects.toThrow('The App Store could not do that');
   expect(bodiesOf(VERIFY)).toEqual([]);
 
   storeKit.unfinished.push({transactionId: '7', jws: 'late'});

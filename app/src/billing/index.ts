@@ -1,3 +1,5 @@
+import {t} from '@lingui/core/macro';
+
 import type {PackId, Wallet} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
 import {queries} from 'src/apis/queries';
@@ -25,7 +27,7 @@ export const billing: Billing = {
   listPacks: async () => currentStore()?.listPacks() ?? [],
   async buy(packId) {
     const shop = currentStore();
-    if (!shop) throw new Error('Tokens cannot be bought on this device.');
+    if (!shop) throw new Error(t`Tokens cannot be bought on this device.`);
     return shop.buy(packId);
   },
   finish: async purchase => currentStore()?.finish(purchase),
@@ -40,7 +42,8 @@ export async function buyPack(packId: PackId): Promise<BuyOutcome> {
     return {status: 'credited', wallet: await credit(result.purchase)};
   } catch (error) {
     if (result.purchase.store === 'local') throw error;
-    throw new Error(`${errorMessage(error)} Your purchase is kept, so do not buy it again.`);
+    const reason = errorMessage(error);
+    throw new Error(t`${reason} Your purchase is kept, so do not buy it again.`);
   }
 }
 
