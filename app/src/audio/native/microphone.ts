@@ -1,4 +1,4 @@
-import {AudioManager, AudioRecorder} from 'react-native-audio-api';
+import {AudioRecorder} from 'react-native-audio-api';
 
 import {
   type Cancel,
@@ -9,6 +9,7 @@ import {
   SAMPLE_RATE,
 } from '@jobsite/core/radio';
 import {warn} from 'src/helpers/warn';
+import {askForMicrophone} from 'src/platform/microphoneAccess';
 
 import {holdAudio} from './access';
 import {Encoder} from './opus';
@@ -27,7 +28,7 @@ function withRecorder(work: (recorder: AudioRecorder) => Promise<void>): Promise
 
 class PhoneCapture implements Capture {
   private readonly release: Cancel;
-  private readonly allowed = isAllowed();
+  private readonly allowed = askForMicrophone().then(access => access === 'granted');
   private encoder: Encoder | null = null;
   private granted = false;
   private stopping: Promise<void> | null = null;
@@ -87,17 +88,6 @@ class PhoneCapture implements Capture {
     this.onPacket = () => {};
     void this.stop();
     this.onFault(fault);
-  }
-}
-
-async function isAllowed(): Promise<boolean> {
-  try {
-    return (await AudioManager.checkRecordingPermissions()) === 'Granted'
-      ? true
-      : (await AudioManager.requestRecordingPermissions()) === 'Granted';
-  } catch {
-    // Android cannot ask with no screen.
-    return false;
   }
 }
 

@@ -1,6 +1,7 @@
 import {OPUS_BITRATE, PACKET_SAMPLES} from '@jobsite/core/radio';
 
 import OpusCodec from '../../../modules/opus-codec';
+import {GainControl} from './gainControl';
 
 /** Android's codec runs on another thread. An answer later than this comes with the next. */
 const ANSWER_WAIT_MS = 4;
@@ -15,19 +16,27 @@ function drain(codecId: number): Uint8Array[] {
   }
 }
 
-/** Regroups microphone buffers of any length into 20 ms packets. */
+function toBytes(samples: Float32Array): Uint8Array {
+  const pcm = new Int16Array(samples.length);
+  for (let at = 0; at < pcm.length; at++) pcm[at] = Math.round(samples[at]! * FULL_SCALE);
+  return new Uint8Array(pcm.buffer);
+}
+
+/** Regroups microphone buffers of any length into 20 ms packets, at a steady loudness. */
 export class Encoder {
   private readonly id = OpusCodec.openEncoder(OPUS_BITRATE);
-  private readonly frame = new Int16Array(PACKET_SAMPLES);
+  private readonly gain = new GainControl();
+  private readonly frame = new Float32Array(PACKET_SAMPLES);
   private filled = 0;
 
   encode(samples: Float32Array): Uint8Array[] {
     const packets: Uint8Array[] = [];
     for (const sample of samples) {
-      this.frame[this.filled++] = Math.round(Math.max(-1, Math.min(1, sample)) * FULL_SCALE);
+      this.frame[this.filled++] = sample;
       if (this.filled < PACKET_SAMPLES) continue;
       this.filled = 0;
-      OpusCodec.feed(this.id, new Uint8Array(this.frame.buffer));
+      this.gain.apply(this.frame);
+      OpusCodec.feed(this.id, toBytes(this.frame));
       packets.push(...drain(this.id));
     }
     return packets;

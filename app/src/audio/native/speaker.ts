@@ -1,71 +1,30 @@
-import {
-  type Cancel,
-  type Cue,
-  type Playback,
-  type Speaker,
-  TimeStretcher,
-} from '@jobsite/core/radio';
-import {clock} from 'src/platform/clock';
-import {gate} from 'src/platform/os/gate';
-import type {AudioUse} from 'src/platform/os/types';
+import {type MessageDescriptor, i18n} from '@lingui/core';
+import {msg, t} from '@lingui/core/macro';
+
+import {type Cue, type Playback, type Speaker, TimeStretcher} from '@jobsite/core/radio';
+import {audioGate} from 'src/platform/audioGate';
 
 import {toneSamples} from '../tones';
-import {holdAudio} from './access';
 import {Decoder} from './opus';
-import {Output} from './output';
-
-/** What has left the queue is still on its way, a long one through a Bluetooth headset. */
-const DEVICE_DELAY_MS = 250;
+import {Sound} from './sound';
 
 /** iOS sounds nothing in the background without a name to show for it. */
-const TONE_TITLES: Partial<Record<Cue, string>> = {
-  busy: 'Not sent',
-  joined: 'On the channel',
-  lost: 'Off the channel',
+const TONE_TITLES: Partial<Record<Cue, MessageDescriptor>> = {
+  busy: msg`Not sent`,
+  joined: msg`On the channel`,
+  lost: msg`Off the channel`,
+  cut_off: msg`Call cut off`,
+  unheard: msg`Not heard`,
+  stalled: msg`No signal`,
+  free: msg`Channel free`,
+  missed: msg`Missed call`,
+  reply_ended: msg`Reply ended`,
+  leaving: msg`Leaving the site`,
 };
 
-/** Plays while the OS allows it. What is written during an interruption is dropped. */
-class Sound {
-  readonly ready: Promise<void>;
-  private output: Output | null = null;
-  private release!: Cancel;
-
-  constructor(use: AudioUse) {
-    this.ready = new Promise((resolve, reject) => {
-      let wasGranted = false;
-      this.release = holdAudio(use, granted => {
-        this.output?.close();
-        this.output = granted ? new Output() : null;
-        wasGranted ||= granted;
-        if (wasGranted) return resolve();
-        this.abort();
-        reject(new Error('The phone is using its audio for something else'));
-      });
-    });
-  }
-
-  write(samples: Float32Array<ArrayBuffer>): void {
-    this.output?.write(samples);
-  }
-
-  queuedMs(): number {
-    return this.output?.queuedMs() ?? 0;
-  }
-
-  end(): void {
-    clock.after(this.queuedMs() + DEVICE_DELAY_MS, () => this.abort());
-  }
-
-  abort(): void {
-    this.output?.close();
-    this.output = null;
-    this.release();
-  }
-}
-
 export const speaker: Speaker = {
-  async open(speakerName): Promise<Playback> {
-    const sound = new Sound({kind: 'listen', title: `${speakerName} is talking`});
+  async open(name): Promise<Playback> {
+    const sound = new Sound({kind: 'listen', title: t`${name} is talking`});
     await sound.ready;
     const decoder = new Decoder();
     const stretcher = new TimeStretcher();
@@ -75,6 +34,7 @@ export const speaker: Speaker = {
           sound.write(stretcher.apply(samples, hurried));
       },
       queuedMs: () => sound.queuedMs(),
+      wasAudible: () => !sound.silenced,
       end() {
         for (const samples of decoder.flush()) sound.write(samples);
         decoder.close();
@@ -89,8 +49,9 @@ export const speaker: Speaker = {
 };
 
 export function playTone(cue: Cue): void {
-  if (gate.silentCues.includes(cue)) return;
-  const sound = new Sound({kind: 'tone', title: TONE_TITLES[cue] ?? ''});
+  if (audioGate.silentCues.includes(cue)) return;
+  const title = i18n._(TONE_TITLES[cue] ?? msg`Radio`);
+  const sound = new Sound({kind: 'tone', title, soundsWhileTalking: cue === 'stalled'});
   sound.ready.then(
     () => {
       sound.write(toneSamples(cue));

@@ -4,6 +4,7 @@ import type {Standing} from '@jobsite/core/protocol';
 import {ManualClock, ScriptedSockets} from '@jobsite/core/radio/testing';
 import type {Point} from '@jobsite/core/rules';
 import type * as Redux from 'src/redux';
+import type {SettingsState} from 'src/redux/settingsSlice';
 import type * as Shift from 'src/shift';
 import type * as Socket from 'src/socket';
 import {aNearbySite, aStanding, aUser} from 'src/testing/records';
@@ -33,8 +34,9 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
   jest.doMock('../clock', () => ({clock}));
   jest.doMock('src/socket/openSocket', () => sockets);
   jest.doMock('src/audio/haptics', () => ({vibrate() {}}));
-  jest.doMock('../os', () => jest.requireActual(`../os/index${suffix}`));
-  jest.doMock('../os/gate', () => jest.requireActual(`../os/gate${suffix}`));
+  for (const twin of ['src/pocket/index', '../audioGate', '../deviceSettings']) {
+    jest.doMock(twin, () => jest.requireActual(twin + suffix));
+  }
 
   const {AppState} = require('react-native');
   const {store, whenRehydrated} = require('src/redux') as typeof Redux;
@@ -65,6 +67,12 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
     gps: require('expo-location').gps as ReturnType<typeof locationStandIn>['gps'],
     tray: require('expo-notifications').tray as ReturnType<typeof notificationsStandIn>['tray'],
 
+    toasts: (): string[] =>
+      require('react-native-simple-toast').show.mock.calls.map(([text]: string[]) => text),
+    notices: (): string[] => phone.tray.shown.map(({content}) => content.title),
+    choose: (settings: Partial<SettingsState>) =>
+      void store.dispatch(require('src/redux/settingsSlice').settingsChanged(settings)),
+    lastCallId: () => idOf(lastCall),
     pass: (ms = 0) => clock.advance(ms),
     bodiesOf: (call: string) => requests.filter(made => made.call === call).map(({body}) => body),
 
@@ -112,7 +120,7 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
         {...call, ...more, speaker: {id: COLLEAGUE_ID, name}, stream},
         {stream, index: 0, packets: levels.map(level => Uint8Array.of(level))},
       );
-      return () => sockets.latest.replay({...call, speaker: null, stream});
+      return () => sockets.latest.replay({...call, speaker: null, stream, endReason: 'released'});
     },
     grantFloor() {
       const {pressId} = sockets.latest.sentOf('key_up').at(-1)!;
@@ -121,6 +129,15 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
         pressId,
         transmissionId: idOf(9),
         recipientCount: 2,
+      });
+    },
+    refuseFloor() {
+      const {pressId} = sockets.latest.sentOf('key_up').at(-1)!;
+      sockets.latest.replay({
+        type: 'floor_busy',
+        pressId,
+        speakerName: 'Dana',
+        transmissionId: idOf(8),
       });
     },
     sentSpeech: () =>

@@ -2,47 +2,90 @@ import type {LocationObject, LocationRegion} from 'expo-location';
 
 import type {Point} from '@jobsite/core/rules';
 
-export function audioApiStandIn() {
+export function audioApiStandIn(now: () => number) {
   const device = {
     permission: 'Granted',
+    /** What the user says when asked. */
+    answer: 'Granted',
     managesSession: true,
-    running: false,
+    contexts: [] as AudioContext[],
+    /** Whether a new context gets a stream. */
+    opensStreams: true,
     recording: false,
     /** The level of each 20 ms of speech that reached the speaker. */
     speech: [] as number[],
     tones: 0,
+    get running() {
+      return device.contexts.some(({state}) => state === 'running');
+    },
+    /** As when Android's audio server restarts. The library sends no event for it. */
+    killStreams() {
+      for (const context of device.contexts) context.loseStream();
+    },
+    /** A 1 kHz tone that peaks at `level`, of 127. */
     hear(level: number, length = 960) {
-      const samples = new Float32Array(length).fill((level + 0.5) / 128);
+      const samples = Float32Array.from(
+        {length},
+        (_, at) => ((level + 0.5) / 128) * Math.sin((2 * Math.PI * at) / 48),
+      );
       if (device.recording) onAudio?.({buffer: {getChannelData: () => samples}});
     },
   };
   let onAudio: ((event: object) => void) | undefined;
   const nothing = () => {};
 
+  /** Its stream is opened once, as it is made, and its time passes only while that runs. */
   class AudioContext {
-    currentTime = 0;
-    resume = async () => void (device.running = true);
-    suspend = async () => void (device.running = false);
-    createBuffer = () => ({
-      duration: 0,
+    state: 'suspended' | 'running' | 'closed' = 'suspended';
+    private hasStream = device.opensStreams;
+    private ranMs = 0;
+    private resumedAt = 0;
+
+    constructor() {
+      device.contexts.push(this);
+    }
+
+    get currentTime() {
+      return (this.ranMs + (this.state === 'running' ? now() - this.resumedAt : 0)) / 1000;
+    }
+
+    loseStream() {
+      this.hasStream = false;
+      if (this.state === 'running') this.become('suspended');
+    }
+
+    async resume() {
+      if (!this.hasStream || this.state === 'closed') throw new Error('Failed to resume');
+      this.become('running');
+    }
+    suspend = async () => this.become('suspended');
+    close = async () => this.become('closed');
+
+    createBuffer = (_channels: number, length: number, sampleRate: number) => ({
+      duration: length / sampleRate,
       samples: new Float32Array(),
       copyToChannel(samples: Float32Array<ArrayBuffer>) {
         this.samples = samples;
       },
     });
     createBufferQueueSource = () => ({
-      ...{
-        connect: nothing,
-        disconnect: nothing,
-        start: nothing,
-        stop: nothing,
-        clearBuffers: nothing,
-      },
-      enqueueBuffer({samples}: {samples: Float32Array}) {
+      connect: nothing,
+      disconnect: nothing,
+      start: nothing,
+      stop: nothing,
+      clearBuffers: nothing,
+      enqueueBuffer: ({samples}: {samples: Float32Array}) => {
+        if (this.state !== 'running') return;
         if (samples.length > 960) device.tones += 1;
         else device.speech.push(Math.round(samples[0]! * 128));
       },
     });
+
+    private become(state: AudioContext['state']) {
+      this.ranMs = this.currentTime * 1000;
+      this.resumedAt = now();
+      this.state = state;
+    }
   }
 
   class AudioRecorder {
@@ -60,7 +103,10 @@ export function audioApiStandIn() {
   const AudioManager = {
     disableSessionManagement: () => (device.managesSession = false),
     checkRecordingPermissions: async () => device.permission,
-    requestRecordingPermissions: async () => device.permission,
+    async requestRecordingPermissions() {
+      if (device.permission === 'Undetermined') device.permission = device.answer;
+      return device.permission;
+    },
   };
   return {device, AudioContext, AudioRecorder, AudioManager};
 }
@@ -80,8 +126,12 @@ export function locationStandIn(now: () => number) {
         coords: {latitude: gps.at.lat, longitude: gps.at.lng, accuracy: 5},
         timestamp: now(),
       }) as LocationObject,
+    /** With none pending, Expo closes an Android app that has no screen. */
+    pendingTasks: 0,
     runTask(name: string, data?: unknown) {
-      if (gps.registered.has(name)) void tasks.get(name)!({data, error: null});
+      if (!gps.registered.has(name)) return;
+      gps.pendingTasks += 1;
+      void tasks.get(name)!({data, error: null}).then(() => (gps.pendingTasks -= 1));
     },
   };
   const answer = (granted: boolean) => ({
@@ -124,6 +174,7 @@ export function notificationsStandIn() {
   let onTap: (response: object) => void;
   const tray = {
     shown: [] as Notice[],
+    postings: 0,
     tap: (request: Notice) => onTap({notification: {request}}),
   };
   const dismiss = (id: string) => {
@@ -137,7 +188,9 @@ export function notificationsStandIn() {
     async scheduleNotificationAsync(notice: Notice) {
       dismiss(notice.identifier);
       tray.shown.push(notice);
+      tray.postings += 1;
     },
+    getPresentedNotificationsAsync: async () => tray.shown.map(request => ({request})),
     dismissNotificationAsync: async (id: string) => dismiss(id),
     dismissAllNotificationsAsync: async () => void (tray.shown = []),
     addNotificationResponseReceivedListener: (listener: typeof onTap) => (onTap = listener),

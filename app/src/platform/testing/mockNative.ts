@@ -5,7 +5,9 @@ jest.mock(
 );
 jest.mock('../../../modules/store-kit', () => new (require('./standIns').StoreKitStandIn)());
 jest.mock('../../../modules/opus-codec', () => new (require('./standIns').OpusStandIn)());
-jest.mock('react-native-audio-api', () => require('./libraryStandIns').audioApiStandIn());
+jest.mock('react-native-audio-api', () =>
+  require('./libraryStandIns').audioApiStandIn(() => require('../clock').clock.now()),
+);
 jest.mock('expo-notifications', () => require('./libraryStandIns').notificationsStandIn());
 jest.mock('expo-location', () =>
   require('./libraryStandIns').locationStandIn(() => require('../clock').clock.now()),

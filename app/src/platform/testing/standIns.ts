@@ -5,6 +5,9 @@
 import type {ChannelState} from '../../../modules/push-to-talk';
 import type {SignedTransaction} from '../../../modules/store-kit';
 
+const now = (): number => require('../clock').clock.now();
+const appIsOpen = () => require('react-native').AppState.currentState === 'active';
+
 class Events {
   private readonly listeners = new Map<string, Set<(event: never) => void>>();
 
@@ -27,13 +30,24 @@ export class PushToTalkStandIn extends Events {
     audioActive: false,
     token: '',
     pushCount: 0,
+    pushedId: '',
   };
   name: string | null = null;
   lockScreen: string | null = null;
   connected: boolean | null = null;
   joins = 0;
   inPhoneCall = false;
+  allowsOwnSession = true;
+  ownSession = false;
+  category: 'playAndRecord' | 'playback' = 'playAndRecord';
+  userOccupied = false;
+  mediaKeysTaken = true;
+  level = 0.5;
   private announced = false;
+
+  volume = () => this.level;
+  isUserOccupied = () => this.userOccupied;
+  takeMediaKeys = async (taken: boolean) => void (this.mediaKeysTaken = taken);
 
   /** Delegate calls come later than the request that caused them, and in order. */
   change(changes: Partial<ChannelState>) {
@@ -57,10 +71,11 @@ export class PushToTalkStandIn extends Events {
     this.change({joined: false, leftByUser, transmitting: 'no', audioActive: false, token: ''});
   }
 
-  async beginTransmitting(transmitting: 'app' | 'system' = 'app') {
+  async beginTransmitting(transmitting: ChannelState['transmitting'] = 'app') {
     if (this.inPhoneCall || this.lockScreen !== null || !this.state.joined) {
       return void Promise.resolve().then(() => this.emit('onRefused', {request: 'transmit'}));
     }
+    this.category = 'playAndRecord';
     this.change({transmitting});
     this.change({audioActive: true});
   }
@@ -78,45 +93,83 @@ export class PushToTalkStandIn extends Events {
   async setSpeaker(name: string | null) {
     if (this.state.transmitting !== 'no') throw new Error('Half duplex');
     this.lockScreen = name;
-    this.change({audioActive: name !== null && !this.inPhoneCall});
+    // In the background, a speaker with no push behind it is accepted and never activated.
+    const mayActivate = this.state.audioActive || appIsOpen();
+    this.change({audioActive: name !== null && mayActivate && !this.inPhoneCall});
+  }
+
+  async startOwnSession(records: boolean) {
+    if (this.inPhoneCall || !this.allowsOwnSession || (records && !appIsOpen())) {
+      throw new Error('Session activation failed');
+    }
+    this.category = records ? 'playAndRecord' : 'playback';
+    this.ownSession = true;
+  }
+
+  async endOwnSession(deactivates: boolean) {
+    this.category = 'playAndRecord';
+    const busy = require('react-native-audio-api').device.running;
+    if (deactivates && busy) throw new Error('The session is busy');
+    this.ownSession = false;
   }
 
   async setConnected(connected: boolean) {
     this.connected = connected;
   }
 
-  push(speakerName: string) {
-    void this.stopTransmitting();
-    this.change({pushCount: this.state.pushCount + 1});
-    void this.setSpeaker(`${speakerName} is talking`);
+  push(speakerName: string, pushedId = '') {
+    this.change({pushCount: this.state.pushCount + 1, pushedId});
+    this.change({transmitting: 'no'});
+    this.lockScreen = speakerName;
+    this.change({audioActive: !this.inPhoneCall});
   }
 
   phoneCall(inPhoneCall: boolean) {
     this.inPhoneCall = inPhoneCall;
+    if (!inPhoneCall) return;
     void this.stopTransmitting();
     this.change({audioActive: false});
+    this.emit('onInterrupted');
   }
 }
 
 export class RadioServiceStandIn extends Events {
   running: 'shift' | 'location' | null = null;
   notice: string[] = [];
+  /** The notification's actions, by label. */
+  buttons: Record<string, string> = {};
   hasFocus = false;
-  onHeadset = false;
   inPhoneCall = false;
+  level = 0.5;
+  batteryLimited = true;
   keyActions: string[] = [];
+  mediaKeysTaken = false;
+  /** How long the Bluetooth headset's microphone takes to connect. Null with no headset. */
+  headsetDelayMs: number | null = null;
+  /** When the route that was asked for comes up. */
+  routeAt: number | null = null;
 
-  start = jest.fn(async (onShift: boolean, ...notice: string[]) => {
+  start = jest.fn(async (onShift: boolean) => {
     this.running = onShift ? 'shift' : 'location';
-    this.notice = notice;
   });
-  show = async (...notice: string[]) => void (this.notice = notice);
+  show = async (title: string, text: string, actions: string[], labels: string[]) => {
+    this.notice = [title, text];
+    this.buttons = Object.fromEntries(labels.map((label, at) => [label, actions[at]!]));
+  };
   stop = async () => void (this.running = null);
   takeFocus = () => (this.hasFocus = !this.inPhoneCall);
   dropFocus = () => void (this.hasFocus = false);
-  routeToHeadset = (on: boolean) => void (this.onHeadset = on);
+  volume = () => this.level;
+  routeToHeadset = () => {
+    if (this.headsetDelayMs !== null) this.routeAt = now() + this.headsetDelayMs;
+    return this.routeAt !== null;
+  };
+  isOnHeadset = () => this.routeAt !== null && now() >= this.routeAt;
+  leaveHeadset = () => void (this.routeAt = null);
+  takeMediaKeys = async (taken: boolean) => void (this.mediaKeysTaken = taken);
   listenForKeys = async (actions: string[]) => void (this.keyActions = actions);
-  askToIgnoreBatteryLimits = jest.fn(async () => {});
+  isBatteryLimited = () => this.batteryLimited;
+  askToLiftBatteryLimit = jest.fn(async () => {});
   setTimer = jest.fn();
 }
 
@@ -138,7 +191,7 @@ export class StoreKitStandIn extends Events {
   };
 }
 
-/** A packet is one byte: the level of its 20 ms of sound, from 0 to 127. A 255 is damage. */
+/** A packet is one byte: the peak of its 20 ms of sound, from 0 to 127. A 255 is damage. */
 export class OpusStandIn {
   readonly open = new Map<number, {encodes: boolean; outputs: Uint8Array[]}>();
   private lastId = 0;
@@ -152,7 +205,8 @@ export class OpusStandIn {
     const {encodes, outputs} = this.open.get(id)!;
     if (encodes ? input.length !== 1920 : input[0] === 255) throw new Error('Bad input');
     const sound = () => new Uint8Array(new Int16Array(960).fill(input[0]! << 8).buffer);
-    outputs.push(encodes ? Uint8Array.of(input[1]!) : sound());
+    const peak = () => Uint8Array.of(Math.max(...new Int16Array(input.buffer)) >> 8);
+    outputs.push(encodes ? peak() : sound());
   }
 
   private keep(encodes: boolean) {

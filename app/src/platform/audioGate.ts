@@ -1,4 +1,4 @@
 import {channel} from './ios/channel';
 import type {AudioGate} from './types';
 
-export const gate: AudioGate = channel;
+export const audioGate: AudioGate = channel;

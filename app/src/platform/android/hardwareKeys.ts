@@ -1,4 +1,7 @@
-import type {KeyBroadcast} from '../../../../modules/radio-service';
+import type {Cancel} from '@jobsite/core/radio';
+import {warn} from 'src/helpers/warn';
+
+import RadioService, {type KeyBroadcast} from '../../../modules/radio-service';
 
 export type KeyMotion = 'down' | 'up';
 type Reader = (broadcast: KeyBroadcast) => KeyMotion | undefined;
@@ -24,6 +27,16 @@ const READERS: Record<string, Reader> = {
     knoxKeyCode === KNOX_TALK_KEY ? KNOX_MOTIONS[knoxReportType] : undefined,
 };
 
-export const KEY_ACTIONS = Object.keys(READERS);
-
 export const motionOf: Reader = broadcast => READERS[broadcast.action]?.(broadcast);
+
+export function onHardwareKey(listener: (motion: KeyMotion) => void): Cancel {
+  const subscription = RadioService.addListener('onKey', broadcast => {
+    const motion = motionOf(broadcast);
+    if (motion) listener(motion);
+  });
+  RadioService.listenForKeys(Object.keys(READERS)).catch(warn);
+  return () => {
+    RadioService.listenForKeys([]).catch(warn);
+    subscription.remove();
+  };
+}

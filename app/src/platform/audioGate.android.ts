@@ -1,0 +1,4 @@
+import {focusGate} from './android/focusGate';
+import type {AudioGate} from './types';
+
+export const audioGate: AudioGate = focusGate;

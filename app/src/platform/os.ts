@@ -1,0 +1,1 @@
+export {pocket as os} from 'src/pocket';

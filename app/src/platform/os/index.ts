@@ -1,1 +1,0 @@
-export {os} from './ios';

@@ -1,0 +1,1 @@
+export {pocket} from './android';
