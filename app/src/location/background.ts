@@ -13,7 +13,7 @@ import {selectStanding} from 'src/redux/standingSlice';
 import {radio} from 'src/socket';
 import {whenOnline} from 'src/socket/whenOnline';
 
-import {GPS_OPTIONS, toFix} from './gps';
+import {GPS_OPTIONS, toFixes} from './gps';
 import {reporter, whenDelivered} from './reporting';
 import {selectCanJoin, selectTracksInPocket, selectUsesGps} from './tracking';
 import {APPROACH_LIMIT_MS, approachIsOver, needsNewRings, regionsOf} from './wakeRings';
@@ -39,8 +39,9 @@ TaskManager.defineTask<{locations: Location.LocationObject[]}>(
   async ({data, error}) => {
     if (error) return;
     await started;
-    for (const location of data.locations)
-      if (selectUsesGps(store.getState())) reporter.offer(toFix(location));
+    for (const fix of toFixes(data.locations)) {
+      if (selectUsesGps(store.getState())) reporter.offer(fix);
+    }
     await finishTask();
   },
 );
@@ -56,11 +57,38 @@ TaskManager.defineTask(RINGS_TASK, async ({error}) => {
   await finishTask();
 });
 
-/** The OS may end the app with its task, and the news of a join comes over the socket. */
+let approachHeld = false;
+
+/**
+ * Two seconds after its last task, Expo closes an Android app that has no screen. So one task stays
+ * pending through an approach, whose fixes may be further apart than that.
+ */
 async function finishTask(): Promise<void> {
+  await deliverAndSave();
+  if (approachHeld || !isApproaching()) return;
+  approachHeld = true;
+  await whenApproachEnds();
+  approachHeld = false;
+  await deliverAndSave();
+}
+
+/** The OS may end the app at any time, and the news of a join comes over the socket. */
+async function deliverAndSave(): Promise<void> {
   await whenDelivered();
   await new Promise<void>(resolve => whenOnline(LINK_WAIT_MS, resolve));
   await persistor.flush();
+}
+
+const isApproaching = (): boolean => store.getState().location.approach !== null;
+
+function whenApproachEnds(): Promise<void> {
+  return new Promise(resolve => {
+    const unsubscribe = store.subscribe(() => {
+      if (isApproaching()) return;
+      unsubscribe();
+      resolve();
+    });
+  });
 }
 
 const selectWatchesRings = (state: RootState): boolean =>
