@@ -1,4 +1,4 @@
-import {type ClientOptions, WebSocket} from 'ws';
+import {WebSocket} from 'ws';
 
 import {
   type Clock,
@@ -31,13 +31,11 @@ export function startNodeRadio(
   serverUrl: string,
   credentials: Credentials,
   audio: Partial<RadioAudio> = {},
-  socketOptions: ClientOptions = {},
 ): RadioClient {
   const radio = new RadioClient({
     server: {
       openSocket: (path, token) =>
         new WebSocket(new URL(path, serverUrl.replace(/^http/, 'ws')), {
-          ...socketOptions,
           headers: {authorization: `Bearer ${token}`},
           // A `close` follows every error, and the client acts on that.
         }).on('error', ignore),
