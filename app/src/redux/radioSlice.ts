@@ -1,4 +1,4 @@
-import {type PayloadAction, createSlice} from '@reduxjs/toolkit';
+import {type PayloadAction, createSelector, createSlice} from '@reduxjs/toolkit';
 
 import {
   type Caller,
@@ -41,3 +41,14 @@ export const selectLastCallerId = (state: RootState): string | null =>
   state.radio.lastCaller?.speaker.id ?? null;
 export const selectSignalIsWeak = ({radio}: RootState): boolean =>
   radio.link === 'online' && (radio.signal === 'weak' || radio.signal === 'stalled');
+
+export const selectUnseenMissed = createSelector(selectMissed, missed =>
+  missed.filter(({seen}) => !seen),
+);
+
+/** Whether this phone has a transmission's audio, or can still get it. */
+export function selectCanPlay(state: RootState, id: string, now: number): boolean {
+  if (selectRecent(state).some(({transmissionId}) => transmissionId === id)) return true;
+  const missed = selectMissed(state).find(({transmissionId}) => transmissionId === id);
+  return selectIsOnline(state) && now < (missed?.playableUntil ?? 0);
+}

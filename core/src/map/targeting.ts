@@ -1,6 +1,5 @@
-import type {SiteMap, Target} from '../protocol';
+import type {Member, SiteMap, Target} from '../protocol';
 import {type MapSite, audienceOf} from '../rules';
-import {firstName} from './roster';
 
 /** A group or an Off Site. Its name is kept, to be shown even after it is deleted. */
 export interface Chosen {
@@ -11,7 +10,7 @@ export interface Chosen {
 
 /** Whom the user has picked. Only the user changes it, so it never widens by itself. */
 export interface Aim {
-  /** Names by user id, kept for those who then leave. */
+  /** Names by user id, kept for those who then leave. Empty once the job may not name them. */
   selection: Record<string, string>;
   chosen: Chosen | null;
 }
@@ -30,26 +29,19 @@ export function targetOf({selection, chosen}: Aim): Target {
   return {targetKind: 'selection', targetSiteId: chosen.id};
 }
 
+export type Named = Pick<Member, 'userId' | 'displayName'>;
+
 export interface Audience {
   target: Target;
-  /** "Everyone", a group's or an Off Site's name, or the selected people's. */
-  name: string;
+  /** The group's or the Off Site's name, when the target is one. */
+  chosenName: string | null;
+  /** The selected people who can hear, and those who cannot. */
+  selected: Named[];
+  leftOut: Named[];
   count: number;
   mutedCount: number;
-  /** Selected, but gone or off the channel. */
-  absentCount: number;
-  /** The chosen group or Off Site is deleted, or belongs to another map. */
+  /** The chosen group or Off Site is deleted. */
   lost: boolean;
-}
-
-/** Past this, two names say less than the count does. */
-const MOST_NAMED = 9;
-
-function listOfNames(names: string[]): string {
-  if (names.length === 1) return names[0]!;
-  if (names.length > MOST_NAMED) return 'Selection';
-  const [first, second] = names.slice(0, 2).map(firstName);
-  return names.length === 2 ? `${first} and ${second}` : `${first}, ${second} +${names.length - 2}`;
 }
 
 /** Who would hear a press now, by the same rule that the server applies. */
@@ -58,16 +50,26 @@ export function audienceFor(aim: Aim, map: SiteMap, speakerId: string, from: Map
   const target = targetOf(aim);
   const group = map.groups.find(({id}) => id === target.groupId);
   const {recipients, mutedCount} = audienceOf({speakerId, from, target, group}, map.members);
-  const audience = {target, count: recipients.length, mutedCount, absentCount: 0, lost: false};
+  const count = recipients.length;
+  const audience = {
+    target,
+    chosenName: null,
+    selected: [],
+    leftOut: [],
+    count,
+    mutedCount,
+    lost: false,
+  };
 
-  const selected = Object.values(selection);
-  if (selected.length > 0) {
-    const names = recipients.length > 0 ? recipients.map(each => each.displayName) : selected;
-    const absentCount = selected.length - recipients.length - mutedCount;
-    return {...audience, name: listOfNames(names), absentCount};
+  if (target.recipientIds) {
+    const hearingIds = new Set(recipients.map(({userId}) => userId));
+    const leftOut = target.recipientIds
+      .filter(userId => !hearingIds.has(userId))
+      .map(userId => ({userId, displayName: selection[userId]!}));
+    return {...audience, selected: recipients, leftOut};
   }
-  if (!chosen) return {...audience, name: 'Everyone'};
+  if (!chosen) return audience;
   const current =
     group ?? map.sites.find(({id, status}) => id === chosen.id && status !== 'archived');
-  return {...audience, name: (current ?? chosen).name, lost: !current};
+  return {...audience, chosenName: (current ?? chosen).name, lost: !current};
 }

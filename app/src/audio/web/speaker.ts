@@ -1,3 +1,5 @@
+import {t} from '@lingui/core/macro';
+
 import {PACKET_MS} from '@jobsite/core/protocol';
 import {type Playback, SAMPLE_RATE, type Speaker, TimeStretcher} from '@jobsite/core/radio';
 import {showToast} from 'src/components/indicators/toast';
@@ -11,6 +13,7 @@ const UNLOCK_WAIT_MS = 1500;
 /** Longer than anything that the jitter buffer leaves queued. */
 const DRAIN_MS = 1000;
 
+const isRunning = (): boolean => audioContext().state === 'running';
 const currentSample = (): number => Math.round(audioContext().currentTime * SAMPLE_RATE);
 
 /** Decodes one call, and starts each packet on the sample after the last one's end. */
@@ -22,6 +25,8 @@ class BrowserPlayback implements Playback {
   private decoder = this.createDecoder();
   private packetCount = 0;
   private nextSample = 0;
+  private decodedCount = 0;
+  private wasSuspended = false;
 
   constructor() {
     this.output.connect(audioContext().destination);
@@ -31,14 +36,20 @@ class BrowserPlayback implements Playback {
     // A damaged packet closes a decoder, and should cost that packet, not the rest of the call.
     if (this.decoder.state === 'closed') this.decoder = this.createDecoder();
     this.inDecoder.push(hurried);
+    this.wasSuspended ||= !isRunning();
     const timestamp = this.packetCount++ * PACKET_MS * 1000;
     this.decoder.decode(new EncodedAudioChunk({type: 'key', timestamp, data: packet}));
   }
 
   queuedMs(): number {
-    if (audioContext().state !== 'running') return 0;
+    if (!isRunning()) return 0;
     const scheduled = Math.max(0, this.nextSample - currentSample() - LEAD_SAMPLES);
     return (scheduled / SAMPLE_RATE) * 1000 + this.inDecoder.length * PACKET_MS;
+  }
+
+  /** A page is not told the volume, so only a suspended context or undecodable audio counts. */
+  wasAudible(): boolean {
+    return !this.wasSuspended && isRunning() && this.decodedCount + this.inDecoder.length > 0;
   }
 
   end(): void {
@@ -63,6 +74,7 @@ class BrowserPlayback implements Playback {
     const whole = new Float32Array(decoded.numberOfFrames);
     decoded.copyTo(whole, {planeIndex: 0, format: 'f32-planar'});
     decoded.close();
+    this.decodedCount++;
     const samples = this.stretcher.apply(whole, this.inDecoder.shift() ?? false);
 
     const nowSample = currentSample();
@@ -75,12 +87,11 @@ class BrowserPlayback implements Playback {
 export const speaker: Speaker = {
   async open(speakerName) {
     const context = audioContext();
-    const isRunning = (): boolean => context.state === 'running';
     if (!isRunning()) {
       await Promise.race([context.resume(), new Promise(done => setTimeout(done, UNLOCK_WAIT_MS))]);
     }
     if (isRunning()) return new BrowserPlayback();
-    showToast(`Your browser kept ${speakerName}'s call silent. Tap "Say again" to turn sound on.`);
+    showToast(t`Your browser kept a call from ${speakerName} silent. Tap Play to turn sound on.`);
     throw new Error('The browser allows no sound until the page is touched');
   },
 };

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {useAppSelector} from 'src/redux';
@@ -7,5 +8,5 @@ import Banner from './Banner';
 
 export default function ReconnectingBanner(): ReactElement | null {
   const reconnecting = useAppSelector(state => selectLink(state) === 'reconnecting');
-  return reconnecting ? <Banner message="Reconnecting. This may be out of date." /> : null;
+  return reconnecting ? <Banner message={t`Reconnecting. This may be out of date.`} /> : null;
 }

@@ -3,6 +3,7 @@ import {type ReactElement, type ReactNode, use} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import RadioBar from 'src/components/calls/RadioBar';
 import {COLORS, SIZES, SPACING} from 'src/constants';
 
 interface Props {
@@ -37,6 +38,8 @@ export default function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
+        {/* Above the footer, so that no button moves under a finger when someone calls. */}
+        <RadioBar />
         {footer ? <View style={styles.footer}>{footer}</View> : null}
       </View>
     </KeyboardAvoidingView>

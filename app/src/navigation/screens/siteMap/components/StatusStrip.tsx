@@ -1,34 +1,77 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
+import {firstName} from '@jobsite/core/map';
 import {Banner} from 'src/components';
+import MissedCallBanner from 'src/components/calls/MissedCallBanner';
+import TalkerLine from 'src/components/calls/TalkerLine';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
 import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
 import {COLORS} from 'src/constants';
-import {useAppSelector} from 'src/redux';
-import {selectLink} from 'src/redux/radioSlice';
+import {useSheetHost} from 'src/contexts/SheetHost';
+import {useConversation} from 'src/hooks/calls/useConversation';
+import {type RootState, useAppSelector} from 'src/redux';
+import {selectIsOnline, selectLink} from 'src/redux/radioSlice';
+import {selectStanding} from 'src/redux/standingSlice';
 
-import type {Scene} from '../types';
-import TalkerLine from './TalkerLine';
+import {useScene} from '../contexts';
+import {useAimAt} from '../hooks/useAimAt';
+import {useNearbySpot} from '../hooks/useNearbySpot';
+import CallsSheet from './sheets/CallsSheet';
+
+/** Whether the standing line has nothing to say but "On the channel". */
+function selectAllIsWell(state: RootState): boolean {
+  const standing = selectStanding(state);
+  return (
+    selectIsOnline(state) &&
+    standing?.status === 'on_channel' &&
+    !standing.exitPending &&
+    !standing.muted
+  );
+}
+
+/** It lies over the standing line so that the map does not jump, unless that line has news. */
+function MapTalkerLine(): ReactElement | null {
+  const conversation = useConversation();
+  const spot = useNearbySpot(conversation?.shown.speaker.id);
+  const mayCover = useAppSelector(selectAllIsWell);
+  const aimAt = useAimAt();
+  if (!conversation) return null;
+
+  const caller = conversation.caller?.speaker;
+  const name = firstName(caller?.name ?? '');
+  const replyLabel = caller?.id === conversation.shown.speaker.id ? t`Reply` : t`Reply to ${name}`;
+  return (
+    <View style={mayCover && StyleSheet.absoluteFill}>
+      <TalkerLine
+        conversation={conversation}
+        spot={spot}
+        replyLabel={caller && replyLabel}
+        onPress={caller && (() => aimAt([{userId: caller.id, displayName: caller.name}]))}
+      />
+    </View>
+  );
+}
 
 /** Under the title: where the user stands or who is talking, and what needs attention. */
-export default function StatusStrip({
-  site,
-  map,
-  error,
-}: Scene & {error: string | null}): ReactElement {
+export default function StatusStrip({error}: {error: string | null}): ReactElement {
+  const {site, map} = useScene();
+  const {present, dismiss} = useSheetHost();
+  const aimAt = useAimAt();
   const reconnecting = useAppSelector(selectLink) === 'reconnecting';
   const short = map.sites.find(({outOfTokens, status}) => outOfTokens && status === 'live');
   return (
     <View style={styles.strip}>
       <View>
         <StandingLine siteId={site.id} />
-        <TalkerLine />
+        <MapTalkerLine />
       </View>
+      <MissedCallBanner onReply={aimAt} onOpen={() => present(<CallsSheet onClose={dismiss} />)} />
       {!reconnecting && (
         <>
-          {error && <Banner message={`The map may be out of date. ${error}`} />}
+          {error && <Banner message={t`The map may be out of date. ${error}`} />}
           <OutOfTokensBanner site={short ?? site} />
           <LocationBanner />
         </>

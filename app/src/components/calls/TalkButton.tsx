@@ -2,9 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {type StyleProp, StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {SPACING} from 'src/constants';
-
-import {talkButtonProps} from '../helpers/talkInput';
-import type {TalkControl} from '../hooks/useTalk';
+import {talkButtonProps} from 'src/hooks/calls/talkInput';
+import type {TalkControl} from 'src/hooks/calls/useTalkButtons';
 
 interface Props {
   control: TalkControl;

@@ -1,8 +1,9 @@
-import type {MouseEvent} from 'react';
+import {t} from '@lingui/core/macro';
+import type {MouseEvent, TouchEvent} from 'react';
 import type {ViewProps} from 'react-native';
 
 import type {Cancel} from '@jobsite/core/radio';
-import {showToast} from 'src/components';
+import {showToast} from 'src/components/indicators/toast';
 
 /** The space bar talks, except in a text field or a sheet. Enter still works every button. */
 export function onTalkKey(onDown: () => void, onUp: () => void): Cancel {
@@ -35,6 +36,8 @@ export function onAttentionLost(listener: () => void): Cancel {
 export const talkButtonProps = (onActivate: () => void): ViewProps =>
   ({
     onContextMenu: (event: MouseEvent) => event.preventDefault(),
+    // The click that follows a touch would land on a sheet that the press opened, and close it.
+    onTouchEnd: (event: TouchEvent) => event.preventDefault(),
     // A click with no pointer comes from the Enter key or a screen reader.
     onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
     style: {touchAction: 'none', userSelect: 'none', cursor: 'pointer'},
@@ -42,5 +45,5 @@ export const talkButtonProps = (onActivate: () => void): ViewProps =>
 
 /** A page cannot open the browser's settings, only say where they are. */
 export async function openMicrophoneSettings(): Promise<void> {
-  showToast('Allow the microphone for this page, from the icon beside the address bar.');
+  showToast(t`Allow the microphone for this page, from the icon beside the address bar.`);
 }

@@ -1,0 +1,49 @@
+import {t} from '@lingui/core/macro';
+
+import type {TargetKind} from '@jobsite/core/protocol';
+import type {MissedTransmission, Talker} from '@jobsite/core/radio';
+import {clockTime, describeAge} from 'src/helpers/time';
+
+/** Short facts side by side, without those that do not apply. */
+export const listFacts = (...facts: (string | false | null | undefined)[]): string =>
+  facts.filter(Boolean).join(' · ');
+
+export const nameOrUnknown = (name: string | null | undefined): string =>
+  name || t`Someone who left`;
+
+export function describeAddressee(targetKind: TargetKind): string {
+  switch (targetKind) {
+    case 'user':
+      return t`To you alone`;
+    case 'selection':
+      return t`To you and others`;
+    case 'group':
+      return t`To your group`;
+    case 'all':
+      return t`To everyone`;
+  }
+}
+
+/** `source` is null once they have finished. */
+export function describeTalker(name: string, source: Talker['source'] | null): string {
+  if (source === null) return t`${name} called`;
+  if (source === 'catch_up') return t`${name}, a moment ago`;
+  return source === 'replay' ? t`Replay of ${name}` : t`${name} is talking`;
+}
+
+export function describeMissed(missed: MissedTransmission, now: number): string {
+  const name = nameOrUnknown(missed.speaker?.name);
+  const age = describeAge(now - missed.startedAt);
+  if (missed.targetKind === 'all') return t`${name} called everyone ${age}`;
+  if (missed.targetKind === 'group') return t`${name} called your group ${age}`;
+  return t`${name} called you ${age}`;
+}
+
+/** For a notification, where an age would go stale. */
+export function describeMissedAt(missed: MissedTransmission): string {
+  const name = nameOrUnknown(missed.speaker?.name);
+  const time = clockTime(new Date(missed.startedAt).toISOString());
+  if (missed.targetKind === 'all') return t`${name} called everyone at ${time}`;
+  if (missed.targetKind === 'group') return t`${name} called your group at ${time}`;
+  return t`${name} called you at ${time}`;
+}
