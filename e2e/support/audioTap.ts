@@ -16,8 +16,13 @@ export interface Tapped {
   /** A checksum of each Opus packet. */
   encoded: number[];
   decoded: number[];
+  /** The `toneMark` of each tone that the page sounded. */
+  tones: number[];
   openMicrophones: number;
 }
+
+export const toneMark = (samples: Float32Array) =>
+  samples.length * 1e4 + Math.round(samples[500]! * 1e3);
 
 declare const MediaStreamTrackProcessor: new (init: {
   track: MediaStreamTrack;
@@ -27,15 +32,16 @@ declare const MediaStreamTrackProcessor: new (init: {
 export type TappedWindow = typeof window & {tapped(): Tapped};
 
 /** Runs in the page before the app, and listens in on the browser's own audio interfaces. */
-function installTap(levelMs: number) {
+function installTap(levelMs: number, markOf: typeof toneMark) {
   const mouth: Trace = {levels: [], times: []};
   const ear: Trace = {levels: [], times: []};
   const encoded: number[] = [];
   const decoded: number[] = [];
+  const tones: number[] = [];
   const microphones: MediaStreamTrack[] = [];
   (window as TappedWindow).tapped = () => {
     const openMicrophones = microphones.filter(track => track.readyState === 'live').length;
-    return {mouth, ear, encoded, decoded, openMicrophones};
+    return {mouth, ear, encoded, decoded, tones, openMicrophones};
   };
 
   /** `inAirMs` is how long after a chunk arrives its first sample is, or was, in the air. */
@@ -78,7 +84,9 @@ function installTap(levelMs: number) {
   Object.assign(AudioNode.prototype, {
     connect(this: AudioNode, to: AudioNode) {
       // A tone is a buffer joined straight to the loudspeaker.
-      if (to instanceof AudioDestinationNode && !(this instanceof AudioBufferSourceNode)) {
+      if (to instanceof AudioDestinationNode && this instanceof AudioBufferSourceNode) {
+        tones.push(markOf(this.buffer!.getChannelData(0)));
+      } else if (to instanceof AudioDestinationNode) {
         const context = this.context as AudioContext;
         if (!loudspeaker) {
           loudspeaker = new MediaStreamAudioDestinationNode(context, {channelCount: 1});
@@ -116,6 +124,6 @@ function installTap(levelMs: number) {
 /** Call before the page loads. The function that it returns reads all that has been tapped. */
 export async function tapAudio(page: Page): Promise<() => Promise<Tapped>> {
   // tsx wraps named functions in `__name`, which the page does not have.
-  await page.addInitScript(`{const __name = it => it; (${installTap})(${LEVEL_MS});}`);
+  await page.addInitScript(`{const __name = it => it; (${installTap})(${LEVEL_MS}, ${toneMark});}`);
   return () => page.evaluate(() => (window as TappedWindow).tapped());
 }

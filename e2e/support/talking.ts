@@ -1,9 +1,11 @@
 import {type Page, expect} from '@playwright/test';
 
 import {AUDIO_FRAME, PACKET_MS} from '@jobsite/core/protocol';
+import type {Cue} from '@jobsite/core/radio';
 
+import {toneSamples} from '../../app/src/audio/tones';
 import type {AppOptions} from './app';
-import {type Tapped, type TappedWindow, tapAudio} from './audioTap';
+import {type Tapped, type TappedWindow, tapAudio, toneMark} from './audioTap';
 
 export interface RadioPage {
   page: Page;
@@ -11,6 +13,9 @@ export interface RadioPage {
   /** How many audio messages the server has sent to this page. */
   audioMessages(): number;
 }
+
+/** The notice after a transmission that went out whole, whoever heard it. */
+export const CALL_OVER = /Waiting to be heard|Heard by|heard? that/;
 
 export const talkButton = (page: Page) => page.getByTestId('talk');
 export const pinOf = (page: Page, name: string) =>
@@ -27,6 +32,7 @@ export async function openRadio<Options extends AppOptions>(
     ...options,
     async prepare(page: Page) {
       tapped = await tapAudio(page);
+      await options.prepare?.(page);
       page.on('websocket', socket =>
         socket.on('framereceived', ({payload}) => {
           if (typeof payload !== 'string' && payload[0] === AUDIO_FRAME) audioMessages++;
@@ -58,10 +64,14 @@ export async function speakFor({page}: RadioPage, ms: number) {
   );
 }
 
+export async function expectTone({tapped}: RadioPage, cue: Cue) {
+  await expect.poll(async () => (await tapped()).tones, cue).toContain(toneMark(toneSamples(cue)));
+}
+
 /** Lets go, and waits until the listener has played every packet that the speaker made. */
 export async function releaseAndHear(speaker: RadioPage, listener: RadioPage) {
   await speaker.page.mouse.up();
-  await expect(speaker.page.getByText(/Reached \d/)).toBeVisible({timeout: 30_000});
+  await expect(speaker.page.getByText(CALL_OVER)).toBeVisible({timeout: 30_000});
   const {encoded} = await speaker.tapped();
   await expect
     .poll(async () => (await listener.tapped()).decoded.slice(-encoded.length), {timeout: 30_000})

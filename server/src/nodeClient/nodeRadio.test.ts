@@ -1,5 +1,6 @@
 import {describe, expect, onTestFinished, test} from 'vitest';
 
+import {FakeAudio, numberedPacket, numbers} from '@jobsite/core/radio/testing';
 import {offsetM} from '@jobsite/core/rules';
 
 import {startNodeRadio, untilState} from '.';
@@ -26,13 +27,43 @@ async function workerOnBadLink(tape?: Uint8Array[]) {
 }
 
 describe('the radio client, against the real server', () => {
-  test('is heard from its first packet to its last, and told how many it reached', async () => {
+  test('is heard from its first packet to its last, and counts only a receipt as heard', async () => {
     const tape = speech(25);
     const {foreman, site, radio} = await workerOnBadLink(tape);
     radio.press(site.id, only(foreman));
-    const {talk} = await untilState(radio, ({talk}) => talk.phase === 'idle' && !!talk.outcome);
-    expect(talk).toMatchObject({outcome: {kind: 'sent', reason: 'released', reachedCount: 1}});
+    const {deliveries} = await untilState(radio, ({deliveries}) => deliveries.length > 0);
     expect(hex(await foreman.heard())).toEqual(hex(tape));
+    expect(deliveries).toMatchObject([{cutOff: null, heardCount: 0, recipientCount: 1}]);
+    foreman.phone.send({type: 'heard', transmissionId: deliveries[0]!.transmissionId!});
+    await expect.poll(() => radio.state.deliveries).toMatchObject([{heardCount: 1}]);
+  });
+
+  test('is stopped at 60 seconds, with one row in the log', async () => {
+    const server = await testServer();
+    const {foreman, site} = await server.jobsite.open({crew: 1});
+    const audio = new FakeAudio();
+    const radio = startNodeRadio(server.url, credentialsOf(foreman), {
+      microphone: audio.microphone,
+    });
+    onTestFinished(() => radio.stop());
+    await untilState(radio, ({link}) => link === 'online');
+    radio.press(site.id, EVERYONE);
+    for (const number of numbers(0, 3050)) audio.capture.speak(numberedPacket(number));
+    await expect.poll(() => radio.state.deliveries).toMatchObject([{cutOff: 'time_limit'}]);
+    expect(audio.microphoneIsOpen).toBe(false);
+    await expect.poll(() => foreman.log(site)).toMatchObject([{endReason: 'time_limit'}]);
+  });
+
+  test('delivers every word across a change of network, in place of its own stranded call', async () => {
+    const tape = speech(60);
+    const {foreman, site, proxy, radio} = await workerOnBadLink(tape);
+    radio.press(site.id, EVERYONE);
+    await until(() => foreman.phone.heard.length >= 10);
+    proxy.silence();
+    radio.onNetworkChange();
+    const {deliveries} = await untilState(radio, ({deliveries}) => deliveries.length > 0);
+    expect(deliveries).toMatchObject([{cutOff: null}]);
+    expect(hex(await foreman.heard()).slice(-tape.length)).toEqual(hex(tape));
   });
 
   test('is told who has the floor', async () => {
@@ -75,7 +106,7 @@ describe('the radio client, against the real server', () => {
     radio.checkLink();
     await playedOut(said.length);
     expect(hex(played)).toEqual(hex(said));
-    expect(radio.state.recentCalls).toHaveLength(3);
+    expect(radio.state.recent).toHaveLength(3);
   });
 
   test('notices a link that died silently, and hears what was sent into it', async () => {

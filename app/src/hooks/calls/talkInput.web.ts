@@ -1,5 +1,5 @@
 import {t} from '@lingui/core/macro';
-import type {MouseEvent, TouchEvent} from 'react';
+import type {MouseEvent} from 'react';
 import type {ViewProps} from 'react-native';
 
 import type {Cancel} from '@jobsite/core/radio';
@@ -37,7 +37,7 @@ export const talkButtonProps = (onActivate: () => void): ViewProps =>
   ({
     onContextMenu: (event: MouseEvent) => event.preventDefault(),
     // The click that follows a touch would land on a sheet that the press opened, and close it.
-    onTouchEnd: (event: TouchEvent) => event.preventDefault(),
+    onTouchEnd: event => event.preventDefault(),
     // A click with no pointer comes from the Enter key or a screen reader.
     onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
     style: {touchAction: 'none', userSelect: 'none', cursor: 'pointer'},
