@@ -131,7 +131,6 @@ export const selectAim = createSelector(selectTargetState, state => aimOn(state,
 export const selectSelection = (state: RootState): Aim['selection'] => selectAim(state).selection;
 export const selectReply = (state: RootState): Reply | null => state.target.reply;
 
-/** Who a press from outside the map is for: the aim on the job whose channel the user is on. */
-export const selectTarget = createSelector(selectTargetState, selectActiveMapId, (state, mapId) =>
-  targetOf(aimOn(state, mapId)),
-);
+/** The aim on the job whose channel the user is on, which every button outside the map uses. */
+export const selectActiveAim = createSelector(selectTargetState, selectActiveMapId, aimOn);
+export const selectTarget = createSelector(selectActiveAim, targetOf);

@@ -11,7 +11,7 @@ export interface Clock {
 
 export const SAMPLE_RATE = 48_000;
 export const PACKET_SAMPLES = 960;
-export const OPUS_BITRATE = 24_000;
+export const OPUS_BITRATE = 16_000;
 
 export type MicrophoneFault = 'denied' | 'interrupted' | 'unavailable';
 
