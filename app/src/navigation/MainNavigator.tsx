@@ -12,6 +12,7 @@ import PretendLocationScreen from './screens/PretendLocationScreen';
 import GroupFormScreen from './screens/groups/GroupFormScreen';
 import GroupsScreen from './screens/groups/GroupsScreen';
 import ProfileScreen from './screens/profile/ProfileScreen';
+import RadioCheckScreen from './screens/radioCheck/RadioCheckScreen';
 import BlockedSitesScreen from './screens/settings/BlockedSitesScreen';
 import SiteFormScreen from './screens/siteForm/SiteFormScreen';
 import SiteMapScreen from './screens/siteMap';
@@ -34,6 +35,7 @@ export default function MainNavigator(): ReactElement {
       <Stack.Screen name={SCREENS.GROUP_FORM} component={GroupFormScreen} />
       <Stack.Screen name={SCREENS.LOG} component={LogScreen} />
       <Stack.Screen name={SCREENS.PROFILE} component={ProfileScreen} />
+      <Stack.Screen name={SCREENS.RADIO_CHECK} component={RadioCheckScreen} />
       <Stack.Screen name={SCREENS.BLOCKED_SITES} component={BlockedSitesScreen} />
       <Stack.Screen
         name={SCREENS.PRETEND_LOCATION}
