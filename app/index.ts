@@ -3,13 +3,11 @@ import 'react-native-get-random-values';
 import {registerRootComponent} from 'expo';
 
 import App from 'src/App';
-
-import 'src/i18n';
-
+import {languageRestored} from 'src/i18n/language';
 import {requireSecureServer} from 'src/startup/secureServer';
 import {startServices} from 'src/startup/services';
 
 requireSecureServer();
 // Outside React, because a push or a geofence starts the app with no screen.
-void startServices();
+void languageRestored.then(startServices);
 registerRootComponent(App);

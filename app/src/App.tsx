@@ -1,13 +1,15 @@
 import Feather from '@expo/vector-icons/Feather';
+import type {NavigationState} from '@react-navigation/native';
 import {useFonts} from 'expo-font';
 import {StatusBar} from 'expo-status-bar';
-import type {ReactElement} from 'react';
+import {type ReactElement, useRef} from 'react';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {PersistGate} from 'redux-persist/integration/react';
 
 import {FONTS} from 'src/constants';
+import {languageRestored, useLocale} from 'src/i18n/language';
 import AppNavigation from 'src/navigation';
 import {persistor, store} from 'src/redux';
 
@@ -20,14 +22,21 @@ const FONT_FILES = {
 
 export default function App(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const locale = useLocale();
+  const place = useRef<NavigationState>(undefined);
   if (!fontsLoaded && !fontError) return null;
   return (
     <SafeAreaProvider>
       <GestureHandlerRootView>
         <Provider store={store}>
-          <PersistGate persistor={persistor}>
+          <PersistGate persistor={persistor} onBeforeLift={() => languageRestored}>
             <StatusBar style="dark" />
-            <AppNavigation />
+            {/* Words are read as screens render, so a new language starts them afresh. */}
+            <AppNavigation
+              key={locale}
+              initialState={place.current}
+              onStateChange={state => (place.current = state)}
+            />
           </PersistGate>
         </Provider>
       </GestureHandlerRootView>

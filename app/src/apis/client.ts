@@ -1,3 +1,5 @@
+import {i18n} from '@lingui/core';
+import {t} from '@lingui/core/macro';
 import axios from 'axios';
 
 import {type Api, type RouteName, SECOND_MS, addressOf, routes} from '@jobsite/core/protocol';
@@ -37,6 +39,7 @@ async function call(
       data: body,
       headers: {
         Authorization: token ? `Bearer ${token}` : false,
+        'Accept-Language': i18n.locale,
         // Left alone, axios labels an empty POST as a form.
         'Content-Type': body === undefined ? false : 'application/json',
       },
@@ -48,7 +51,7 @@ async function call(
     });
 
   // A late reply must not put one user's data back on the phone, or in front of the next user.
-  if (sessionEnded()) throw new ApiError(401, 'signed_out', 'You are signed out.');
+  if (sessionEnded()) throw new ApiError(401, 'signed_out', t`You are signed out.`);
   return reply.status === 204 ? undefined : reply.data;
 }
 

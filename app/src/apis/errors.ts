@@ -3,6 +3,8 @@ import {isAxiosError} from 'axios';
 
 import {apiError} from '@jobsite/core/protocol';
 
+import {describeRefusal} from './refusals';
+
 /** A failed call. `status` is null when no answer came, so the call may still have taken effect. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -25,15 +27,16 @@ export const isUnanswered = (error: unknown): boolean =>
 export function toApiError(error: unknown): ApiError {
   const response = isAxiosError(error) ? error.response : undefined;
   if (!response) return unreachable();
+  const {status, data, headers} = response;
+  const refusal = apiError.safeParse(data).data;
   // A proxy in front of the server answers in its own words.
-  const {code, message} = apiError.safeParse(response.data).data ?? {
-    code: 'unavailable',
-    message: t`The server is not available (${response.status}).`,
-  };
-  return new ApiError(response.status, code, message);
+  if (!refusal)
+    return new ApiError(status, 'unavailable', t`The server is not available (${status}).`);
+  const retryAfterSeconds = Number(headers['retry-after']);
+  return new ApiError(status, refusal.code, describeRefusal({...refusal, retryAfterSeconds}));
 }
 
 /** A sentence to show the user, from anything thrown. */
 export function errorMessage(error: unknown): string {
-  return (error as {message?: string} | null | undefined)?.message || 'Something went wrong.';
+  return (error as {message?: string} | null | undefined)?.message || t`Something went wrong.`;
 }

@@ -13,10 +13,15 @@ export const uint16 = z.int().min(0).max(0xffff);
 /** Control and direction-override characters could make one name pass for another. */
 const PRINTABLE = /^[^\p{Cc}\p{Cs}\u202a-\u202e\u2066-\u2069]*$/u;
 
+/** Spaces, loose accents, and characters that draw nothing, such as the blank of Braille. */
+const BLANK = /^[\s\p{M}\p{Default_Ignorable_Code_Point}\u2800]*$/u;
+
+/** Text that shows nothing counts as empty. */
 export function line(maxLength: number): z.ZodString {
   return z
     .string()
     .trim()
+    .overwrite(text => (BLANK.test(text) ? '' : text))
     .max(maxLength, `Use at most ${maxLength} characters`)
     .regex(PRINTABLE, 'Use one line of plain text');
 }

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
@@ -52,7 +53,7 @@ export default function Button({
         {title}
       </AppText>
       {busy && (
-        <ActivityIndicator aria-label="Working" color={ink} style={StyleSheet.absoluteFill} />
+        <ActivityIndicator aria-label={t`Working`} color={ink} style={StyleSheet.absoluteFill} />
       )}
     </Touchable>
   );

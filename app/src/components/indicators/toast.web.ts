@@ -5,8 +5,8 @@ const SHOWN_MS = 3500;
 // It stays in the page, because screen readers announce changes to a region that they already know.
 const region = document.body.appendChild(document.createElement('div'));
 region.setAttribute('role', 'status');
-region.style.cssText = `position: fixed; inset: 10px 16px auto; z-index: 10000; display: flex;
-  justify-content: center; pointer-events: none`;
+region.style.cssText = `position: fixed; inset: calc(env(safe-area-inset-top) + 10px) 16px auto;
+  z-index: 10000; display: flex; justify-content: center; pointer-events: none`;
 
 export function showToast(message: string): void {
   const notice = document.createElement('div');

@@ -1,14 +1,14 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
 
 import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SPACING} from 'src/constants';
-
-export const CODE_LENGTH = 6;
+import {CODE_LENGTH} from 'src/helpers/code';
 
 interface Props {
   value: string;
-  onChange: (digits: string) => void;
+  onChange: (text: string) => void;
   refused: boolean;
 }
 
@@ -33,13 +33,13 @@ export default function CodeInput({value, onChange, refused}: Props): ReactEleme
         ))}
       </View>
       <TextInput
-        aria-label="Code"
+        aria-label={t`Code`}
         autoFocus
         caretHidden
         inputMode="numeric"
         autoComplete="one-time-code"
         value={value}
-        onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, CODE_LENGTH))}
+        onChangeText={onChange}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         style={styles.input}

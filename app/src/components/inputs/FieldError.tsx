@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import AppText from 'src/components/labels/AppText';
 import {COLORS} from 'src/constants';
+import {translateSchemaMessage} from 'src/i18n/schemaMessages';
 
 interface Props {
   message: string | null | undefined;
@@ -17,7 +18,7 @@ export default function FieldError({message, centred}: Props): ReactElement | nu
       variant="label"
       color={COLORS.redText}
       centred={centred}>
-      {message}
+      {translateSchemaMessage(message) ?? message}
     </AppText>
   );
 }

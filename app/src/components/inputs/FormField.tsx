@@ -1,3 +1,4 @@
+import {plural, t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {type Control, type FieldPath, type FieldValues, useController} from 'react-hook-form';
 
@@ -24,7 +25,8 @@ export default function FormField<Values extends FieldValues>({
   const {field, fieldState} = useController({control, name});
   const text = String(field.value ?? '');
   const left = limit - text.length;
-  const count = left < 0 ? `${-left} too many` : `${left} left`;
+  const over = -left;
+  const count = over > 0 ? t`${over} too many` : plural(left, {one: '# left', other: '# left'});
   return (
     <TextField
       ref={field.ref}
@@ -32,7 +34,7 @@ export default function FormField<Values extends FieldValues>({
       onChangeText={field.onChange}
       onBlur={field.onBlur}
       error={fieldState.error?.message}
-      note={left <= COUNT_FROM ? count : optional ? 'optional' : undefined}
+      note={left <= COUNT_FROM ? count : optional ? t`optional` : undefined}
       {...rest}
     />
   );

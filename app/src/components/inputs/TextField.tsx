@@ -34,7 +34,9 @@ export default function TextField({
     <View style={styles.field}>
       {!hideLabel && (
         <View style={styles.labels}>
-          <AppText variant="label">{label}</AppText>
+          <AppText variant="label" style={styles.label}>
+            {label}
+          </AppText>
           {note ? (
             <AppText variant="quiet" color={COLORS.charcoal}>
               {note}
@@ -64,7 +66,8 @@ export default function TextField({
 
 const styles = StyleSheet.create({
   field: {gap: 6},
-  labels: {flexDirection: 'row', justifyContent: 'space-between'},
+  labels: {flexDirection: 'row', justifyContent: 'space-between', gap: SPACING.sm},
+  label: {flexShrink: 1},
   box: {
     flexDirection: 'row',
     alignItems: 'center',

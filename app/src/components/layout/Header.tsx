@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -17,7 +18,7 @@ export default function Header({title, subtitle, back, right}: HeaderProps): Rea
   const navigation = useNavigation();
   return (
     <View style={[styles.header, back && styles.withBack]}>
-      {back && <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />}
+      {back && <IconButton icon="arrow-left" label={t`Back`} onPress={() => navigation.goBack()} />}
       <View style={styles.text}>
         <AppText role="heading" variant="title" numberOfLines={1}>
           {title}

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import EmptyState from './EmptyState';
@@ -11,9 +12,9 @@ export default function ErrorState({message, onRetry}: Props): ReactElement {
   return (
     <EmptyState
       icon="cloud-off"
-      title="This did not load"
+      title={t`This did not load`}
       message={message}
-      action={{title: 'Try again', onPress: onRetry}}
+      action={{title: t`Try again`, onPress: onRetry}}
     />
   );
 }

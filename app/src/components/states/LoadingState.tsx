@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 
@@ -6,7 +7,7 @@ import {COLORS, SPACING} from 'src/constants';
 export default function LoadingState(): ReactElement {
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      aria-label={t`Loading`}
       size="large"
       color={COLORS.accent}
       style={styles.fill}

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {type NavigationAction, useNavigation, usePreventRemove} from '@react-navigation/native';
 import {type ReactElement, useRef, useState} from 'react';
 
@@ -27,10 +28,10 @@ export function useDiscardGuard(dirty: boolean): DiscardGuard {
     release: () => (released.current = true),
     question: held && (
       <ConfirmSheet
-        title="Discard your changes?"
-        message="They have not been saved."
-        confirmTitle="Discard"
-        cancelTitle="Keep editing"
+        title={t`Discard your changes?`}
+        message={t`They have not been saved.`}
+        confirmTitle={t`Discard`}
+        cancelTitle={t`Keep editing`}
         onConfirm={() => navigation.dispatch(held)}
         onClose={() => setHeld(null)}
       />

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {Button, FieldError, Fields, Header, Screen} from 'src/components';
@@ -16,11 +17,11 @@ export default function ProfileScreen({navigation}: ScreenProps<'Profile'>): Rea
   return (
     <Screen
       scroll
-      header={<Header back title="Profile" />}
+      header={<Header back title={t`Profile`} />}
       footer={
         <>
           <FieldError message={profile.save.error} />
-          <Button title="Save profile" busy={profile.save.busy} onPress={profile.save.run} />
+          <Button title={t`Save profile`} busy={profile.save.busy} onPress={profile.save.run} />
         </>
       }>
       <Fields>

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import {Button, FieldError, OnboardingPage} from 'src/components';
@@ -12,16 +13,16 @@ export default function ProfileSetupScreen(): ReactElement {
   return (
     <OnboardingPage
       ground={COLORS.cream}
-      title="Set up your pin"
-      message="How your crew sees you on the map."
+      title={t`Set up your pin`}
+      message={t`How your crew sees you on the map.`}
       footer={
         <>
           <FieldError message={profile.save.error} />
-          <Button title="Continue" busy={profile.save.busy} onPress={profile.save.run} />
+          <Button title={t`Continue`} busy={profile.save.busy} onPress={profile.save.run} />
         </>
       }>
       <ProfileFields profile={profile} />
-      <Button kind="plain" title="Use another account" onPress={signOut} />
+      <Button kind="plain" title={t`Use another account`} onPress={signOut} />
     </OnboardingPage>
   );
 }

@@ -4,6 +4,7 @@ import {type UseFormReturn, useForm} from 'react-hook-form';
 
 import {type ProfileInput, profileInput} from '@jobsite/core/protocol';
 import {api, photoUri} from 'src/apis';
+import {tradeName} from 'src/constants';
 import {type ActionState, useAction} from 'src/hooks/ui/useAction';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {selectUser, userChanged} from 'src/redux/sessionSlice';
@@ -23,8 +24,9 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
   const user = useAppSelector(selectUser);
   const form = useForm({
     resolver: zodResolver(profileInput),
-    defaultValues: {displayName: user?.displayName ?? '', trade: user?.trade ?? ''},
+    defaultValues: {displayName: user?.displayName ?? '', trade: tradeName(user?.trade)},
   });
+  const {dirtyFields, isDirty} = form.formState;
   // Undefined leaves the photo as it is.
   const [photo, setPhoto] = useState<string | null>();
 
@@ -39,7 +41,12 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
         );
         setPhoto(undefined);
       }
-      dispatch(userChanged(await api('updateMe', {body: {displayName, trade: trade || null}})));
+      // Only what was edited here, so that a change made on another device stands.
+      const body = {
+        ...(dirtyFields.displayName && {displayName}),
+        ...(dirtyFields.trade && {trade: trade || null}),
+      };
+      dispatch(userChanged(await api('updateMe', {body})));
       onSaved?.();
     })(),
   );
@@ -49,7 +56,7 @@ export function useProfileForm(onSaved?: () => void): ProfileForm {
     form,
     previewUri: photo === undefined ? photoUri(user?.photoUrl) : chosenUri,
     setPhoto,
-    dirty: form.formState.isDirty || photo !== undefined,
+    dirty: isDirty || photo !== undefined,
     save,
   };
 }

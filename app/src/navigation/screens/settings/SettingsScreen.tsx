@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 import {Platform} from 'react-native';
 
@@ -13,7 +14,7 @@ import {
   ToggleRow,
   showToast,
 } from 'src/components';
-import {COLORS, SCREENS} from 'src/constants';
+import {COLORS, SCREENS, tradeName} from 'src/constants';
 import {signOut} from 'src/helpers/account';
 import {clockTime} from 'src/helpers/time';
 import {useAction} from 'src/hooks/ui/useAction';
@@ -26,6 +27,7 @@ import {selectStanding} from 'src/redux/standingSlice';
 import {endShift, startShift} from 'src/shift';
 
 import DeleteAccountSheet from './components/DeleteAccountSheet';
+import LanguageChoice from './components/LanguageChoice';
 
 const CHEVRON = <Icon name="chevron-right" color={COLORS.slate} />;
 
@@ -39,67 +41,89 @@ export default function SettingsScreen({navigation}: TabProps<'Settings'>): Reac
   const [deleting, setDeleting] = useState(false);
   const shift = useAction((on: boolean) => (on ? startShift() : endShift()), showToast);
   const leave = useAction(signOut);
+  const endTime = working && standing?.shiftEndsAt && clockTime(standing.shiftEndsAt);
 
   return (
-    <Screen scroll header={<Header title="Settings" />}>
+    <Screen scroll header={<Header title={t`Settings`} />}>
       {user && (
         <Row
           left={<Avatar person={user} />}
           title={user.displayName}
-          subtitle={user.trade ? `${user.trade} · Edit profile` : 'Edit profile'}
+          subtitle={[tradeName(user.trade), t`Edit profile`].filter(Boolean).join(' · ')}
           right={CHEVRON}
           onPress={() => navigation.navigate(SCREENS.PROFILE)}
         />
       )}
-      <Section title="Radio">
+      <Section title={t`Radio`}>
         <ToggleRow
-          title="On shift"
+          title={t`On shift`}
           subtitle={
-            working && standing?.shiftEndsAt
-              ? `Your crew sees you while you are on site. Ends by itself at ${clockTime(standing.shiftEndsAt)}.`
-              : 'Off shift, you hear nothing and nobody sees where you are.'
+            endTime
+              ? t`Your crew sees you while you are on site. Ends by itself at ${endTime}.`
+              : t`Off shift, you hear nothing and nobody sees where you are.`
           }
           value={working}
           onChange={shift.run}
         />
         <ToggleRow
-          title="Tap to latch"
-          subtitle="Tap once to talk and again to stop, instead of holding."
+          title={t`Tap to latch`}
+          subtitle={t`Tap once to talk and again to stop, instead of holding.`}
           value={settings.latchTalk}
           onChange={latchTalk => dispatch(settingsChanged({latchTalk}))}
         />
+        {Platform.OS !== 'web' && (
+          <ToggleRow
+            title={t`Headset button talks`}
+            subtitle={t`On shift, press it once to talk and again to stop. Leave this off if you use the button for music.`}
+            value={settings.headsetButton}
+            onChange={headsetButton => dispatch(settingsChanged({headsetButton}))}
+          />
+        )}
         {Platform.OS === 'android' && (
           <ToggleRow
-            title="Hardware talk key"
-            subtitle="For rugged phones with a side key. Other apps can imitate the key and open your microphone."
+            title={t`Hardware talk key`}
+            subtitle={t`For rugged phones with a side key. Other apps can imitate the key and open your microphone.`}
             value={settings.hardwareKeys}
             onChange={hardwareKeys => dispatch(settingsChanged({hardwareKeys}))}
           />
         )}
-      </Section>
-      <Section title="Location">
         <Row
-          title="Blocked sites"
+          title={t`Radio check`}
+          subtitle={t`Hear your own voice, and see what would stop a call.`}
+          right={CHEVRON}
+          onPress={() => navigation.navigate(SCREENS.RADIO_CHECK)}
+        />
+      </Section>
+      <Section title={t`Location`}>
+        <Row
+          title={t`Blocked sites`}
           right={CHEVRON}
           onPress={() => navigation.navigate(SCREENS.BLOCKED_SITES)}
         />
         {isLocalMode && (
           <Row
-            title="Place yourself on a map"
-            subtitle="Local mode only"
+            title={t`Place yourself on a map`}
+            subtitle={t`Local mode only`}
             right={CHEVRON}
             onPress={() => navigation.navigate(SCREENS.PRETEND_LOCATION)}
           />
         )}
       </Section>
-      <Section title="Account">
-        <Row title={leave.busy ? 'Signing out…' : 'Sign out'} onPress={() => leave.run()} />
-        <Row title="Delete account" titleColor={COLORS.redText} onPress={() => setDeleting(true)} />
+      <Section title={t`Language`}>
+        <LanguageChoice />
+      </Section>
+      <Section title={t`Account`}>
+        {user?.contact ? <Row title={t`Signed in as`} subtitle={user.contact} /> : null}
+        <Row title={leave.busy ? t`Signing out…` : t`Sign out`} onPress={() => leave.run()} />
+        <Row
+          title={t`Delete account`}
+          titleColor={COLORS.redText}
+          onPress={() => setDeleting(true)}
+        />
       </Section>
       <Fields>
         <AppText variant="quiet">
-          This is not an emergency or crane-signal radio. It needs a phone signal, and calls can be
-          late or lost.
+          {t`This is not an emergency or crane-signal radio. It needs a phone signal, and calls can be late or lost.`}
         </AppText>
       </Fields>
       {deleting && <DeleteAccountSheet onClose={() => setDeleting(false)} />}

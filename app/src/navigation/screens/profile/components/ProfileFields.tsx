@@ -1,32 +1,28 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 
 import {LIMITS} from '@jobsite/core/protocol';
+import {tradeKey} from '@jobsite/core/rules';
 import {errorMessage} from 'src/apis';
 import {Avatar, Chip, ChipChoice, FieldError, FormField} from 'src/components';
-import {SPACING, TRADES} from 'src/constants';
+import {SPACING, commonTrades, tradeColour} from 'src/constants';
 
 import {PHOTO_SOURCES, type PhotoSource} from '../helpers/device';
 import {pickPhoto} from '../helpers/pickPhoto';
 import type {ProfileForm} from '../useProfileForm';
-
-const TRADE_OPTIONS = TRADES.map(({name, colour}) => ({
-  value: name as string,
-  label: name,
-  dot: colour,
-}));
-
-const SOURCE_CHIPS = {
-  camera: {icon: 'camera', label: 'Take photo'},
-  library: {icon: 'image', label: 'Choose photo'},
-} as const;
 
 export default function ProfileFields({profile}: {profile: ProfileForm}): ReactElement {
   const {form, previewUri, setPhoto} = profile;
   const {control} = form;
   const {displayName = '', trade = null} = useWatch({control});
   const [photoError, setPhotoError] = useState<string | null>(null);
+  const trades = commonTrades();
+  const sourceChips = {
+    camera: {icon: 'camera', label: t`Take photo`},
+    library: {icon: 'image', label: t`Choose photo`},
+  } as const;
 
   // No spinner: a browser does not always say that its file picker was closed.
   function pick(source: PhotoSource): void {
@@ -43,10 +39,10 @@ export default function ProfileFields({profile}: {profile: ProfileForm}): ReactE
         <Avatar size={96} person={{displayName, trade, photoUrl: null}} uri={previewUri} />
         <View style={styles.sources}>
           {PHOTO_SOURCES.map(source => (
-            <Chip key={source} {...SOURCE_CHIPS[source]} onPress={() => pick(source)} />
+            <Chip key={source} {...sourceChips[source]} onPress={() => pick(source)} />
           ))}
           {previewUri ? (
-            <Chip icon="x" label="Remove photo" onPress={() => setPhoto(null)} />
+            <Chip icon="x" label={t`Remove photo`} onPress={() => setPhoto(null)} />
           ) : null}
         </View>
         <FieldError centred message={photoError} />
@@ -54,7 +50,7 @@ export default function ProfileFields({profile}: {profile: ProfileForm}): ReactE
       <FormField
         control={control}
         name="displayName"
-        label="Name"
+        label={t`Name`}
         limit={LIMITS.displayNameLength}
         autoComplete="name"
         autoCapitalize="words"
@@ -62,17 +58,17 @@ export default function ProfileFields({profile}: {profile: ProfileForm}): ReactE
       <FormField
         control={control}
         name="trade"
-        label="Trade"
+        label={t`Trade`}
         optional
         limit={LIMITS.tradeLength}
         autoCapitalize="words"
-        placeholder="Type one, or pick below"
+        placeholder={t`Type one, or pick below`}
       />
       <ChipChoice
-        label="Common trades"
+        label={t`Common trades`}
         hideLabel
-        options={TRADE_OPTIONS}
-        value={trade}
+        options={trades.map(name => ({value: name, label: name, dot: tradeColour(name)}))}
+        value={trades.find(name => tradeKey(name) === tradeKey(trade ?? ''))}
         onChange={name => form.setValue('trade', name, {shouldDirty: true, shouldValidate: true})}
       />
     </>
