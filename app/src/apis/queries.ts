@@ -1,6 +1,7 @@
 import {type BaseQueryFn, createApi} from '@reduxjs/toolkit/query/react';
 
 import type {
+  HistoryEntry,
   LedgerRow,
   List,
   Member,
@@ -47,13 +48,21 @@ export const queries = createApi({
         return lists.flatMap(list => list.items);
       },
     }),
-    ledger: build.infiniteQuery<List<LedgerRow>, void, string | null>({
+    history: build.infiniteQuery<List<HistoryEntry>, {siteId?: string}, string | null>({
       providesTags: ['Wallet'],
       infiniteQueryOptions,
       query:
-        ({pageParam}) =>
+        ({queryArg, pageParam}) =>
         () =>
-          api('listLedger', {query: {cursor: pageParam ?? undefined}}),
+          api('listHistory', {query: {...queryArg, cursor: pageParam ?? undefined}}),
+    }),
+    dayPasses: build.infiniteQuery<List<LedgerRow>, {siteId: string; day: string}, string | null>({
+      providesTags: ['Wallet'],
+      infiniteQueryOptions,
+      query:
+        ({queryArg, pageParam}) =>
+        () =>
+          api('listLedger', {query: {...queryArg, cursor: pageParam ?? undefined}}),
     }),
     log: build.infiniteQuery<List<Transmission>, string, string | null>({
       infiniteQueryOptions,

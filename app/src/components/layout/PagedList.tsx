@@ -8,7 +8,7 @@ import LoadingState from 'src/components/states/LoadingState';
 
 interface Props<Item> {
   query: {
-    data?: {pages: List<Item>[]};
+    currentData?: {pages: List<Item>[]};
     error?: unknown;
     isFetching: boolean;
     isFetchingNextPage: boolean;
@@ -18,7 +18,7 @@ interface Props<Item> {
   };
   renderItem: (item: Item) => ReactElement;
   header?: ReactElement;
-  empty: ReactElement;
+  empty?: ReactElement;
 }
 
 /** A newest-first list that fetches the next page as its end comes into view. */
@@ -28,14 +28,14 @@ export default function PagedList<Item extends {id: string}>({
   header,
   empty,
 }: Props<Item>): ReactElement {
-  const {data, error, isFetching} = query;
+  const {currentData: data, error, isFetching} = query;
   const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
 
-  function footer(): ReactElement | null {
+  function footer(): ReactElement | undefined {
     if (error && !isFetching)
       return <ErrorState message={errorMessage(error)} onRetry={query.refetch} />;
     if (!data || query.isFetchingNextPage) return <LoadingState />;
-    return items.length === 0 ? empty : null;
+    return items.length === 0 ? empty : undefined;
   }
 
   return (

@@ -7,6 +7,8 @@ export interface ActionState<Args extends unknown[]> {
   run: (...args: Args) => Promise<void>;
   busy: boolean;
   error: string | null;
+  /** Forgets the error, once the user has changed what it was about. */
+  reset: () => void;
 }
 
 /** The spinner and the error of something that the user asked for. */
@@ -35,5 +37,5 @@ export function useAction<Args extends unknown[]>(
     }
   }
 
-  return {run, busy, error};
+  return {run, busy, error, reset: () => setError(null)};
 }

@@ -1,8 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {type ReactElement, useEffect, useRef, useState} from 'react';
+import {t} from '@lingui/core/macro';
+import {type ReactElement, useCallback, useEffect, useState} from 'react';
 
-import {SECOND_MS} from '@jobsite/core/protocol';
-import {errorMessage} from 'src/apis';
 import {queries} from 'src/apis/queries';
 import {
   Banner,
@@ -13,72 +11,77 @@ import {
   PagedList,
   Screen,
 } from 'src/components';
-import {useDebounced} from 'src/hooks/ui/useDebounced';
+import {useWallet} from 'src/hooks/tokens/useWallet';
 import type {TabProps} from 'src/navigation/types';
-import {useAppDispatch, useAppSelector} from 'src/redux';
+import {useAppSelector} from 'src/redux';
 import {selectOwnSites} from 'src/redux/sitesSlice';
 
 import Balances from './components/Balances';
-import LedgerEntry from './components/LedgerEntry';
+import DayPassesSheet, {type SiteDay} from './components/DayPassesSheet';
+import HistoryFilter from './components/HistoryFilter';
+import HistoryRow from './components/HistoryRow';
 import MoveSheet from './components/MoveSheet';
+import {useSiteName} from './useSiteName';
 
 export default function WalletScreen({navigation, route}: TabProps<'Tokens'>): ReactElement {
-  const dispatch = useAppDispatch();
   const sites = useAppSelector(selectOwnSites);
-  const wallet = queries.useWalletQuery();
-  const ledger = queries.useLedgerInfiniteQuery();
+  const {pool, error, mayBeOld, refresh} = useWallet();
+  const [filterId, setFilterId] = useState<string>();
+  const history = queries.useHistoryInfiniteQuery({siteId: filterId});
   const [chosenId, setChosenId] = useState<string>();
+  const [openDay, setOpenDay] = useState<SiteDay>();
+  const toppingUp = sites.find(site => site.id === route.params?.siteId);
+  const siteName = useSiteName(toppingUp?.id);
 
-  // Site balances arrive live. When they have moved, so has the ledger.
-  const opened = useRef(false);
-  const focused = useIsFocused();
-  const balances = useDebounced(sites.map(site => site.tokenBalance).join(), SECOND_MS);
-  useEffect(() => {
-    if (focused && opened.current) dispatch(queries.util.invalidateTags(['Wallet']));
-    opened.current = true;
-  }, [dispatch, focused, balances]);
+  const closeMove = useCallback(() => {
+    setChosenId(undefined);
+    navigation.setParams({siteId: undefined});
+  }, [navigation]);
+  // Leaving the screen gives the top-up up.
+  useEffect(() => navigation.addListener('blur', closeMove), [navigation, closeMove]);
 
-  const header = <Header title="Tokens" />;
-  if (!wallet.data) {
+  const header = <Header title={t`Tokens`} />;
+  if (pool === undefined) {
     return (
       <Screen header={header}>
-        {wallet.error ? (
-          <ErrorState message={errorMessage(wallet.error)} onRetry={wallet.refetch} />
-        ) : (
-          <LoadingState />
-        )}
+        {error ? <ErrorState message={error} onRetry={refresh} /> : <LoadingState />}
       </Screen>
     );
   }
 
   // A top-up shortcut goes straight to the move, or does so as soon as there is something to move.
-  const {pool} = wallet.data;
-  const toppingUp = sites.find(site => site.id === route.params?.siteId);
   const moving = sites.find(site => site.id === chosenId) ?? (pool > 0 ? toppingUp : undefined);
-
-  function closeMove(): void {
-    setChosenId(undefined);
-    navigation.setParams({siteId: undefined});
-  }
 
   return (
     <Screen header={header}>
-      {toppingUp && pool === 0 && (
-        <Banner message={`Your pool is empty. Add tokens, then move them to ${toppingUp.name}.`} />
+      {mayBeOld && (
+        <Banner
+          message={t`These figures may be out of date. Check them before you buy.`}
+          action={{title: t`Refresh`, onPress: refresh}}
+        />
+      )}
+      {!mayBeOld && toppingUp && pool <= 0 && (
+        <Banner message={t`Your pool is empty. Add tokens, then move them to ${siteName}.`} />
       )}
       <PagedList
-        query={ledger}
-        header={<Balances pool={pool} sites={sites} onMove={setChosenId} />}
-        renderItem={row => <LedgerEntry row={row} />}
+        query={history}
+        header={
+          <>
+            <Balances pool={pool} sites={sites} onMove={setChosenId} />
+            <HistoryFilter siteId={filterId} onChange={setFilterId} />
+          </>
+        }
+        renderItem={entry => <HistoryRow entry={entry} onOpenDay={setOpenDay} />}
         empty={
           <EmptyState
             icon="list"
-            title="Nothing yet"
-            message="Every purchase, move and day pass is listed here."
+            title={t`Nothing yet`}
+            message={t`Every purchase, move and day pass is listed here.`}
           />
         }
       />
-      {moving && focused && <MoveSheet site={moving} pool={pool} onClose={closeMove} />}
+      {moving && <MoveSheet site={moving} pool={pool} onClose={closeMove} />}
+      {openDay && <DayPassesSheet {...openDay} onClose={() => setOpenDay(undefined)} />}
     </Screen>
   );
 }

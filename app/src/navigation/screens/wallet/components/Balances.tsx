@@ -1,12 +1,14 @@
+import {i18n} from '@lingui/core';
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Site} from '@jobsite/core/protocol';
-import {AppText, Button, Row, Section} from 'src/components';
+import {AppText, Section} from 'src/components';
 import {COLORS, RADII, SPACING} from 'src/constants';
-import {countOf} from 'src/helpers/text';
 
 import Packs from './Packs';
+import SiteBalance from './SiteBalance';
 
 interface Props {
   pool: number;
@@ -18,39 +20,24 @@ export default function Balances({pool, sites, onMove}: Props): ReactElement {
   return (
     <>
       <View style={styles.pool}>
-        <AppText variant="label">In your pool</AppText>
+        <AppText variant="label">{t`In your pool`}</AppText>
         <AppText testID="pool" variant="figure">
-          {pool.toLocaleString()}
+          {i18n.number(pool)}
         </AppText>
         <AppText variant="quiet" color={COLORS.charcoal}>
-          One token puts one worker on a site’s channel for one day.
+          {t`One token puts one worker on a site’s channel for one day.`}
         </AppText>
       </View>
-      <Section title="Buy a pack">
+      <Section title={t`Buy a pack`}>
         <Packs />
       </Section>
       {sites.length > 0 && (
-        <Section title="On your sites">
-          {sites.map(({id, name, tokenBalance, outOfTokens}) => (
-            <Row
-              key={id}
-              testID="site-balance"
-              title={name}
-              subtitle={outOfTokens ? 'Out of tokens' : countOf(tokenBalance, 'token')}
-              accessory={
-                <Button
-                  compact
-                  kind="secondary"
-                  title="Move"
-                  aria-label={`Move tokens for ${name}`}
-                  onPress={() => onMove(id)}
-                />
-              }
-            />
+        <Section title={t`On your sites`}>
+          {sites.map(site => (
+            <SiteBalance key={site.id} site={site} onMove={() => onMove(site.id)} />
           ))}
         </Section>
       )}
-      <Section title="History" />
     </>
   );
 }

@@ -1,12 +1,16 @@
+import {i18n} from '@lingui/core';
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useEffect, useState} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 
 import {type Pack, billing, buyPack, selectCanBuy} from 'src/billing';
 import {AppText, Button, FieldError, Fields, Touchable, showToast} from 'src/components';
 import {COLORS, RADII, SPACING} from 'src/constants';
-import {countOf} from 'src/helpers/text';
+import {tokenCount} from 'src/helpers/tokens';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useAppSelector} from 'src/redux';
+
+const buyLabel = (tokens: string, price: string): string => t`Buy ${tokens} ${price}`;
 
 export default function Packs(): ReactElement {
   const canBuy = useAppSelector(selectCanBuy);
@@ -20,25 +24,25 @@ export default function Packs(): ReactElement {
 
   const buy = useAction(async (pack: Pack) => {
     const {status} = await buyPack(pack.id);
-    if (status === 'credited') showToast(`${countOf(pack.tokens, 'token')} added to your pool`);
-    if (status === 'pending') showToast('The store is waiting on your payment. Tokens follow it.');
+    const tokens = tokenCount(pack.tokens);
+    if (status === 'credited') showToast(t`${tokens} added to your pool`);
+    if (status === 'pending') showToast(t`The store is waiting on your payment. Tokens follow it.`);
   });
 
   function content(): ReactElement {
     if (!canBuy) {
       return (
         <AppText variant="quiet">
-          Buying is not available here. Buy in the iPhone app, or ask whoever runs your server to
-          add tokens to your pool.
+          {t`Buying is not available here. Buy in the iPhone app, or ask whoever runs your server to add tokens to your pool.`}
         </AppText>
       );
     }
-    if (!packs) return <ActivityIndicator aria-label="Loading packs" color={COLORS.accent} />;
+    if (!packs) return <ActivityIndicator aria-label={t`Loading packs`} color={COLORS.accent} />;
     if (packs.length === 0) {
       return (
         <>
-          <FieldError message="The store did not list its packs." />
-          <Button kind="secondary" title="Try again" onPress={() => setAttempt(attempt + 1)} />
+          <FieldError message={t`The store did not list its packs.`} />
+          <Button kind="secondary" title={t`Try again`} onPress={() => setAttempt(attempt + 1)} />
         </>
       );
     }
@@ -47,12 +51,12 @@ export default function Packs(): ReactElement {
         {packs.map(pack => (
           <Touchable
             key={pack.id}
-            aria-label={`Buy ${countOf(pack.tokens, 'token')} ${pack.price}`}
+            aria-label={buyLabel(tokenCount(pack.tokens), pack.price)}
             disabled={buy.busy}
             onPress={() => buy.run(pack)}
             style={styles.pack}>
-            <AppText variant="heading">{pack.tokens.toLocaleString()}</AppText>
-            <AppText variant="caption">tokens</AppText>
+            <AppText variant="heading">{i18n.number(pack.tokens)}</AppText>
+            <AppText variant="caption">{t`tokens`}</AppText>
             <AppText variant="label" color={COLORS.accentDeep}>
               {pack.price}
             </AppText>
