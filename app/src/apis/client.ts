@@ -1,6 +1,6 @@
 import {i18n} from '@lingui/core';
 import {t} from '@lingui/core/macro';
-import axios from 'axios';
+import axios, {type AxiosRequestConfig} from 'axios';
 
 import {type Api, type RouteName, SECOND_MS, addressOf, routes} from '@jobsite/core/protocol';
 import {SERVER_URL} from 'src/env';
@@ -23,9 +23,11 @@ export const TIMEOUT_MS = 10 * SECOND_MS;
 
 export const http = axios.create({baseURL: SERVER_URL, timeout: TIMEOUT_MS});
 
-async function call(
+/** `api` without its types, for a file: `options` may set a longer timeout or a byte range. */
+export async function apiWith(
   name: RouteName,
   {id, query, body}: {id?: string; query?: unknown; body?: unknown} = {},
+  options: AxiosRequestConfig = {},
 ): Promise<unknown> {
   const {method, path} = addressOf(name, id);
   const token = 'open' in routes[name] ? null : session?.token();
@@ -33,6 +35,7 @@ async function call(
 
   const reply = await http
     .request({
+      ...options,
       method,
       url: path,
       params: query,
@@ -42,6 +45,7 @@ async function call(
         'Accept-Language': i18n.locale,
         // Left alone, axios labels an empty POST as a form.
         'Content-Type': body === undefined ? false : 'application/json',
+        ...options.headers,
       },
     })
     .catch((cause: unknown) => {
@@ -56,7 +60,7 @@ async function call(
 }
 
 /** Calls one of core's routes by name. It throws an `ApiError`, and a 401 signs out. */
-export const api = call as Api;
+export const api = apiWith as Api;
 
 export const photoUri = (photoUrl: string | null | undefined): string | undefined =>
   photoUrl ? SERVER_URL + photoUrl : undefined;

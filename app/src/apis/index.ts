@@ -1,2 +1,2 @@
-export {api, photoUri} from './client';
+export {api, apiWith, photoUri} from './client';
 export {ApiError, errorMessage, isUnanswered} from './errors';

@@ -29,6 +29,14 @@ const BY_CODE: Record<string, MessageDescriptor> = {
   too_many_sites: msg`You have too many sites. Archive one first.`,
   too_many_groups: msg`This site has too many groups. Delete one first.`,
 
+  not_a_plan: msg`Choose a PDF, PNG, JPEG or WebP file.`,
+  plan_damaged: msg`That file is damaged or cut short. Export it again.`,
+  plan_locked: msg`That PDF has a password. Save a copy without one.`,
+  no_such_page: msg`The PDF has no such page.`,
+  plan_too_heavy: msg`That drawing is too detailed to show. Export the one sheet as a PNG or JPEG.`,
+  plan_changed: msg`Another foreman has changed the plan.`,
+  too_many_spots: msg`A job can have 100 spots at most.`,
+
   not_enough_tokens: msg`There are not that many tokens to move.`,
   move_id_used: msg`That move was already made.`,
   invalid_receipt: msg`The store did not confirm this purchase.`,

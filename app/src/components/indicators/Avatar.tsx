@@ -7,6 +7,7 @@ import Icon from 'src/components/icons/Icon';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SIZES, tradeColour} from 'src/constants';
 import {initialsOf} from 'src/helpers/text';
+import {usePicture} from 'src/socket/spareLink';
 
 interface Props {
   person: {displayName: string; photoUrl: string | null; trade: string | null};
@@ -22,8 +23,10 @@ export default function Avatar({
   person,
   size = SIZES.avatar,
   ring,
-  uri = photoUri(person.photoUrl),
+  uri: chosenUri,
 }: Props): ReactElement {
+  const {url, onLoad} = usePicture(person.photoUrl);
+  const uri = chosenUri ?? photoUri(url);
   const initials = initialsOf(person.displayName);
   return (
     <View
@@ -44,6 +47,7 @@ export default function Avatar({
         {uri && (
           <Image
             source={uri}
+            onLoad={onLoad}
             recyclingKey={uri}
             accessibilityLabel=""
             style={StyleSheet.absoluteFill}
