@@ -6,7 +6,7 @@ import {run} from './run.js';
 
 const INDEX = 'server/dist/towns.db';
 const BUILDER = 'server/src/places/buildTownIndex.ts';
-const INPUTS = [BUILDER, 'server/src/places/words.ts'];
+const INPUTS = [BUILDER, 'server/src/places/regions.ts', 'server/src/places/words.ts'];
 
 const changedAt = (path: string): number =>
   statSync(join(ROOT, path), {throwIfNoEntry: false})?.mtimeMs ?? 0;

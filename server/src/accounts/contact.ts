@@ -1,4 +1,10 @@
-import {type CountryCode, parsePhoneNumberFromString} from 'libphonenumber-js';
+import {
+  type CountryCode,
+  type PhoneNumber,
+  getExampleNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/mobile';
+import examples from 'libphonenumber-js/mobile/examples';
 import {domainToASCII} from 'node:url';
 import * as z from 'zod';
 
@@ -8,7 +14,14 @@ export interface Contact {
   address: string;
 }
 
-const email = z.email();
+/** RFC 5322's dot-atom at a public domain. Zod's own pattern refuses "r&d@" and "a=b@". */
+const email = z.email({
+  pattern:
+    /^[\w!#$%&'*+/=?^`{|}~-]+(\.[\w!#$%&'*+/=?^`{|}~-]+)*@([a-z\d][a-z\d-]*\.)+[a-z][a-z\d-]+$/,
+});
+
+/** What was dialled before a Mexican mobile's ten digits until 2019, and is still in address books. */
+const OLD_MEXICAN_PREFIX = /^\+52(?:1|01|04[45])/;
 
 function parseEmail(text: string): Contact | null {
   const bare = (/<([^<>]*)>$/.exec(text)?.[1] ?? text)
@@ -22,10 +35,25 @@ function parseEmail(text: string): Contact | null {
   return email.safeParse(address).success ? {kind: 'email', address} : null;
 }
 
+/**
+ * Many countries have a shorter kind of number, for which a mobile that lacks a digit would pass.
+ * Length decides where the library does not know the number, as its range may just be new.
+ */
+function isWholeMobile(phone: PhoneNumber): boolean {
+  if (phone.isValid()) return true;
+  // In "1 208 555 014" the calling code has been taken for the area code's first digit.
+  if (!phone.isPossible() || phone.number.startsWith('+11')) return false;
+  const [country] = phone.getPossibleCountries();
+  const usual = country && getExampleNumber(country, examples);
+  return phone.nationalNumber.length >= (usual?.nationalNumber.length ?? 0);
+}
+
 function parsePhone(text: string, region: CountryCode): Contact | null {
   const bare = text.replace(/^tel:\s*/i, '').replace(/^\(\+/, '+(');
-  const phone = parsePhoneNumberFromString(bare, {defaultCountry: region, extract: false});
-  return phone?.isPossible() && !phone.ext ? {kind: 'phone', address: phone.number} : null;
+  const typed = parsePhoneNumberFromString(bare, {defaultCountry: region, extract: false});
+  if (!typed || typed.ext) return null;
+  const phone = parsePhoneNumberFromString(typed.number.replace(OLD_MEXICAN_PREFIX, '+52'));
+  return phone && isWholeMobile(phone) ? {kind: 'phone', address: phone.number} : null;
 }
 
 /** `region` is the country of a number typed without its calling code. */

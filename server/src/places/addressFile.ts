@@ -36,6 +36,7 @@ type Columns = Record<Field, number>;
 const REQUIRED: Field[] = ['lng', 'lat', 'number', 'street'];
 const HEAD_BYTES = 16 * 1024;
 const LONGEST_CELL = 120;
+const LINE_END = /\r\n?|\n/;
 /** Spreadsheets drop the zeros that start these states' postcodes. */
 const ZERO_LED_STATES = /^(CT|MA|ME|NH|NJ|NY|PR|RI|VI|VT)$/i;
 
@@ -114,9 +115,26 @@ function readRow(cells: string[], columns: Columns): {address: Address} | {probl
   return {address: {...text, lat, lng}};
 }
 
+/**
+ * Two stray quotes make one cell of all the rows between them. If several lines of this record
+ * have a point, that is what happened, and each line is a row. Otherwise the record is one row.
+ */
+function rowsOf(record: string[], columns: Columns, delimiter: string): string[][] {
+  if (!record.some(cell => LINE_END.test(cell))) return [record];
+  const lines = record
+    .join(delimiter)
+    .replaceAll('"', '')
+    .split(LINE_END)
+    .map(line => line.split(delimiter));
+  const hasPoint = (cells: string[]): boolean =>
+    [columns.lat, columns.lng].every(at => !Number.isNaN(degrees(clean(cells[at] ?? ''), 180)));
+  return lines.filter(hasPoint).length > 1 ? lines : [record];
+}
+
 /** Streams an OpenAddresses CSV file. Title rows, blank rows and repeated headers are passed over. */
 export async function* readAddressFile(path: string): AsyncGenerator<AddressRow> {
-  const parser = parse({...CSV, delimiter: await findDelimiter(path), info: true});
+  const delimiter = await findDelimiter(path);
+  const parser = parse({...CSV, delimiter, info: true});
   const {size} = await stat(path);
   // A read error reaches the loop below through the parser.
   pipeline(createReadStream(path), parser, () => {});
@@ -127,14 +145,18 @@ export async function* readAddressFile(path: string): AsyncGenerator<AddressRow>
     for await (const {record, info} of parser as AsyncIterable<{record: string[]; info: Info}>) {
       const header = record.some(cell => /^\s*street\s*$/i.test(cell)) && columnsOf(record);
       if (header) [columns, width] = [header, record.length];
-      if (header || !columns || !record.some(clean)) continue;
-      yield {
-        line: info.lines,
-        fraction: info.bytes / size,
-        ...(record.slice(width).some(clean)
-          ? {problem: `it has ${record.length} cells, and the header has ${width}`}
-          : readRow(record, columns)),
-      };
+      if (header || !columns) continue;
+      const rows = rowsOf(record, columns, delimiter);
+      for (const [at, cells] of rows.entries()) {
+        if (!cells.some(clean)) continue;
+        yield {
+          line: info.lines - (rows.length - 1 - at),
+          fraction: info.bytes / size,
+          ...(cells.slice(width).some(clean)
+            ? {problem: `it has ${cells.length} cells, and the header has ${width}`}
+            : readRow(cells, columns)),
+        };
+      }
     }
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -10,16 +10,10 @@ const SPELLINGS = [
   `()${SIZE} ?([NSEW])`,
 ].map(angle => new RegExp(String.raw`^${angle}(?: ?[,;/] ?| |(?<=\D)|(?=\D))${angle}$`));
 
-/** Where map links keep the point: a dropped pin, then a query, then the middle of the view. */
-const IN_LINK = [
-  /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
-  /(?:^geo:(?!0,0)|[?&](?:q|ll|query|coordinate|destination)=)(-?[\d.]+)(?:,|%2C)[+ ]?(-?[\d.]+)/i,
-  /\/@(-?[\d.]+),(-?[\d.]+)/,
-];
+const LONGEST = 200;
 
 function tidy(typed: string): string {
-  const link = IN_LINK.map(pattern => pattern.exec(typed)).find(Boolean);
-  const text = (link ? `${link[1]},${link[2]}` : typed)
+  const text = typed
     .toUpperCase()
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
@@ -40,8 +34,9 @@ function angleOf([before, degrees, minutes, seconds, after]: string[]): [number,
   return [/[-SW]/.test(side) ? -size : size, side];
 }
 
-/** Reads decimal degrees, degrees with minutes and seconds, and links from map apps. */
+/** Reads decimal degrees, and degrees with minutes and seconds. */
 export function parseCoordinates(typed: string): Point | null {
+  if (typed.trim().length > LONGEST) return null;
   const text = tidy(typed);
   // Whole degrees are no use for a site, and "50 N 100 W" is an address in Utah.
   if (!/[.°]|\d \d+ \d+ ?[NS]/.test(text)) return null;

@@ -2,13 +2,13 @@ import {Kysely, sql} from 'kysely';
 import {createRequire} from 'node:module';
 
 import type {Place} from '@jobsite/core/protocol';
-import type {Point} from '@jobsite/core/rules';
+import {type Point, distanceM} from '@jobsite/core/rules';
 
 import {sqliteDialect} from '../db/sqliteDialect';
 import type {Candidate} from './ranking';
-import {endOfRange, longestStart, shorten} from './words';
+import {endOfRange, longestStart, shorten, wordsOf} from './words';
 
-export interface Town extends Place {
+export interface Town extends Omit<Place, 'rough'> {
   /** The name or postcode, as words that each end in a space. */
   key: string;
   /** The names of its state and country. */
@@ -18,12 +18,19 @@ export interface Town extends Place {
 
 const CANDIDATES = 60;
 /** How many words from the end of an address its town may start. */
-const TOWN_WORDS = 6;
+const TOWN_WORDS = 10;
+export const TOWN_REACH_M = 40_000;
+
+const keyOf = (words: string[]): string => `${words.join(' ')} `;
+
+const withoutNumbers = (words: string[]): string[] =>
+  words.filter(word => !/\d/.test(word)).map(shorten);
 
 const candidateOf = ({key, region, population, label, lat, lng}: Town): Candidate => ({
   label,
   lat,
   lng,
+  rough: true,
   text: `${key} ${region}`,
   weight: Math.log10(100 + population),
 });
@@ -40,30 +47,21 @@ export class Towns {
     return towns.map(candidateOf);
   }
 
-  /** The towns that an address ends with: a whole name, then nothing but its region and postcode. */
-  async endingAddress(typed: string[]): Promise<Candidate[]> {
-    const postcode = typed.slice(1).findLast(word => /^\d{5}$/.test(word));
-    const byPostcode = postcode ? await this.search([postcode]) : [];
-    if (byPostcode.length > 0) return byPostcode;
+  /** The towns that an address ends with. `parts` is what follows each of its commas. */
+  async endingAddress(typed: string[], parts: string[][]): Promise<Candidate[]> {
+    const named = await this.namedIn(typed, parts);
+    const at = typed.findLastIndex(word => /^\d{5}$/.test(word));
+    const [coded] = at > 0 ? await this.called([keyOf([typed[at]!])]) : [];
+    if (!coded) return named.map(candidateOf);
 
-    const words = typed.filter((word, at) => at === 0 || !/\d/.test(word)).map(shorten);
-    for (let from = Math.max(1, words.length - TOWN_WORDS); from < words.length; from++) {
-      const tail = words.slice(from);
-      const names = tail.map((_, at) => `${tail.slice(0, at + 1).join(' ')} `);
-      const towns = await this.open()
-        .selectFrom('towns')
-        .selectAll()
-        .where('key', 'in', names)
-        .execute();
-      const candidates = towns
-        .filter(({key, region}) => {
-          const regionWords = region.split(' ').map(shorten);
-          return tail.slice(names.indexOf(key) + 1).every(word => regionWords.includes(word));
-        })
-        .map(candidateOf);
-      if (candidates.length > 0) return candidates;
-    }
-    return [];
+    // Many countries' postcodes have five digits, and only those of the US are known here.
+    const candidate = candidateOf({...coded, key: coded.label});
+    const itsWords = wordsOf(candidate.text);
+    const isAmerican =
+      named.some(town => distanceM(town, coded) < TOWN_REACH_M) ||
+      ((named.length === 0 || /^\d/.test(typed[0]!)) &&
+        typed.slice(at + 1).every(word => itsWords.includes(shorten(word))));
+    return isAmerican ? [candidate] : named.map(candidateOf);
   }
 
   async close(): Promise<void> {
@@ -78,6 +76,28 @@ export class Towns {
       }),
     });
     return this.index;
+  }
+
+  private called(keys: string[]): Promise<Town[]> {
+    return this.open().selectFrom('towns').selectAll().where('key', 'in', keys).execute();
+  }
+
+  /** A whole name with nothing after it but its region, or else one that stands between commas. */
+  private async namedIn(typed: string[], parts: string[][]): Promise<Town[]> {
+    const words = withoutNumbers(typed.slice(1)).slice(-TOWN_WORDS);
+    let ending: Town[] = [];
+    for (let from = 0; from < words.length && ending.length === 0; from++) {
+      const tail = words.slice(from);
+      const names = tail.map((_, at) => keyOf(tail.slice(0, at + 1)));
+      ending = (await this.called(names)).filter(({key, region}) => {
+        const regionWords = region.split(' ').map(shorten);
+        return tail.slice(names.indexOf(key) + 1).every(word => regionWords.includes(word));
+      });
+      if (ending.some(({key}) => key !== names.at(-1))) return ending;
+    }
+    // In "Guildford, Surrey" the last word is a county, though Canada has a town of that name.
+    const between = parts.slice(-TOWN_WORDS).map(part => keyOf(withoutNumbers(part)));
+    return [...ending, ...(await this.called(between))];
   }
 
   /** The best known and the nearest, since a short start matches thousands. */
