@@ -81,7 +81,7 @@ test("a phone's first run: sign-in, a camera photo, and the location banners", a
   expect(screen.queryByText('Place yourself on a map')).toBeNull();
   expect(requests.filter(({call}) => call.includes('/me')).map(({body}) => body)).toEqual([
     {base64: 'SMALL'},
-    {displayName: 'Dana Ortiz', trade: null},
+    {displayName: 'Dana Ortiz'},
   ]);
 
   for (const [permission, precision, warning] of [
