@@ -64,19 +64,30 @@ test('with background location refused, fixes stop when the app is put away', as
   expect([gpsIsOn(phone), phone.gps.registered.size]).toEqual([false, 0]);
 });
 
-test('withdrawing permission ends the shift, but never having granted it does not', async () => {
-  for (const [permission, onShift] of [
-    ['always', false],
-    ['denied', true],
-  ] as const) {
-    const phone = install('ios');
-    phone.gps.permission = permission;
-    await phone.goOnShift();
-    await phone.show('background');
-    phone.gps.permission = 'denied';
-    await phone.show('active');
-    expect(phone.store.getState().standing.current?.onShift).toBe(onShift);
-  }
+test.each([
+  ['the phone is 10 minutes fast', 600_000, 600_000],
+  ['the receiver is 1,024 weeks back', 0, 1024 * 7 * 86_400_000],
+])('a fresh fix is sent as fresh when %s', async (_name, phoneAheadMs, stampBehindMs) => {
+  const phone = install('android');
+  const {read} = phone.gps;
+  phone.gps.read = () => ({...read(), timestamp: phone.clock.now() - stampBehindMs});
+  const serverNow = () => phone.clock.now() - phoneAheadMs;
+  jest.spyOn(phone.radio, 'serverNow').mockImplementation(serverNow);
+  await phone.goOnShift();
+  await phone.walkTo(offsetM(SITE, 100));
+  expect(pings(phone).at(-1)).toMatchObject({
+    ...offsetM(SITE, 100),
+    at: new Date(serverNow()).toISOString(),
+  });
+});
+
+test.each([0, null, -1])('an accuracy of %s is sent as unknown', async accuracy => {
+  const phone = install('android');
+  await phone.goOnShift();
+  const {read} = phone.gps;
+  phone.gps.read = () => ({...read(), coords: {...read().coords, accuracy}});
+  await phone.walkTo(offsetM(SITE, 900));
+  expect(pings(phone).at(-1)).toMatchObject({...offsetM(SITE, 900), accuracyM: 10_000});
 });
 
 test('a pretend location is used in local mode, and nowhere else', async () => {

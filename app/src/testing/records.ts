@@ -1,4 +1,12 @@
-import type {NearbySite, Site, Standing, User} from '@jobsite/core/protocol';
+import {
+  EMPTY_LAYOUT,
+  type Member,
+  type NearbySite,
+  type Site,
+  type SiteMap,
+  type Standing,
+  type User,
+} from '@jobsite/core/protocol';
 
 const CREATED_AT = '2027-01-04T07:00:00.000Z';
 
@@ -59,5 +67,36 @@ export const aStanding = (fields: Partial<Standing> = {}): Standing => ({
   muted: false,
   exitPending: false,
   sites: [aNearbySite()],
+  ...fields,
+});
+
+export const aMember = (fields: Partial<Member> = {}): Member => ({
+  userId: 'user-2',
+  siteId: 'site-1',
+  slot: 1,
+  displayName: 'Ana Reyes',
+  photoUrl: null,
+  trade: 'Electrical',
+  role: 'worker',
+  state: 'approved',
+  onShift: true,
+  onChannel: true,
+  hasDayPass: true,
+  mutedByForeman: false,
+  reachable: true,
+  approvedToday: false,
+  approvedBefore: false,
+  joinedAt: CREATED_AT,
+  leftAt: null,
+  position: {lat: 40, lng: -105, accuracyM: 5, at: CREATED_AT},
+  ...fields,
+});
+
+export const aMap = (fields: Partial<SiteMap> = {}): SiteMap => ({
+  mapId: 'site-1',
+  sites: [aSite()],
+  members: [],
+  groups: [],
+  layout: EMPTY_LAYOUT,
   ...fields,
 });
