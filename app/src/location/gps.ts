@@ -31,7 +31,7 @@ export function toFixes(locations: Location.LocationObject[]): Fix[] {
   }));
 }
 
-export const toFix = (location: Location.LocationObject): Fix => toFixes([location])[0]!;
+const toFix = (location: Location.LocationObject): Fix => toFixes([location])[0]!;
 
 export const gps: Gps = {
   watch(onFix) {

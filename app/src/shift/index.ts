@@ -3,7 +3,7 @@ import {t} from '@lingui/core/macro';
 import {api, isUnanswered} from 'src/apis';
 import {warn} from 'src/helpers/warn';
 import {askForLocationOnce} from 'src/location/permission';
-import {os} from 'src/platform/os';
+import {pocket} from 'src/pocket';
 import {type RootState, persistor, store} from 'src/redux';
 import {selectHasLocation} from 'src/redux/locationSlice';
 import {destinationChanged, endingShiftChanged, selectWorking} from 'src/redux/phoneSlice';
@@ -24,7 +24,7 @@ export async function startShift(siteId?: string): Promise<void> {
       throw new Error(t`Allow location to start your shift. It shows that you are on the site.`);
     }
   }
-  await os.askForShiftPermissions();
+  await pocket.askForShiftPermissions();
   // For an owner it only adds their pin, so the shift does not wait for the answer.
   askForLocationOnce().catch(warn);
   await setShift({onShift: true, siteId});

@@ -1,10 +1,11 @@
 import {AppState} from 'react-native';
 
 import {startBilling} from 'src/billing';
+import {startCalls} from 'src/calls';
 import {followSignOuts} from 'src/helpers/account';
 import {warn} from 'src/helpers/warn';
 import {startLocation} from 'src/location/service';
-import {os} from 'src/platform/os';
+import {pocket} from 'src/pocket';
 import {startPush} from 'src/push';
 import {store, whenRehydrated} from 'src/redux';
 import {follow} from 'src/redux/follow';
@@ -22,8 +23,9 @@ export async function startServices(): Promise<void> {
   followShift();
   startLocation();
   startPush();
+  startCalls();
   startBilling();
-  os.start(() => void endShift().catch(warn));
+  pocket.start(() => void endShift().catch(warn));
 }
 
 function followAppState(): void {

@@ -5,7 +5,7 @@ import {type ReactElement, useCallback} from 'react';
 import {Button, ErrorState, Header, LoadingState, Screen} from 'src/components';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
-import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
+import TokenBanners from 'src/components/tokens/TokenBanners';
 import {SCREENS} from 'src/constants';
 import type {TabProps} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
@@ -48,11 +48,7 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
         sites.length > 0 && <Button icon="plus" title={t`Create site`} onPress={createSite} />
       }>
       <LocationBanner />
-      {sites
-        .filter(site => site.outOfTokens)
-        .map(site => (
-          <OutOfTokensBanner key={site.id} site={site} />
-        ))}
+      <TokenBanners sites={sites} />
       <StandingLine />
       {content()}
     </Screen>

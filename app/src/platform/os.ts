@@ -1,1 +1,0 @@
-export {pocket as os} from 'src/pocket';
