@@ -105,7 +105,8 @@ export class OutgoingTransmission {
       this.owner.onProgress(this);
     } else if (event.type === 'floor_ended') {
       this.onEnded(event);
-    } else if (this.wasHeld) {
+    } else if (this.recipientCount !== null) {
+      // Refused the floor for the rest of what was begun.
       this.lose();
     } else if (event.type === 'floor_busy') {
       const {speakerName, transmissionId} = event;

@@ -21,7 +21,7 @@ function onShift() {
       hasAudio: true,
       ...fields,
     }));
-    rig.http.replies.listMissedCalls = {items};
+    return (rig.http.replies.listMissedCalls = {items});
   };
   rig.http.status = 200;
   listed();
@@ -96,6 +96,22 @@ describe('missed calls', () => {
     expect([audio.playbacks, audio.cues]).toEqual([[], ['missed']]);
     sockets.latest.replay(standingEvent('off_shift', SITE, {onShift: false}));
     expect(missedIds()).toEqual([]);
+  });
+
+  test('include a private call on a later page, which is fetched only once', async () => {
+    const {sockets, http, clock, listed, missedIds, reconnect} = onShift();
+    const [newer, older] = [{...listed([2]), next: 'older'}, listed([1, {targetKind: 'user'}])];
+    const cursors: unknown[] = [];
+    http.replies.listMissedCalls = ({query}: {query: {cursor?: string}}) => {
+      cursors.push(query.cursor);
+      return query.cursor ? older : newer;
+    };
+    await clock.advance(LIST_DELAY_MS);
+    sockets.latest.drop();
+    await reconnect();
+    await clock.advance(LIST_DELAY_MS);
+    expect(missedIds()).toEqual([1, 2].map(idOf));
+    expect(cursors).toEqual([undefined, 'older', undefined]);
   });
 
   test('leave out what catch-up is playing', async () => {

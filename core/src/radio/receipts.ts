@@ -1,4 +1,4 @@
-import {type MissedCall, REPLAY_MS, SECOND_MS} from '../protocol';
+import {type List, type MissedCall, REPLAY_MS, SECOND_MS} from '../protocol';
 import type {Connection} from './connection';
 import type {RadioPorts} from './ports';
 import type {Receiver} from './receiver';
@@ -41,6 +41,8 @@ export class Receipts {
   private missed: MissedTransmission[] = [];
   /** This shift's. A receipt can die with its link, and is repeated if the server lacks it. */
   private readonly heardIds = new Set<string>();
+  /** The rows of the last fetch. */
+  private listedIds = new Set<string>();
   private unsentIds: string[] = [];
   private onShift = false;
   private readonly timer: Timer;
@@ -92,6 +94,10 @@ export class Receipts {
     this.show([]);
   }
 
+  refresh(delayMs = LIST_DELAY_MS): void {
+    if (this.onShift) this.timer.set(delayMs, () => void this.fetchList(delayMs));
+  }
+
   /** Another of the user's phones may have played some of them since. */
   recheck(): void {
     if (this.missed.length > 0) this.refresh();
@@ -115,32 +121,40 @@ export class Receipts {
     else this.unsentIds.push(transmissionId);
   }
 
-  private refresh(delayMs = LIST_DELAY_MS): void {
-    if (this.onShift) this.timer.set(delayMs, () => void this.fetchList(delayMs));
-  }
-
   private async fetchList(waitedMs: number): Promise<void> {
     if (!this.onShift || !this.connection.online) return;
     if (this.receiver.isCatchingUp) return this.refresh();
     const askedAt = this.serverClock.now();
     try {
-      const {items} = await this.ports.server.api('listMissedCalls', {query: {}});
-      if (this.onShift) this.reconcile(items, askedAt);
+      const {items, next} = await this.fetchNewest();
+      if (this.onShift)
+        this.reconcile(items, next ? Date.parse(items.at(-1)!.startedAt) : 0, askedAt);
     } catch {
       this.refresh(waitedMs * RETRY_BACKOFF);
     }
   }
 
-  private reconcile(rows: MissedCall[], askedAt: number): void {
+  /** Pages back only as far as what is known, since the list is fetched on every connection. */
+  private async fetchNewest(cursor?: string): Promise<List<MissedCall>> {
+    const page = await this.ports.server.api('listMissedCalls', {query: {cursor}});
+    if (!page.next || page.items.some(({id}) => this.listedIds.has(id))) return page;
+    const {items, next} = await this.fetchNewest(page.next);
+    return {items: [...page.items, ...items], next};
+  }
+
+  /** `rows` are all that the server held from `since` on, when it was asked. */
+  private reconcile(rows: MissedCall[], since: number, askedAt: number): void {
+    this.listedIds = new Set(rows.map(({id}) => id));
     for (const {id} of rows) if (this.heardIds.has(id)) this.send(id);
     const listed = rows
       .filter(({id}) => !this.heardIds.has(id) && (this.find(id) || !this.receiver.isUnderWay(id)))
       .map(row => fromList(row, this.find(row.id)?.seen ?? false));
-    const tooNew = this.missed.filter(
+    const beyondRows = this.missed.filter(
       each =>
-        endOf(each) > askedAt - LOG_LAG_MS && !rows.some(({id}) => id === each.transmissionId),
+        (each.startedAt < since || endOf(each) > askedAt - LOG_LAG_MS) &&
+        !rows.some(({id}) => id === each.transmissionId),
     );
-    this.show([...listed, ...tooNew]);
+    this.show([...listed, ...beyondRows]);
   }
 
   private change(

@@ -24,6 +24,8 @@ export interface ReceiverOwner {
   onHeard(transmissionId: string): void;
   /** It is over, and this phone did not play all of it. */
   onUnheard(transmission: RecentTransmission): void;
+  /** One stopped short of its end. Whether it was missed is for the server to say. */
+  onBrokenOff(): void;
 }
 
 /** A transmission between its opening and closing `talker`. */
@@ -181,6 +183,7 @@ export class Receiver {
     if (transmission) {
       Object.assign(transmission, {ended: true, endReason});
       if (endReason) this.moveCursor(transmission, transmission.nextIndex - 1);
+      else this.owner.onBrokenOff();
       if (transmission.skipped) this.reportUnheard(transmission);
       this.player.update(transmission);
       this.showRecent();
@@ -192,7 +195,6 @@ export class Receiver {
     if (talker.source !== 'replay' && index >= 0) this.cursor = `${talker.transmissionId}:${index}`;
   }
 
-  /** Without an end it may yet resume, and whether it was missed is for the server to say. */
   private reportUnheard(transmission: IncomingTransmission): void {
     const {endReason, packets, talker} = transmission;
     if (endReason && packets.length > 0 && talker.source !== 'replay') {

@@ -46,6 +46,7 @@ export class Session {
       onState,
       onHeard: transmissionId => this.receipts.onHeard(transmissionId),
       onUnheard: transmission => this.receipts.onUnheard(transmission),
+      onBrokenOff: () => this.receipts.refresh(),
     });
     this.connection = new Connection(ports, token, serverClock, {
       heard: () => this.receiver.cursor,

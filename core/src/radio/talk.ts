@@ -96,6 +96,7 @@ export class Talk {
 
   onFloor(event: FloorEvent): void {
     for (const transmission of this.unsettled) transmission.onFloor(event);
+    if (event.type === 'floor_busy' && !this.recording) this.busyWith = event.transmissionId;
   }
 
   onFloorFree(transmissionId: string): void {
@@ -226,7 +227,6 @@ export class Talk {
       else this.recording = null;
     }
     if (outcome && isLatest && !this.recording && !transmission.microphoneFailed) {
-      if (outcome.kind === 'busy') this.busyWith = outcome.transmissionId;
       this.refuse(outcome);
     }
     this.setUnsettled(this.unsettled.filter(other => other !== transmission));

@@ -32,7 +32,7 @@ function moodOf(delivery: Delivery): Mood {
 
 /** Who heard the user's transmission. A tap names the rest, and selects them. */
 export default function DeliveryNotice({delivery, onCallAgain}: Props): ReactElement {
-  const {transmissionId, target, heardCount, recipientCount, cutOff, settled} = delivery;
+  const {transmissionId, target, heardCount, recipientCount, cutOff} = delivery;
   const online = useAppSelector(state => selectIsOnline(state) && state.radio.signal !== 'stalled');
   const onlyId = target.targetKind === 'user' ? target.recipientIds?.[0] : undefined;
   const name = useAppSelector(
@@ -59,8 +59,7 @@ export default function DeliveryNotice({delivery, onCallAgain}: Props): ReactEle
   }
 
   const restCount = recipientCount - heardCount;
-  const hasRest =
-    transmissionId && online && restCount > 0 && !onlyId && (settled || heardCount > 0);
+  const hasRest = transmissionId && online && restCount > 0 && heardCount > 0;
   const invitation = isNamed
     ? t`Not heard by these, now selected:`
     : plural(restCount, {one: 'Tap to call the other one', other: 'Tap to call the other #'});

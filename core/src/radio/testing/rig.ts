@@ -60,7 +60,8 @@ export function createRig(disk = new Map<string, string>()) {
   const api = async (name: string, request: {body: BodyOf<'sendPings'>}) => {
     if (http.status !== 200) throw http.status;
     if (name === 'sendPings') http.batches.push(request.body);
-    return http.replies[name];
+    const reply = http.replies[name];
+    return typeof reply === 'function' ? reply(request) : reply;
   };
   const radio = new RadioClient({
     server: {

@@ -8,7 +8,7 @@ import MissedCallBanner from 'src/components/calls/MissedCallBanner';
 import TalkerLine from 'src/components/calls/TalkerLine';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
-import OutOfTokensBanner from 'src/components/tokens/OutOfTokensBanner';
+import TokenBanners from 'src/components/tokens/TokenBanners';
 import {COLORS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useConversation} from 'src/hooks/calls/useConversation';
@@ -61,7 +61,6 @@ export default function StatusStrip({error}: {error: string | null}): ReactEleme
   const {present, dismiss} = useSheetHost();
   const aimAt = useAimAt();
   const reconnecting = useAppSelector(selectLink) === 'reconnecting';
-  const short = map.sites.find(({outOfTokens, status}) => outOfTokens && status === 'live');
   return (
     <View style={styles.strip}>
       <View>
@@ -72,7 +71,7 @@ export default function StatusStrip({error}: {error: string | null}): ReactEleme
       {!reconnecting && (
         <>
           {error && <Banner message={t`The map may be out of date. ${error}`} />}
-          <OutOfTokensBanner site={short ?? site} />
+          <TokenBanners sites={map.sites} openSiteId={site.id} />
           <LocationBanner />
         </>
       )}
