@@ -92,11 +92,15 @@ test('killed mid-shift and woken by a fix, it says that the radio is off until i
   expect([wokenAgain.android.running, wokenAgain.notices()]).toEqual(['shift', []]);
 });
 
-test('a service that Android refuses is reported too', async () => {
+test('a service that Android refuses is reported too, and a key then sends no silent call', async () => {
   const phone = await lockedOnShift();
   phone.android.emit('onRefused');
   await phone.pass(1500);
   expect(phone.notices()).toContain('Radio off, tap to resume');
+
+  phone.choose({hardwareKeys: true});
+  await sonimKey(phone, 'DOWN');
+  expect(phone.sockets.latest.sentOf('key_up')).toEqual([]);
 });
 
 test('a press waits for a Bluetooth microphone, but not for ever', async () => {

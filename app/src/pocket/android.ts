@@ -92,16 +92,24 @@ function latchWithHeadset(): Cancel {
   };
 }
 
+/** Asked once the service is running, because the question takes the app out of the foreground. */
+function askAboutBatteryOnce(): void {
+  follow(
+    state => selectWorking(state) && selectAppOpen(state) && !state.phone.batteryAsked,
+    due => {
+      if (!due) return;
+      store.dispatch(batteryAsked());
+      if (RadioService.isBatteryLimited()) RadioService.askToLiftBatteryLimit().catch(warn);
+    },
+  );
+}
+
 export const pocket: Pocket = {
-  async askForShiftPermissions() {
-    await askForShiftPermissions();
-    if (store.getState().phone.batteryAsked || !RadioService.isBatteryLimited()) return;
-    store.dispatch(batteryAsked());
-    await RadioService.askToLiftBatteryLimit().catch(warn);
-  },
+  askForShiftPermissions,
   start(endShift) {
     followService();
     followReadiness();
+    askAboutBatteryOnce();
 
     const actions: Record<Action, () => void> = {talk: latch.open, stop: latch.close, endShift};
     RadioService.addListener('onAction', ({action}) => actions[action as Action]());

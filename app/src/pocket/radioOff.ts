@@ -14,6 +14,8 @@ const OPENING_MS = SECOND_MS;
 let wasOff: boolean | undefined;
 let cancelWait: Cancel | undefined;
 
+export const isRadioOff = (): boolean => wasOff === true;
+
 /** Says that a shift is running with no radio. Only the open app can start one, on either OS. */
 export function setRadioOff(off: boolean): void {
   if (off === wasOff) return;

@@ -1,10 +1,11 @@
 import {plural, t} from '@lingui/core/macro';
 
 import type {Standing} from '@jobsite/core/protocol';
+import {nameOrUnknown} from 'src/calls/wording/incoming';
 import type {RootState} from 'src/redux';
 import {selectIsOnline, selectTalk, selectTalker} from 'src/redux/radioSlice';
 import {selectStanding} from 'src/redux/standingSlice';
-import {selectAim} from 'src/redux/targetSlice';
+import {selectActiveAim} from 'src/redux/targetSlice';
 
 function statusLine(standing: Standing | null): string {
   switch (standing?.status) {
@@ -54,8 +55,8 @@ export function selectLockScreenLine(state: RootState): string {
 
 /** A button with no map beside it has to say who will hear. */
 export function selectTalkLabel(state: RootState): string {
-  const {selection, chosen} = selectAim(state);
-  const names = Object.values(selection);
+  const {selection, chosen} = selectActiveAim(state);
+  const names = Object.values(selection).map(nameOrUnknown);
   const count = names.length;
   if (count > 1) return plural(count, {one: 'Talk to # person', other: 'Talk to # people'});
   const name = names[0] ?? chosen?.name;

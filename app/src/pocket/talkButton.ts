@@ -7,6 +7,8 @@ import {selectTarget} from 'src/redux/targetSlice';
 import {radio} from 'src/socket';
 import {whenOnline} from 'src/socket/whenOnline';
 
+import {isRadioOff} from './radioOff';
+
 /** A button in a pocket usually finds the socket dead, so the press waits this long for a new one. */
 const LINK_WAIT_MS = 5 * SECOND_MS;
 
@@ -30,7 +32,8 @@ export function pressFromOutside(onOver: () => void = () => {}): Cancel {
   const stopWaiting = whenOnline(LINK_WAIT_MS, () => {
     const state = store.getState();
     const siteId = selectStanding(state)?.activeSiteId;
-    if (siteId) radio.press(siteId, selectTarget(state));
+    // With no service, Android would record silence and report no fault.
+    if (siteId && !isRadioOff()) radio.press(siteId, selectTarget(state));
     else audio.cue('busy');
     stopWatching = radio.subscribe(noteEnd);
     noteEnd();
