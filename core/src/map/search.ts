@@ -1,20 +1,84 @@
+import ascii from 'fold-to-ascii';
+
 import type {Member} from '../protocol';
 
+type Named = Pick<Member, 'displayName'>;
+
+/** As a plain keyboard types it. Decomposing first takes the accents off Greek and Cyrillic too. */
 const fold = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '')
+  ascii
+    .foldMaintaining(text.normalize('NFD'))
+    .replace(/[\u0300-\u036f'ʻʼ]/g, '')
     .toLowerCase();
 
-/** Those whose name or trade holds every typed word, whatever its case or accents. */
+/** Those whose text holds every typed word, whatever its case, accents or special letters. */
 export function searchPeople<Who extends Pick<Member, 'displayName' | 'trade'>>(
   people: Who[],
   query: string,
+  textOf = ({displayName, trade}: Who): string => `${displayName} ${trade ?? ''}`,
 ): Who[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const words = fold(query)
+    .split(/[\s,.-]+/)
+    .filter(Boolean);
   if (words.length === 0) return people;
-  return people.filter(({displayName, trade}) => {
-    const text = fold(`${displayName} ${trade ?? ''}`);
-    return words.every(word => text.includes(word));
-  });
+  const [leading, others]: [Who[], Who[]] = [[], []];
+  for (const person of people) {
+    const text = fold(textOf(person));
+    if (!words.every(word => text.includes(word))) continue;
+    // "ric" is Ricardo before it is Eric and every electrician.
+    (` ${fold(person.displayName)}`.includes(` ${words[0]}`) ? leading : others).push(person);
+  }
+  return [...leading, ...others];
+}
+
+/** By plain letters, so that Łukasz is under L and Østby under O in every language. */
+export const sortByName = <Who extends Named>(people: readonly Who[]): Who[] =>
+  people
+    .map(person => ({person, key: fold(person.displayName)}))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({person}) => person);
+
+/** A run of names, labelled like a dictionary's volume: from "Jo" to "L". */
+export interface NameRange<Who> {
+  from: string;
+  to: string;
+  people: Who[];
+}
+
+/** As many faces as a phone shows at once. */
+export const RANGE_SIZE = 20;
+export const MOST_RANGES = 20;
+/** A range may end this early to break between two letters, and not among the Joses. */
+const LEAST_FULL = 0.75;
+
+/** Cuts a list sorted by name into a screenful of ranges. Up to 300, each is a screenful too. */
+export function nameRanges<Who extends Named>(sorted: readonly Who[]): NameRange<Who>[] {
+  const keys = sorted.map(({displayName}) => [...fold(displayName)]);
+  /** How many letters tell the name at this index from the one before it. */
+  const lettersAt = (index: number): number => {
+    const [before = [], after = []] = [keys[index - 1], keys[index]];
+    const differs = after.findIndex((letter, at) => letter !== before[at]);
+    return 1 + (differs < 0 ? after.length : differs);
+  };
+  const label = (index: number, letters: number): string =>
+    keys[index]!.slice(0, letters)
+      .join('')
+      .trim()
+      .replace(/(^| )./gu, start => start.toUpperCase());
+
+  const least = Math.max(RANGE_SIZE * LEAST_FULL, Math.ceil(keys.length / MOST_RANGES));
+  const most = Math.floor(least / LEAST_FULL);
+  const ranges: NameRange<Who>[] = [];
+  for (let start = 0, end; start < keys.length; start = end) {
+    end = Math.min(start + most, keys.length);
+    for (let cut = end - 1; cut >= start + least; cut--) {
+      if (lettersAt(cut) < lettersAt(end)) end = cut;
+    }
+    ranges.push({
+      from: label(start, lettersAt(start)),
+      to: label(end - 1, lettersAt(end)),
+      people: sorted.slice(start, end),
+    });
+  }
+  return ranges;
 }
