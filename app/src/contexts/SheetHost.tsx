@@ -1,8 +1,10 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {
   Fragment,
   type ReactElement,
   type ReactNode,
   createContext,
+  useCallback,
   useContext,
   useMemo,
   useState,
@@ -26,6 +28,8 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
     }),
     [],
   );
+  // A modal would stay on top of the next screen.
+  useFocusEffect(useCallback(() => sheets.dismiss, [sheets]));
   return (
     <HostContext value={sheets}>
       {children}

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
@@ -39,16 +40,16 @@ export default function TabNavigator(): ReactElement {
         tabBarLabelPosition: 'beside-icon',
         tabBarStyle: {height: SIZES.glove + 4 + bottom, paddingHorizontal: margin},
       }}>
-      <Tabs.Screen name={SCREENS.SITES} component={HomeScreen} options={tab('Sites', 'map-pin')} />
+      <Tabs.Screen name={SCREENS.SITES} component={HomeScreen} options={tab(t`Sites`, 'map-pin')} />
       <Tabs.Screen
         name={SCREENS.TOKENS}
         component={WalletScreen}
-        options={tab('Tokens', 'database')}
+        options={tab(t`Tokens`, 'database')}
       />
       <Tabs.Screen
         name={SCREENS.SETTINGS}
         component={SettingsScreen}
-        options={tab('Settings', 'settings')}
+        options={tab(t`Settings`, 'settings')}
       />
     </Tabs.Navigator>
   );

@@ -1,9 +1,11 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
 import Button from 'src/components/buttons/Button';
 import FieldError from 'src/components/inputs/FieldError';
 import AppText from 'src/components/labels/AppText';
 import {useAction} from 'src/hooks/ui/useAction';
+import {usePastDoubleTap} from 'src/hooks/ui/usePastDoubleTap';
 
 import Sheet from './Sheet';
 
@@ -12,17 +14,19 @@ interface Props {
   message: string;
   confirmTitle: string;
   cancelTitle?: string;
+  kind?: 'danger' | 'primary';
   /** The sheet closes once this succeeds, and shows the error if it throws. */
   onConfirm: () => unknown;
   onClose: () => void;
 }
 
-/** Asks before a step that cannot be taken back. */
+/** Asks before a step that is hard to take back. */
 export default function ConfirmSheet({
   title,
   message,
   confirmTitle,
-  cancelTitle = 'Cancel',
+  cancelTitle = t`Cancel`,
+  kind = 'danger',
   onConfirm,
   onClose,
 }: Props): ReactElement {
@@ -30,11 +34,20 @@ export default function ConfirmSheet({
     await onConfirm();
     onClose();
   });
+  // The button slides in under the finger that opened the question.
+  const armed = usePastDoubleTap();
+
   return (
     <Sheet title={title} onClose={onClose}>
       <AppText>{message}</AppText>
       <FieldError message={confirm.error} />
-      <Button kind="danger" title={confirmTitle} busy={confirm.busy} onPress={confirm.run} />
+      <Button
+        kind={kind}
+        disabled={!armed}
+        title={confirmTitle}
+        busy={confirm.busy}
+        onPress={confirm.run}
+      />
       <Button kind="plain" title={cancelTitle} onPress={onClose} />
     </Sheet>
   );

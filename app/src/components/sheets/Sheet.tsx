@@ -1,4 +1,5 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {t} from '@lingui/core/macro';
 import type {ReactElement, ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -42,7 +43,7 @@ export default function Sheet({
           </AppText>
           {subtitle ? <AppText variant="quiet">{subtitle}</AppText> : null}
         </View>
-        <IconButton icon="x" label="Close" onPress={onClose} />
+        <IconButton icon="x" label={t`Close`} onPress={onClose} />
       </View>
       <View style={[tall && styles.fill, !flush && styles.padded]}>{children}</View>
     </View>

@@ -1,35 +1,40 @@
-import type {ReactElement} from 'react';
+import {plural, t} from '@lingui/core/macro';
+import {type ReactElement, useState} from 'react';
 
 import type {Group} from '@jobsite/core/protocol';
-import {
-  Button,
-  EmptyState,
-  ErrorState,
-  Header,
-  IconButton,
-  IconTile,
-  LoadingState,
-  Row,
-  Screen,
-} from 'src/components';
+import {Banner, Button, EmptyState, ErrorState, Header, LoadingState, Screen} from 'src/components';
 import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
-import {COLORS, SCREENS} from 'src/constants';
-import {countOf} from 'src/helpers/text';
+import {SCREENS} from 'src/constants';
 import {useSiteMap} from 'src/hooks/map/useSiteMap';
+import {nameOf} from 'src/navigation/screens/crew/helpers/wording';
 import type {ScreenProps} from 'src/navigation/types';
-import {useAppDispatch, useAppSelector} from 'src/redux';
-import {selectAim, targetChosen} from 'src/redux/targetSlice';
+import {useAppDispatch} from 'src/redux';
+import {targetChosen} from 'src/redux/targetSlice';
+
+import AdditionsSheet from './components/AdditionsSheet';
+import GroupRow from './components/GroupRow';
+import GroupsElsewhere from './components/GroupsElsewhere';
+import {type Addition, useAdditions} from './hooks/useAdditions';
+
+function describeAdditions(additions: Addition[]): string {
+  const count = new Set(additions.map(({person}) => person.userId)).size;
+  const [name, groupName] = [nameOf(additions[0]!.person), additions[0]!.group.name];
+  return additions.length === 1
+    ? t`${name} joined ${groupName} by trade.`
+    : plural(count, {
+        one: '# person joined your groups by trade.',
+        other: '# people joined your groups by trade.',
+      });
+}
 
 export default function GroupsScreen({navigation, route}: ScreenProps<'Groups'>): ReactElement {
   const {siteId} = route.params;
   const dispatch = useAppDispatch();
   const {map, error, reload} = useSiteMap(siteId);
-  const chosenId = useAppSelector(state => selectAim(state).chosen?.id);
+  const additions = useAdditions();
+  const [reviewing, setReviewing] = useState(false);
   const site = map?.sites.find(({id}) => id === siteId);
-  const isForeman = site?.role === 'foreman';
-  const onChannel = new Set(
-    map?.members.filter(member => member.onChannel).map(({userId}) => userId),
-  );
+  const foreman = site?.role === 'foreman';
 
   const openForm = (groupId?: string): void =>
     navigation.navigate(SCREENS.GROUP_FORM, {siteId, groupId});
@@ -39,44 +44,28 @@ export default function GroupsScreen({navigation, route}: ScreenProps<'Groups'>)
     navigation.goBack();
   }
 
-  function renderGroup(group: Group): ReactElement {
-    const {id, name, colour, memberIds} = group;
-    const listening = memberIds.filter(userId => onChannel.has(userId)).length;
-    return (
-      <Row
-        key={id}
-        left={
-          <IconTile
-            name={id === chosenId ? 'check' : 'users'}
-            ground={colour}
-            color={COLORS.white}
-          />
-        }
-        title={name}
-        subtitle={`${countOf(memberIds.length, 'member')} · ${listening.toLocaleString()} on the channel`}
-        onPress={() => talkTo(group)}
-        accessory={
-          isForeman && (
-            <IconButton icon="edit-2" label={`Edit ${name}`} onPress={() => openForm(id)} />
-          )
-        }
-      />
-    );
-  }
-
   function content(): ReactElement | ReactElement[] {
     if (!map) return error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />;
     if (map.groups.length > 0) {
-      return [...map.groups].sort((a, b) => a.name.localeCompare(b.name)).map(renderGroup);
+      return [...map.groups]
+        .sort((a, b) => a.name.localeCompare(b.name))
+        .map(group => (
+          <GroupRow
+            key={group.id}
+            group={group}
+            onPress={() => talkTo(group)}
+            onEdit={() => openForm(group.id)}
+          />
+        ));
     }
     return (
       <EmptyState
         icon="users"
-        title="No groups yet"
+        title={t`No groups yet`}
         message={
-          isForeman
-            ? 'Set up a trade once, then talk to just that crew with one tap.'
-            : 'Groups that your foreman puts you in appear here.'
+          foreman
+            ? t`Set up a trade once, then talk to just that crew with one tap.`
+            : t`Groups that your foreman puts you in appear here.`
         }
       />
     );
@@ -88,13 +77,21 @@ export default function GroupsScreen({navigation, route}: ScreenProps<'Groups'>)
       header={
         <Header
           back
-          title="Groups"
-          subtitle={map?.groups.length ? 'Tap one to talk to it' : site?.name}
+          title={t`Groups`}
+          subtitle={map?.groups.length ? t`Tap one to talk to it` : site?.name}
         />
       }
-      footer={isForeman && <Button icon="plus" title="New group" onPress={() => openForm()} />}>
+      footer={foreman && <Button icon="plus" title={t`New group`} onPress={() => openForm()} />}>
       <ReconnectingBanner />
+      {map && additions.length > 0 && (
+        <Banner
+          message={describeAdditions(additions)}
+          action={{title: t`Review`, onPress: () => setReviewing(true)}}
+        />
+      )}
       {content()}
+      {map && foreman && <GroupsElsewhere map={map} />}
+      {reviewing && <AdditionsSheet onClose={() => setReviewing(false)} />}
     </Screen>
   );
 }

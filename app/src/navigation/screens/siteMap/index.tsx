@@ -11,6 +11,7 @@ import {selectSite} from 'src/redux/sitesSlice';
 
 import MapBody from './components/MapBody';
 import TopBar from './components/TopBar';
+import TopButtons from './components/TopButtons';
 import {MapScreenProvider} from './contexts';
 
 export default function SiteMapScreen({route}: ScreenProps<'SiteMap'>): ReactElement {
@@ -26,12 +27,14 @@ export default function SiteMapScreen({route}: ScreenProps<'SiteMap'>): ReactEle
       style={[styles.screen, {paddingTop: insets.top, paddingBottom: insets.bottom}]}>
       {map && site ? (
         <MapScreenProvider key={siteId} site={site} map={map}>
-          <TopBar site={site} map={map} />
+          <TopBar site={site}>
+            <TopButtons />
+          </TopBar>
           <MapBody error={error} />
         </MapScreenProvider>
       ) : (
         <>
-          <TopBar site={site} map={null} />
+          <TopBar site={site} />
           {error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />}
         </>
       )}

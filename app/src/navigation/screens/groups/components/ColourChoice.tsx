@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -9,12 +10,23 @@ interface Props {
   onChange: (colour: string) => void;
 }
 
+const swatches = (): [name: string, colour: string][] => [
+  [t`Ochre`, PALETTE.Ochre],
+  [t`Blue`, PALETTE.Blue],
+  [t`Brown`, PALETTE.Brown],
+  [t`Violet`, PALETTE.Violet],
+  [t`Green`, PALETTE.Green],
+  [t`Teal`, PALETTE.Teal],
+  [t`Olive`, PALETTE.Olive],
+  [t`Navy`, PALETTE.Navy],
+];
+
 export default function ColourChoice({value, onChange}: Props): ReactElement {
   return (
     <View>
-      <AppText variant="label">Colour</AppText>
-      <View role="radiogroup" aria-label="Colour" style={styles.choices}>
-        {Object.entries(PALETTE).map(([name, colour]) => {
+      <AppText variant="label">{t`Colour`}</AppText>
+      <View role="radiogroup" aria-label={t`Colour`} style={styles.choices}>
+        {swatches().map(([name, colour]) => {
           const chosen = colour === value.toUpperCase();
           return (
             <Touchable

@@ -1,93 +1,98 @@
-import {zodResolver} from '@hookform/resolvers/zod';
-import {FlashList} from '@shopify/flash-list';
-import {type ReactElement, useMemo, useState} from 'react';
-import {useController, useForm} from 'react-hook-form';
+import {plural, t} from '@lingui/core/macro';
+import {useIsFocused} from '@react-navigation/native';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {type ReactElement, useMemo, useRef, useState} from 'react';
 
-import {searchPeople} from '@jobsite/core/map';
-import {type GroupInput, LIMITS, type Member, groupInput} from '@jobsite/core/protocol';
+import {sortByName} from '@jobsite/core/map';
+import type {Member, SiteMap} from '@jobsite/core/protocol';
+import {api} from 'src/apis';
 import {
+  Banner,
   Button,
   ConfirmSheet,
   EmptyState,
   FieldError,
   Fields,
-  FormField,
   Header,
   IconButton,
-  PersonCheckRow,
   Screen,
   Section,
   TextField,
 } from 'src/components';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useDiscardGuard} from 'src/hooks/ui/useDiscardGuard';
+import PersonRow from 'src/navigation/screens/crew/components/PersonRow';
+import {searchMembers} from 'src/navigation/screens/crew/helpers/wording';
 import {useAppNavigation} from 'src/navigation/types';
+import {useAppDispatch, useAppSelector} from 'src/redux';
+import {additionsSeen} from 'src/redux/groupReviewSlice';
+import {selectPeople} from 'src/redux/mapSlice';
 
-import {type TradeCrew, candidatesOf} from '../helpers/candidates';
-import ColourChoice from './ColourChoice';
-import TradeShortcuts from './TradeShortcuts';
+import {useGroupForm} from '../hooks/useGroupForm';
+import {useStoredGroup} from '../hooks/useStoredGroup';
+import GroupFieldset from './GroupFieldset';
+import GroupsElsewhere from './GroupsElsewhere';
 
 interface Props {
-  initial: GroupInput;
-  members: Member[];
-  onSave: (group: GroupInput) => Promise<unknown>;
-  /** Given for a group that exists. */
-  onDelete?: () => Promise<unknown>;
+  map: SiteMap;
+  /** People who have gone home can be picked too, since groups are set up once. */
+  absent: Member[];
+  /** Left out for a new group. */
+  groupId?: string;
+  /** Ticked as the form opens. */
+  firstIds: string[];
 }
 
-export default function GroupForm({initial, members, onSave, onDelete}: Props): ReactElement {
+export default function GroupForm({map, absent, groupId, firstIds}: Props): ReactElement {
   const navigation = useAppNavigation();
-  const {control, handleSubmit, formState, getValues, setValue} = useForm({
-    resolver: zodResolver(groupInput),
-    defaultValues: initial,
-  });
-  const colour = useController({control, name: 'colour'}).field;
-  const memberIds = useController({control, name: 'memberIds'}).field;
-  const guard = useDiscardGuard(formState.isDirty);
+  const dispatch = useAppDispatch();
+  const focused = useIsFocused();
+  const here = useAppSelector(selectPeople);
+  const ownId = useAppSelector(state => state.session.user?.id);
+  const people = useMemo(
+    () => sortByName([...here.values(), ...absent].filter(({userId}) => userId !== ownId)),
+    [here, absent, ownId],
+  );
+  const stored = useStoredGroup(map, groupId);
+  const {form, picks, tickedIds, toggle, dirty} = useGroupForm(stored.group, people, firstIds);
+  const guard = useDiscardGuard(dirty);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
-
-  const [firstIds] = useState(() => new Set(initial.memberIds));
-  const people = useMemo(() => candidatesOf(members, firstIds), [members, firstIds]);
-  const shown = useMemo(() => searchPeople(people, search), [people, search]);
-  const chosen = useMemo(() => new Set(memberIds.value), [memberIds.value]);
+  const [first] = useState(map.groups.length === 0 && firstIds.length === 0);
+  const shown = useMemo(() => searchMembers(people, search), [people, search]);
+  const list = useRef<FlashListRef<Member>>(null);
+  const {name} = stored.group;
+  const count = tickedIds.size;
 
   function leave(): void {
     guard.release();
     navigation.goBack();
   }
-  const save = useAction<[]>(() => handleSubmit(group => onSave(group).then(leave))());
+  const save = useAction<[]>(() =>
+    form.handleSubmit(
+      async fields => {
+        const {id} = await stored.save(fields, picks);
+        // Those whom a newly chosen trade takes in were shown here, and are no news.
+        if (fields.trade !== stored.group.trade) {
+          dispatch(additionsSeen({groupId: id, userIds: [...tickedIds]}));
+        }
+        leave();
+      },
+      () => list.current?.scrollToOffset({offset: 0}),
+    )(),
+  );
 
-  function toggle(userId: string): void {
-    memberIds.onChange(
-      chosen.has(userId) ? memberIds.value.filter(id => id !== userId) : [...chosen, userId],
-    );
-  }
-
-  function addCrew({trade, userIds}: TradeCrew): void {
-    memberIds.onChange([...new Set([...chosen, ...userIds])]);
-    if (!getValues('name')) setValue('name', trade, {shouldValidate: true});
-  }
-
-  const fields = (
+  const header = (
     <>
-      <Fields>
-        <FormField
-          control={control}
-          name="name"
-          label="Group name"
-          limit={LIMITS.groupNameLength}
-        />
-        <ColourChoice value={colour.value} onChange={colour.onChange} />
-      </Fields>
-      <Section title={`Members · ${chosen.size.toLocaleString()} chosen`}>
-        <TradeShortcuts people={people} onPick={addCrew} />
+      {first && <GroupsElsewhere map={map} most={1} onCopied={navigation.goBack} />}
+      <GroupFieldset form={form} people={people} />
+      <Section title={plural(count, {one: 'Members · # chosen', other: 'Members · # chosen'})}>
         <Fields>
           <TextField
-            label="Search members"
+            label={t`Search members`}
             hideLabel
             icon="search"
-            placeholder="Name or trade"
+            placeholder={t`Name or trade`}
             autoCorrect={false}
             value={search}
             onChangeText={setSearch}
@@ -102,10 +107,15 @@ export default function GroupForm({initial, members, onSave, onDelete}: Props): 
       header={
         <Header
           back
-          title={onDelete ? 'Edit group' : 'New group'}
+          title={groupId ? t`Edit group` : t`New group`}
           right={
-            onDelete && (
-              <IconButton icon="trash-2" label="Delete group" onPress={() => setDeleting(true)} />
+            groupId &&
+            stored.exists && (
+              <IconButton
+                icon="trash-2"
+                label={t`Delete group`}
+                onPress={() => setDeleting(true)}
+              />
             )
           }
         />
@@ -113,42 +123,44 @@ export default function GroupForm({initial, members, onSave, onDelete}: Props): 
       footer={
         <>
           <FieldError message={save.error} />
-          <Button title="Save group" busy={save.busy} onPress={save.run} />
+          <Button title={t`Save group`} busy={save.busy} onPress={save.run} />
         </>
       }>
+      {groupId && !stored.exists && !deleting && focused && (
+        <Banner message={t`This group was deleted on another device. Saving makes it again.`} />
+      )}
       <FlashList
+        ref={list}
         data={shown}
-        extraData={chosen}
+        extraData={tickedIds}
         keyExtractor={person => person.userId}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
-        ListHeaderComponent={fields}
+        ListHeaderComponent={header}
         ListEmptyComponent={
           <EmptyState
             icon="users"
-            title={search ? 'Nobody matches' : 'Nobody has joined yet'}
+            title={search ? t`Nobody matches` : t`Nobody has joined yet`}
             message={
               search
-                ? 'Try part of a name or a trade.'
-                : 'Save the group now, and add people once they have walked in.'
+                ? t`Try part of a name or a trade.`
+                : t`Choose a trade now, or add people once they have walked in.`
             }
           />
         }
         renderItem={({item: person}) => (
-          <PersonCheckRow
+          <PersonRow
             person={person}
-            subtitle={[person.trade, !person.onSite && 'Not on site'].filter(Boolean).join(' · ')}
-            checked={chosen.has(person.userId)}
-            onToggle={() => toggle(person.userId)}
+            tick={{checked: tickedIds.has(person.userId), onToggle: () => toggle(person)}}
           />
         )}
       />
-      {deleting && onDelete && (
+      {deleting && groupId && (
         <ConfirmSheet
-          title={`Delete ${initial.name}?`}
-          message="Its members stay on the site."
-          confirmTitle="Delete"
-          onConfirm={() => onDelete().then(leave)}
+          title={t`Delete ${name}?`}
+          message={t`Its members stay on the site.`}
+          confirmTitle={t`Delete`}
+          onConfirm={() => api('deleteGroup', {id: groupId}).then(leave)}
           onClose={() => setDeleting(false)}
         />
       )}

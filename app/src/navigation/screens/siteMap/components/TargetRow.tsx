@@ -1,5 +1,6 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 
 import type {Chosen} from '@jobsite/core/map';
 import {IconButton} from 'src/components';
@@ -16,10 +17,9 @@ import SelectionChips from './SelectionChips';
 import CrewSheet from './sheets/CrewSheet';
 
 /** Everyone, the user's groups and the Off Sites, after what can be done with a selection. */
-export default function TargetRow(): ReactElement {
+export default function TargetRow({withSearch}: {withSearch: boolean}): ReactElement {
   const {site, map} = useScene();
   const {present} = useSheetHost();
-  const {width} = useWindowDimensions();
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const {selection, chosen} = useAppSelector(selectAim);
@@ -31,21 +31,23 @@ export default function TargetRow(): ReactElement {
 
   return (
     <View style={styles.edge}>
-      <View style={[styles.row, {minWidth: Math.min(width, SIZES.column)}]}>
-        <IconButton
-          icon="search"
-          label="Find people"
-          size={SIZES.glove}
-          onPress={() => present(<CrewSheet />)}
-        />
+      <View style={styles.row}>
+        {withSearch && (
+          <IconButton
+            icon="search"
+            label={t`Find people`}
+            size={SIZES.glove}
+            onPress={() => present(<CrewSheet />)}
+          />
+        )}
         {/* A new selection starts the row afresh, so that its actions are in view. */}
         <ScrollView
           key={String(selecting)}
           horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}>
+          showsHorizontalScrollIndicator={!withSearch}
+          contentContainerStyle={[styles.chips, !withSearch && styles.inset]}>
           {selecting && <SelectionChips />}
-          <GloveChip label="Everyone" {...choice(null)} />
+          <GloveChip label={t`Everyone`} {...choice(null)} />
           {[...map.groups]
             .sort((a, b) => a.name.localeCompare(b.name))
             .map(({id, name, colour}) => (
@@ -63,7 +65,7 @@ export default function TargetRow(): ReactElement {
             ))}
           {site.role === 'foreman' && (
             <GloveChip
-              label="Add a group"
+              label={t`Add a group`}
               icon="plus"
               onPress={() => navigation.navigate(SCREENS.GROUP_FORM, {siteId: site.id})}
             />
@@ -76,6 +78,13 @@ export default function TargetRow(): ReactElement {
 
 const styles = StyleSheet.create({
   edge: {borderTopWidth: 1, borderColor: COLORS.hairline, paddingVertical: 2},
-  row: {maxWidth: '100%', alignSelf: 'center', flexDirection: 'row', alignItems: 'center'},
+  row: {
+    width: '100%',
+    maxWidth: SIZES.column,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
+  inset: {paddingLeft: SPACING.sm},
   chips: {paddingRight: SPACING.md},
 });

@@ -2,8 +2,7 @@ import type {Site, SiteMap} from '@jobsite/core/protocol';
 
 import type {Scene} from '../types';
 
-export const pendingCountOf = ({sites}: SiteMap): number =>
-  sites.reduce((sum, {pendingCount}) => sum + pendingCount, 0);
+export const mainSiteOf = ({mapId, sites}: SiteMap): Site => sites.find(({id}) => id === mapId)!;
 
 /** The Main Site first, then Off Sites by name. An archived one shows only if it was opened. */
 export const fencesOf = ({site, map}: Scene): Site[] =>

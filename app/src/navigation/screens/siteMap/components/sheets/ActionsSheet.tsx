@@ -1,91 +1,92 @@
+import {i18n} from '@lingui/core';
+import {plural, t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 
-import {AppText, Button, FieldError, Sheet} from 'src/components';
+import {Button, FieldError, type IconName, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
-import {countOf} from 'src/helpers/text';
-import type {Decision} from 'src/hooks/map/decide';
+import {type Decision, idsOf} from 'src/navigation/screens/crew/helpers/decisions';
+import {
+  describeArrival,
+  describeRole,
+  describeState,
+  lineOf,
+  nameOf,
+} from 'src/navigation/screens/crew/helpers/wording';
+import {useDecision} from 'src/navigation/screens/crew/hooks/useDecision';
 import {useAppNavigation} from 'src/navigation/types';
 
 import {useScene} from '../../contexts';
-import {describePerson} from '../../helpers/wording';
 import {usePeople} from '../../hooks/useCrew';
-import {affectedBy, useDecision} from '../../hooks/useDecision';
 
-interface Props {
-  userIds: string[];
-}
-
-/** A foreman's Approve, Reject and Mute, for one pin or a whole selection. */
-export default function ActionsSheet({userIds}: Props): ReactElement {
-  const {site} = useScene();
-  const {dismiss: onClose} = useSheetHost();
+/** What a foreman can decide about one pin or a whole selection. */
+export default function ActionsSheet({userIds}: {userIds: string[]}): ReactElement {
   const navigation = useAppNavigation();
-  const people = usePeople(userIds);
-  const {run, busy, error} = useDecision(people, onClose);
-  const [chosen, setChosen] = useState<Decision | null>(null);
-  const [confirming, setConfirming] = useState(false);
-  const applies = (decision: Decision): boolean => affectedBy(decision, people).length > 0;
-  const deciding = (decision: Decision): {busy: boolean; onPress: () => unknown} => ({
-    busy: busy && chosen === decision,
-    onPress: () => {
-      setChosen(decision);
-      return run(decision);
-    },
-  });
+  const {site} = useScene();
+  const {dismiss} = useSheetHost();
+  const {affected, request, underWay, error} = useDecision(site, {onDone: dismiss});
+  const current = usePeople(userIds);
+  // The buttons keep their places, so that another foreman's Approve puts no Mute under a finger.
+  const [atOpening] = useState(current);
+  const count = current.length;
+  const only = count === 1 ? current[0] : undefined;
 
-  const [first] = people;
-  if (!first)
+  function button(decision: Decision, icon: IconName, title: string): ReactElement | null {
+    if (affected(decision, atOpening).length === 0) return null;
+    const affectedCount = affected(decision, current).length;
     return (
-      <Sheet title="No longer on the site" onClose={onClose}>
-        {null}
-      </Sheet>
+      <Button
+        kind={decision === 'approve' ? 'primary' : 'secondary'}
+        icon={icon}
+        title={
+          affectedCount > 0 && affectedCount < count
+            ? `${title} (${i18n.number(affectedCount)})`
+            : title
+        }
+        busy={underWay === decision}
+        disabled={underWay ? underWay !== decision : affectedCount === 0}
+        onPress={() => request(decision, current)}
+      />
     );
-  const alone = people.length === 1;
-  const working = people.some(({state}) => state === 'approved');
+  }
+
+  function makeGroup(): void {
+    dismiss();
+    navigation.navigate(SCREENS.GROUP_FORM, {siteId: site.id, memberIds: idsOf(current)});
+  }
+
   return (
     <Sheet
-      title={alone ? first.displayName : countOf(people.length, 'person', 'people')}
-      subtitle={alone ? describePerson(first) : undefined}
-      onClose={onClose}>
-      {confirming ? (
-        <>
-          <AppText>They come off the site and cannot rejoin until tomorrow.</AppText>
-          <Button kind="danger" title="Reject for today" {...deciding('reject')} />
-          <Button kind="plain" title="Cancel" onPress={() => setConfirming(false)} />
-        </>
-      ) : (
-        <>
-          {applies('approve') && <Button icon="check" title="Approve" {...deciding('approve')} />}
-          {applies('mute') && (
-            <Button kind="secondary" icon="volume-x" title="Mute" {...deciding('mute')} />
-          )}
-          {applies('unmute') && (
-            <Button kind="secondary" icon="volume-2" title="Unmute" {...deciding('unmute')} />
-          )}
-          {working && (
-            <Button
-              kind="secondary"
-              icon="users"
-              title="Make a group"
-              onPress={() => {
-                onClose();
-                navigation.navigate(SCREENS.GROUP_FORM, {
-                  siteId: site.id,
-                  memberIds: people.map(({userId}) => userId),
-                });
-              }}
-            />
-          )}
-          <Button
-            kind="secondary"
-            icon="user-x"
-            title="Reject"
-            {...(working ? {onPress: () => setConfirming(true)} : deciding('reject'))}
-          />
-        </>
+      title={
+        only
+          ? nameOf(only)
+          : plural(count, {0: 'No longer on the site', one: '# person', other: '# people'})
+      }
+      subtitle={
+        only &&
+        lineOf(
+          describeRole(only),
+          describeState(only),
+          only.userId !== site.ownerId && describeArrival(only),
+        )
+      }
+      onClose={dismiss}>
+      {button('approve', 'check', t`Approve`)}
+      {button('mute', 'volume-x', t`Mute`)}
+      {button('unmute', 'volume-2', t`Unmute`)}
+      {atOpening.some(({state}) => state === 'approved') && (
+        <Button
+          kind="secondary"
+          icon="users"
+          title={t`Make a group`}
+          disabled={count === 0 || underWay !== null}
+          onPress={makeGroup}
+        />
       )}
-      <FieldError message={error ?? undefined} />
+      {userIds.length === 1 && button('promote', 'award', t`Make foreman`)}
+      {userIds.length === 1 && button('demote', 'user', t`Make worker`)}
+      {button('reject', 'user-x', t`Reject`)}
+      <FieldError message={error} />
     </Sheet>
   );
 }
