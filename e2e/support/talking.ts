@@ -1,9 +1,8 @@
 import {type Page, expect} from '@playwright/test';
 
 import {AUDIO_FRAME, PACKET_MS} from '@jobsite/core/protocol';
-import type {Cue} from '@jobsite/core/radio';
+import {type Cue, toneSamples} from '@jobsite/core/radio';
 
-import {toneSamples} from '../../app/src/audio/tones';
 import type {AppOptions} from './app';
 import {type Tapped, type TappedWindow, tapAudio, toneMark} from './audioTap';
 

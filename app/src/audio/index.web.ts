@@ -1,7 +1,6 @@
-import type {RadioAudio} from '@jobsite/core/radio';
+import {type RadioAudio, toneSamples} from '@jobsite/core/radio';
 
 import {vibrate} from './haptics';
-import {toneSamples} from './tones';
 import {audioContext, playSamples, unlockSoundOnTouch} from './web/context';
 import {microphone} from './web/microphone';
 import {speaker} from './web/speaker';

@@ -5,3 +5,4 @@ export * from './ports';
 export * from './radioClient';
 export type {Credentials} from './session';
 export * from './state';
+export * from './tones';
