@@ -94,7 +94,9 @@ class Channel implements AudioGate {
     const hold = {use, onChange, byButton, granted: false, overdue: false};
     this.holds.add(hold);
     const cancelWait = clock.after(ACTIVATION_WAIT_MS, () => {
-      hold.overdue = !hold.granted;
+      if (hold.granted) return;
+      hold.overdue = true;
+      this.ownSession.allowRetry();
       this.settle();
     });
     if (use.kind !== 'tone') this.endPushWait();

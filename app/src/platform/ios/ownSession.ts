@@ -11,7 +11,7 @@ export type OwnUse = 'play' | 'record';
 export class OwnSession {
   use: OwnUse | null = null;
   private changing = false;
-  /** iOS refused it or took it away. It is asked for again only by a new sound. */
+  /** iOS refused it or took it away. */
   private lost = false;
 
   constructor(private readonly onChange: () => void) {
@@ -27,9 +27,13 @@ export class OwnSession {
     return this.use === null && !this.changing;
   }
 
+  /** Asking again at once would only be refused again, so each new sound gets one try. */
+  allowRetry(): void {
+    this.lost = false;
+  }
+
   /** A session that PushToTalk has activated meanwhile is for PushToTalk to deactivate. */
   moveTo(wanted: OwnUse | null, systemHasIt: boolean): void {
-    if (wanted === null) this.lost = false;
     const next = this.lost ? null : wanted;
     if (this.changing || next === this.use) return;
     this.changing = true;
