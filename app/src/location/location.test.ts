@@ -8,6 +8,8 @@ import {
   install,
 } from 'src/platform/testing/launch';
 
+import {GAP_MS} from './cadence';
+
 const pings = (phone: Phone) => phone.sockets.all.flatMap(socket => socket.sentOf('ping'));
 const gpsIsOn = ({gps}: Phone) => gps.watchers.size > 0 || gps.registered.has('jobsite.fixes');
 const useServer = (phone: Phone, mode: string) =>
@@ -32,6 +34,7 @@ test('a shift sends a fix at once, keeps on in the pocket, and stops with no sig
   expect(pings(phone).at(-1)).toMatchObject({offShift: false});
   await phone.show('background');
   await phone.walkTo(offsetM(SITE, 100));
+  await phone.pass(GAP_MS.still);
   expect(pings(phone).at(-1)).toMatchObject({...offsetM(SITE, 100), background: true});
 
   const {'PUT /me/shift': answer} = phone.replies;
@@ -156,6 +159,7 @@ describe('a wake-up ring', () => {
     await phone.stand({...OFF_SHIFT, exitPending: true});
     await phone.walkTo(offsetM(SITE, 450));
     expect(gpsIsOn(phone)).toBe(true);
+    await phone.pass(GAP_MS.wanted);
     await phone.stand(OUTSIDE);
     expect(gpsIsOn(phone)).toBe(false);
   });
@@ -164,6 +168,7 @@ describe('a wake-up ring', () => {
     const phone = await wokenAtTheRing('android');
     expect(phone.android.running).toBe('location');
     await phone.walkTo(offsetM(SITE, 450));
+    await phone.pass(GAP_MS.still);
     expect([gpsIsOn(phone), phone.android.running]).toEqual([false, null]);
   });
 
@@ -176,6 +181,7 @@ describe('a wake-up ring', () => {
   test('is replaced far from where it was fetched, and removed on sign-out', async () => {
     const phone = await wokenAtTheRing();
     await phone.walkTo(offsetM(SITE, 9000));
+    await phone.pass(GAP_MS.still);
     expect(phone.bodiesOf('POST /wake-rings')).toHaveLength(2);
     expect(gpsIsOn(phone)).toBe(false);
 
