@@ -10,6 +10,8 @@ import {selectActiveSite, selectStanding} from 'src/redux/standingSlice';
 /** What this phone knows, beside the standing that the server gave. */
 export interface Circumstances {
   link: LinkState;
+  /** The link is up, but nothing is getting through. */
+  stalled: boolean;
   /** The shift was ended here, and the server has yet to hear of it. */
   endingShift: boolean;
   location: 'off' | 'awaited' | 'poor' | 'good';
@@ -64,6 +66,7 @@ export function selectCircumstances(state: RootState, shownSiteId?: string): Cir
     !(selectStanding(state)?.status === 'on_channel' && site?.mapId === mapIdOf(shown));
   return {
     link: selectLink(state),
+    stalled: state.radio.signal === 'stalled',
     endingShift: state.phone.endingShift,
     location: selectLocation(state),
     site,

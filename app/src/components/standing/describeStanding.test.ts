@@ -65,6 +65,7 @@ test.each<[string, Partial<Standing>, UnknownAction[]]>([
   ['Connecting', {}, [link('stopped')]],
   ['Connecting', {}, [link('connecting')]],
   ['Reconnecting', {}, [link('reconnecting')]],
+  ['No signal', {}, [radioChanged({...STOPPED_RADIO, link: 'online', signal: 'stalled'})]],
   ['Ending your shift', {}, [endingShiftChanged(true)]],
 ])('"%s" is said, with a next step and no green dot', (state, standing, actions) => {
   const said = summary(standing, actions);

@@ -174,8 +174,9 @@ function describeAt(site: NearbySite, standing: Standing, known: Circumstances):
 function describeChannel(
   {siteId, foremanName, role}: NearbySite,
   {muted, sites}: Standing,
-  {name, isShown, ownsSite, leaving}: Circumstances,
+  {name, isShown, ownsSite, leaving, stalled}: Circumstances,
 ): StandingSummary {
+  if (stalled) return {tone: 'waiting', state: t`No signal`, next: t`Nothing is getting through.`};
   if (leaving) {
     return {
       tone: 'waiting',
