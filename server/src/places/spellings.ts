@@ -1,5 +1,4 @@
 // Stored keys spell a street as its file did. These are the spellings that name the same street.
-import {getOrSet} from '../getOrSet';
 import {shorten} from './words';
 
 /** Counties' own short forms of a street's type. */
@@ -52,14 +51,14 @@ function startsOf([word = '', next]: string[], german: boolean): [string[], numb
 /** How an address file may have written these words of a street, the typed way first. */
 export function spellingsOf(typed: string[]): string[][] {
   const german = typed.some(word => /str(asse)?$/.test(word));
-  const spell = (words: string[]): string[][] => {
-    if (words.length === 0) return [[]];
-    const rests = new Map<number, string[][]>();
-    return startsOf(words, german)
+  const words = evenSpelling(typed);
+  const spellingsFrom: string[][][] = [];
+  for (let at = words.length - 1; at >= 0; at--) {
+    spellingsFrom[at] = startsOf(words.slice(at), german)
       .flatMap(([start, length]) =>
-        getOrSet(rests, length, () => spell(words.slice(length))).map(rest => [...start, ...rest]),
+        (spellingsFrom[at + length] ?? [[]]).map(rest => [...start, ...rest]),
       )
       .slice(0, MOST_SPELLINGS);
-  };
-  return [typed.map(shorten), ...spell(evenSpelling(typed))];
+  }
+  return [typed.map(shorten), ...(spellingsFrom[0] ?? [])];
 }

@@ -59,7 +59,7 @@ export class Towns {
     const itsWords = wordsOf(candidate.text);
     const isAmerican =
       named.some(town => distanceM(town, coded) < TOWN_REACH_M) ||
-      ((named.length === 0 || /^\d/.test(typed[0]!)) &&
+      ((named.length === 0 || /^\d/.test(typed[0]!) || itsWords.includes(typed[at - 1]!)) &&
         typed.slice(at + 1).every(word => itsWords.includes(shorten(word))));
     return isAmerican ? [candidate] : named.map(candidateOf);
   }
@@ -95,6 +95,8 @@ export class Towns {
       });
       if (ending.some(({key}) => key !== names.at(-1))) return ending;
     }
+    // A namesake in another state is worse than no answer.
+    if (/^\d/.test(typed[0]!) && words.at(-1)?.length === 2) return ending;
     // In "Guildford, Surrey" the last word is a county, though Canada has a town of that name.
     const between = parts.slice(-TOWN_WORDS).map(part => keyOf(withoutNumbers(part)));
     return [...ending, ...(await this.called(between))];

@@ -1,3 +1,5 @@
+// Stored keys are made of these words, so a new spelling belongs in spellings.ts.
+
 /** Each line is a short form, then its other spellings. */
 const shortForms = (lines: string): [string, string][] =>
   lines.split(',').flatMap(line => {
