@@ -4,7 +4,6 @@ import type {
   HistoryEntry,
   LedgerRow,
   List,
-  Member,
   Place,
   ReplyOf,
   RequestOf,
@@ -40,13 +39,6 @@ export const queries = createApi({
     blocks: build.query<ReplyOf<'listBlocks'>, void>({query: () => () => api('listBlocks')}),
     places: build.query<List<Place>, RequestOf<'searchPlaces'>['query']>({
       query: query => () => api('searchPlaces', {query}),
-    }),
-    /** Everyone who has ever joined these sites, whether or not they are there now. */
-    members: build.query<Member[], string[]>({
-      query: siteIds => async () => {
-        const lists = await Promise.all(siteIds.map(id => api('listMembers', {id})));
-        return lists.flatMap(list => list.items);
-      },
     }),
     history: build.infiniteQuery<List<HistoryEntry>, {siteId?: string}, string | null>({
       providesTags: ['Wallet'],
