@@ -1,8 +1,12 @@
 import {t} from '@lingui/core/macro';
 
+import {firstName} from '@jobsite/core/map';
 import type {TargetKind} from '@jobsite/core/protocol';
 import type {MissedTransmission, Talker} from '@jobsite/core/radio';
 import {clockTime, describeAge} from 'src/helpers/time';
+
+/** A longer name would push "is talking" out of sight on a small phone. */
+const LONGEST_NAME = 14;
 
 /** Short facts side by side, without those that do not apply. */
 export const listFacts = (...facts: (string | false | null | undefined)[]): string =>
@@ -25,7 +29,8 @@ export function describeAddressee(targetKind: TargetKind): string {
 }
 
 /** `source` is null once they have finished. */
-export function describeTalker(name: string, source: Talker['source'] | null): string {
+export function describeTalker(fullName: string, source: Talker['source'] | null): string {
+  const name = fullName.length > LONGEST_NAME ? firstName(fullName) : fullName;
   if (source === null) return t`${name} called`;
   if (source === 'catch_up') return t`${name}, a moment ago`;
   return source === 'replay' ? t`Replay of ${name}` : t`${name} is talking`;

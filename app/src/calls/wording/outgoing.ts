@@ -1,7 +1,6 @@
 import {i18n} from '@lingui/core';
 import {t} from '@lingui/core/macro';
 
-import {firstName} from '@jobsite/core/map';
 import type {DenialReason} from '@jobsite/core/protocol';
 import {
   type CutOff,
@@ -37,10 +36,8 @@ function describeFault(fault: MicrophoneFault): string {
 
 export function describeOutcome(outcome: TalkOutcome): string {
   switch (outcome.kind) {
-    case 'busy': {
-      const name = firstName(outcome.speakerName);
-      return t`Busy: ${name} is talking`;
-    }
+    case 'busy':
+      return t`Channel busy`;
     case 'free':
       return t`The channel is free`;
     case 'denied':

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import type {Named} from '@jobsite/core/map';
 import {type Delivery, type TalkState, wasHeardByAll} from '@jobsite/core/radio';
 import {api} from 'src/apis';
+import {describeTalker} from 'src/calls/wording/incoming';
 import {describeOutcome} from 'src/calls/wording/outgoing';
 import Button from 'src/components/buttons/Button';
 import {showToast} from 'src/components/indicators/toast';
@@ -46,11 +47,13 @@ function noticeOf(talk: TalkState, isForeman: boolean): ReactElement | null {
   }
   if (talk.phase !== 'idle' || !talk.outcome) return null;
   const {outcome} = talk;
+  const busy = outcome.kind === 'busy' ? outcome : undefined;
   return (
     <Notice
       mood={outcome.kind === 'free' ? 'on_air' : 'warning'}
       text={describeOutcome(outcome)}
-      action={outcome.kind === 'busy' && isForeman && <EndCallButton {...outcome} />}
+      detail={busy && describeTalker(busy.speakerName, 'others')}
+      action={busy && isForeman && <EndCallButton transmissionId={busy.transmissionId} />}
     />
   );
 }

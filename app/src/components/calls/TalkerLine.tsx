@@ -2,7 +2,6 @@ import {t} from '@lingui/core/macro';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {firstName} from '@jobsite/core/map';
 import {describeAddressee, describeTalker, listFacts} from 'src/calls/wording/incoming';
 import Touchable from 'src/components/buttons/Touchable';
 import Icon from 'src/components/icons/Icon';
@@ -12,9 +11,6 @@ import {COLORS, SIZES, SPACING} from 'src/constants';
 import type {Conversation} from 'src/hooks/calls/useConversation';
 import {useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';
-
-/** A longer name would push "is talking" out of sight on a small phone. */
-const LONGEST_NAME = 14;
 
 interface Props {
   conversation: Conversation;
@@ -46,7 +42,7 @@ export default function TalkerLine(props: Props): ReactElement {
         />
         <View style={styles.text}>
           <AppText variant="strong" color={ink} numberOfLines={1}>
-            {describeTalker(name.length > LONGEST_NAME ? firstName(name) : name, source)}
+            {describeTalker(name, source)}
           </AppText>
           <AppText variant="caption" color={ink} numberOfLines={1}>
             {listFacts(
@@ -58,7 +54,7 @@ export default function TalkerLine(props: Props): ReactElement {
         {replyLabel && (
           <View style={styles.reply}>
             <Icon name="corner-up-left" size={18} color={ink} />
-            <AppText variant="caption" color={ink} numberOfLines={1}>
+            <AppText variant="caption" color={ink} centred numberOfLines={2}>
               {replyLabel}
             </AppText>
           </View>
@@ -80,8 +76,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.md,
+    paddingHorizontal: SPACING.sm,
   },
   text: {flex: 1},
-  reply: {maxWidth: 104, alignItems: 'center'},
+  reply: {minWidth: 48, maxWidth: 64, alignItems: 'center'},
 });

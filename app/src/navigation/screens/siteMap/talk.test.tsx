@@ -81,7 +81,7 @@ describe('the talk button', () => {
     expect(target()).toHaveTextContent('Ana');
     const {pressId} = sockets.latest.sentOf('key_up')[0]!;
     await replay({type: 'floor_busy', pressId, speakerName: 'Cy', transmissionId: uuid(4)});
-    expect(screen.getByText('Busy: Cy is talking')).toBeTruthy();
+    expect(screen.getByText('Cy is talking')).toBeTruthy();
     expect(target()).toHaveTextContent('Ana and Ben');
   });
 
