@@ -4,10 +4,10 @@ import type {Cancel, Clock} from '@jobsite/core/radio';
 
 import {openStorage} from './db/storage';
 import {claimForMode, lockDataDir} from './db/storeClaim';
-import {Live} from './live/live';
 import {OperatorError} from './operatorError';
 import type {Broker} from './pubsub/broker';
 import {EmbeddedBroker} from './pubsub/embeddedBroker';
+import {PubSub} from './pubsub/pubSub';
 import type {Services} from './services';
 import type {Settings} from './settings';
 
@@ -33,13 +33,13 @@ export async function openServices(
     for (const closer of closers.splice(0).reverse()) await closer();
   };
 
-  function every(ms: number, name: string, job: () => unknown): void {
+  function every(ms: number, name: string, task: () => unknown): void {
     let running: Promise<unknown> | undefined;
     let cancel: Cancel;
     const tick = (): void => {
       cancel = clock.after(ms, tick);
-      running ??= (async () => job())()
-        .catch((err: unknown) => log.error({err, job: name}, 'a job failed'))
+      running ??= (async () => task())()
+        .catch((err: unknown) => log.error({err, task: name}, 'a task failed'))
         .finally(() => (running = undefined));
     };
     cancel = clock.after(ms, tick);
@@ -56,14 +56,9 @@ export async function openServices(
     await claimForMode(storage, settings.mode);
     const broker = await openBroker(settings, log);
     onClose(() => broker.close());
-    const live = await Live.open(storage, () => clock.now());
-    onClose(() => live.idle());
-
-    live.on('committed', (revision, edits) => broker.tellOthers({kind: 'commit', revision, edits}));
-    broker.on('commit', ({revision, edits}) => {
-      live.receive(revision, edits).catch((err: unknown) => log.warn({err}, 'fell behind'));
-    });
-    return {settings, log, clock, storage, live, broker, every, onClose, close};
+    const pubsub = new PubSub(broker, log);
+    await pubsub.open();
+    return {settings, log, clock, storage, broker, pubsub, every, onClose, close};
   } catch (error) {
     await close();
     throw error;

@@ -8,10 +8,11 @@ import type {LevelWithSilent} from 'pino';
 import * as z from 'zod';
 
 import manifest from '../../package.json' with {type: 'json'};
-import {DEMO_CONTACT} from './demo/cast';
 import {OperatorError} from './operatorError';
 
 export const VERSION = manifest.version;
+
+export const DEMO_CONTACT = 'foreman@example.com';
 
 export type Mode = 'local' | 'serve';
 
@@ -39,7 +40,7 @@ export interface Settings {
   demoContact: string | null;
   logLevel: LevelWithSilent;
   metricsPort: number | null;
-  /** How many 20 ms packets go in a message to listeners. Null chooses by the audience's size. */
+  /** How many 20 ms packets go in a message to listeners. Null fits the load and the link. */
   packetsPerMessage: number | null;
   smtpUrl: string | null;
   mailFrom: string;
@@ -47,6 +48,9 @@ export interface Settings {
   wakeHook: Hook | null;
   /** The country of a phone number typed without its calling code. */
   phoneRegion: CountryCode;
+  /** Where codes may be texted, besides to numbers that have an account. */
+  smsCountries: CountryCode[];
+  smsPerDay: number;
   appStore: {bundleId: string; appAppleId: number; rootCertificates: Buffer[]} | null;
   googlePlay: {packageName: string; keyFile: string} | null;
   /** The contacts, as the operator typed them, whose free sandbox purchases are credited. */
@@ -70,6 +74,10 @@ const port = z
 const list = z.string().transform(text => text.split(/\s*,\s*/).filter(Boolean));
 const file = z.string().refine(existsSync, {error: ({input}) => `names no file: ${input}`});
 const secret = z.string().min(16, 'must be 16 characters or more');
+const country = z
+  .string()
+  .toUpperCase()
+  .refine(isSupportedCountry, 'must be a two-letter country code, such as US');
 const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
   error: 'must list IP addresses or CIDR ranges, such as 127.0.0.1',
 });
@@ -99,11 +107,12 @@ const environment = z.object({
   SMS_HOOK_SECRET: secret.optional(),
   WAKE_HOOK_URL: url('https', 'http').optional(),
   WAKE_HOOK_SECRET: secret.optional(),
-  PHONE_REGION: z
+  PHONE_REGION: country.default('US'),
+  SMS_COUNTRIES: list.pipe(z.array(country)).default([]),
+  SMS_PER_DAY: z
     .string()
-    .toUpperCase()
-    .refine(isSupportedCountry, 'must be a two-letter country code, such as US')
-    .default('US'),
+    .regex(/^[1-9]\d*$/, 'must be a whole number above 0')
+    .default('10000'),
   APP_STORE_BUNDLE_ID: z.string().optional(),
   APP_STORE_APP_ID: z.string().regex(/^\d+$/, "must be the app's numeric Apple ID").optional(),
   APP_STORE_ROOT_CERTS: list.pipe(z.array(file)).optional(),
@@ -223,6 +232,8 @@ export function readSettings(
     smsHook: hook(env.SMS_HOOK_URL, env.SMS_HOOK_SECRET),
     wakeHook: hook(env.WAKE_HOOK_URL, env.WAKE_HOOK_SECRET),
     phoneRegion: env.PHONE_REGION as CountryCode,
+    smsCountries: [env.PHONE_REGION, ...env.SMS_COUNTRIES] as CountryCode[],
+    smsPerDay: Number(env.SMS_PER_DAY),
     appStore:
       env.APP_STORE_BUNDLE_ID && env.APP_STORE_ROOT_CERTS
         ? {

@@ -1,7 +1,7 @@
 import {type PayloadAction, createSelector, createSlice, original} from '@reduxjs/toolkit';
 
-import {applyEvent, isInsider, peopleOf} from '@jobsite/core/map';
-import type {Member, ServerEvent, SiteMap} from '@jobsite/core/protocol';
+import {applyEvent, isInsider, peopleOf, withMembers} from '@jobsite/core/map';
+import {EMPTY_LAYOUT, type Member, type SiteMap} from '@jobsite/core/protocol';
 
 import {serverEventReceived} from './serverEvents';
 import type {RootState} from './store';
@@ -26,10 +26,10 @@ const mapSlice = createSlice({
     mapReceived(state, {payload}: PayloadAction<SiteMap>) {
       state.current = payload;
     },
-    mapEventReceived(state, {payload}: PayloadAction<ServerEvent>) {
+    membersChanged(state, {payload}: PayloadAction<Member[]>) {
       // A draft would wrap each of thousands of members in a proxy.
       const {current} = original(state)!;
-      if (current) state.current = applyEvent(current, payload);
+      if (current) state.current = withMembers(current, payload);
     },
     mapRemembered(state, {payload}: PayloadAction<SiteMap>) {
       state.lastKnown = payload;
@@ -42,17 +42,24 @@ const mapSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(serverEventReceived, (state, {payload: event}) => {
-      if (event.type !== 'standing') return;
-      // Someone who leaves with the map closed must not keep its crew on their phone.
-      for (const map of [state.current, state.lastKnown]) {
-        if (!map || map.sites.some(site => isInsider(site, event.standing))) continue;
-        map.members = [];
-        map.groups = [];
+      const held = original(state)!;
+      for (const key of ['current', 'lastKnown'] as const) {
+        const map = held[key];
+        if (!map) continue;
+        if (event.type === 'standing' && !map.sites.some(site => isInsider(site, event.standing))) {
+          // Someone who leaves with the map closed must not keep its crew on their phone.
+          state[key] = {...map, members: [], groups: [], layout: EMPTY_LAYOUT};
+        } else if (
+          key === 'current' ||
+          (event.type === 'member_update' && event.removedIds.length > 0)
+        ) {
+          state[key] = applyEvent(map, event);
+        }
       }
     }),
 });
 
-export const {mapRequested, mapReceived, mapEventReceived, mapRemembered, mapFailed, mapRefused} =
+export const {mapRequested, mapReceived, membersChanged, mapRemembered, mapFailed, mapRefused} =
   mapSlice.actions;
 export default mapSlice.reducer;
 

@@ -1,5 +1,5 @@
 import type {Group, Member, ServerEvent, Site, SiteMap, Standing} from '../protocol';
-import {mapIdOf} from '../rules';
+import {isOpen, mapIdOf} from '../rules';
 
 /** One person on a map, as their leading membership, however many of its fences they are in. */
 export interface Person extends Member {
@@ -8,12 +8,21 @@ export interface Person extends Member {
 
 export const firstName = (name: string): string => name.split(' ')[0]!;
 
-const isListed = ({state}: Member): boolean => state === 'pending' || state === 'approved';
-
 function upsert<Item extends Site | Group>(items: Item[], item: Item): Item[] {
   return items.some(({id}) => id === item.id)
     ? items.map(other => (other.id === item.id ? item : other))
     : [...items, item];
+}
+
+/** The map with these members as they now are. Those who have gone are dropped. */
+export function withMembers(map: SiteMap, changed: Member[], removedIds: string[] = []): SiteMap {
+  const removed = new Set(removedIds);
+  const bySlot = new Map(map.members.map(member => [member.slot, member]));
+  for (const member of changed) bySlot.set(member.slot, member);
+  return {
+    ...map,
+    members: [...bySlot.values()].filter(each => isOpen(each) && !removed.has(each.userId)),
+  };
 }
 
 /** The map after an event. An event about anything else returns the same object. */
@@ -21,11 +30,7 @@ export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
   switch (event.type) {
     case 'member_update': {
       if (event.siteId !== map.mapId && !map.sites.some(({id}) => id === event.siteId)) return map;
-      const removed = new Set(event.removedIds);
-      const bySlot = new Map(map.members.map(member => [member.slot, member]));
-      for (const member of event.members) bySlot.set(member.slot, member);
-      const members = [...bySlot.values()];
-      return {...map, members: members.filter(each => isListed(each) && !removed.has(each.userId))};
+      return withMembers(map, event.members, event.removedIds);
     }
     case 'reach': {
       if (event.mapId !== map.mapId) return map;
@@ -73,7 +78,9 @@ export function peopleOf(members: readonly Member[]): Map<string, Person> {
   for (const member of members) {
     const known = people.get(member.userId);
     const leading = known && rankOf(known) >= rankOf(member) ? known : member;
-    people.set(member.userId, {...leading, memberships: [...(known?.memberships ?? []), member]});
+    const memberships = [...(known?.memberships ?? []), member];
+    // A spread would give each person a shape of their own, which slows every read of them.
+    people.set(member.userId, Object.assign({}, leading, {memberships}));
   }
   return people;
 }

@@ -92,7 +92,7 @@ export const callEvents = [
     transmissionId: id,
     targetKind,
     stream: uint16.nullable().describe('Null for those who will not hear it'),
-    startedAt: timestamp.optional().describe('On a call that is caught up on or replayed'),
+    startedAt: timestamp.optional().describe('To a listener, at the opening'),
     missed: z.literal(true).optional().describe('Sent after its end'),
     replayed: z.literal(true).optional().describe('Sent in answer to `replay`'),
     endReason: endReason.optional().describe('At the end, to a listener who was sent all of it'),

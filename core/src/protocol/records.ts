@@ -192,7 +192,7 @@ export const historyEntry = z.object({
   poolDelta: z.int(),
   siteDelta: z.int(),
   day: z.iso.date().nullable().describe("The passes' day at the site"),
-  at: timestamp.describe('Of its latest ledger row'),
+  at: timestamp.describe('Of its first ledger row'),
 });
 export type HistoryEntry = z.infer<typeof historyEntry>;
 

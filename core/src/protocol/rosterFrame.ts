@@ -8,11 +8,14 @@ import type {Member} from './records';
  */
 export const ROSTER_FRAME = 3;
 
-type Columns = {[Field in keyof Member]: Member[Field][]};
+/** Positions come in position frames. */
+export type RosterEntry = Omit<Member, 'position'> & {hasPosition: boolean};
+
+type Columns = {[Field in keyof RosterEntry]: RosterEntry[Field][]};
 
 /** Needs one member or more. */
-export function encodeRosterFrame(members: readonly Member[]): Uint8Array<ArrayBuffer> {
-  const fields = Object.keys(members[0]!) as (keyof Member)[];
+export function encodeRosterFrame(members: readonly RosterEntry[]): Uint8Array<ArrayBuffer> {
+  const fields = Object.keys(members[0]!) as (keyof RosterEntry)[];
   const columns = fields.map(field => [field, members.map(member => member[field])]);
   const packed = deflateSync(strToU8(JSON.stringify(Object.fromEntries(columns))));
   const bytes = new Uint8Array(1 + packed.length);
@@ -21,10 +24,11 @@ export function encodeRosterFrame(members: readonly Member[]): Uint8Array<ArrayB
   return bytes;
 }
 
-export function decodeRosterFrame(bytes: Uint8Array): Member[] {
+export function decodeRosterFrame(bytes: Uint8Array): RosterEntry[] {
   const columns = JSON.parse(strFromU8(inflateSync(bytes.subarray(1)))) as Columns;
-  const fields = Object.keys(columns) as (keyof Member)[];
+  const fields = Object.keys(columns) as (keyof RosterEntry)[];
   return columns.slot.map(
-    (_, row) => Object.fromEntries(fields.map(field => [field, columns[field][row]])) as Member,
+    (_, row) =>
+      Object.fromEntries(fields.map(field => [field, columns[field][row]])) as RosterEntry,
   );
 }

@@ -1,88 +1,84 @@
-import {FIX_FRESH_MS} from '../protocol';
-import {type Person, type SiteFacts, type World, isOpen} from './person';
+import {isOwnJob} from './neighbours';
+import {type Person, isOnShift, isOpen, placeIn} from './person';
 import {isCurrent} from './siteDay';
-
-/** Whether a fresh inside fix, of the fence as it now stands, has nothing against it. */
-export function isProvenInside({presence}: Person, site: SiteFacts, now: number): boolean {
-  const track = presence.fences[site.id];
-  return (
-    track?.outsideSince === null &&
-    track.fenceRevision === site.fenceRevision &&
-    now - track.insideAt <= FIX_FRESH_MS
-  );
-}
-
-/** Whether the person may join or rejoin the site now. */
-export function mayJoin(person: Person, site: SiteFacts, now: number): boolean {
-  const seat = person.seats[site.id];
-  const free = !seat || (seat.state === 'left' && !seat.blocked);
-  return free && site.status === 'live' && isProvenInside(person, site, now);
-}
+import {type Fence, type World, fencesNamed} from './world';
 
 /** Whether the site could be the active one: they are in its fence, or it is theirs and picked. */
-export function isCandidate({presence, seats}: Person, site: SiteFacts): boolean {
-  const seat = seats[site.id];
-  const picked = seat?.role === 'foreman' && presence.pickedSiteId === site.id;
-  return site.status === 'live' && isOpen(seat) && (picked || site.id in presence.fences);
+export function isCandidate({id, presence, memberships}: Person, fence: Fence): boolean {
+  const picked = fence.ownerId === id && presence.pickedSiteId === fence.id;
+  return isOpen(memberships[fence.id]) && (picked || fence.id in presence.fences);
 }
 
-export function sitesNamed(ids: Iterable<string | null>, world: World): SiteFacts[] {
-  return [...new Set(ids)].flatMap(id => (id && world.site(id)) || []);
+function couldCarry(person: Person, fence: Fence, {now}: World): boolean {
+  const passDay = person.memberships[fence.id]?.passDay ?? null;
+  return fence.isFunded || fence.ownerId === person.id || isCurrent(passDay, fence, now);
 }
 
-/** The site whose channel the person is on, and so keeps. */
-export function heldSite(person: Person, world: World): SiteFacts | undefined {
-  const [site] = sitesNamed([person.presence.activeSiteId], world);
-  return site && person.seats[site.id]?.onChannel && isCandidate(person, site) ? site : undefined;
+/** Inside funded fences of several owners, with no own job among them, only they can say whose. */
+export function mustPick(person: Person, tracked: Fence[], world: World): boolean {
+  if (tracked.length < 2 || tracked.some(({jobId}) => isOwnJob(person, jobId, world))) return false;
+  const funded = tracked.filter(
+    fence =>
+      person.presence.fences[fence.id]!.outsideSince === null &&
+      !placeIn(person, fence.jobId).blocked &&
+      couldCarry(person, fence, world),
+  );
+  return funded.some(({ownerId}) => ownerId !== funded[0]!.ownerId);
 }
 
-/** The picked site, if the person can be on it now. */
-export function usablePick(person: Person, world: World): SiteFacts | undefined {
-  const [site] = sitesNamed([person.presence.pickedSiteId], world);
-  return site && (isCandidate(person, site) || mayJoin(person, site, world.now)) ? site : undefined;
+/** The site whose channel they are on, or whose pause they are waiting out, and so keep. */
+function heldSite(person: Person, world: World): Fence | undefined {
+  const {activeSiteId} = person.presence;
+  const fence = activeSiteId ? world.fence(activeSiteId) : undefined;
+  if (!fence || !isCandidate(person, fence)) return undefined;
+  return fence.status === 'paused' || person.memberships[fence.id]!.onChannel ? fence : undefined;
 }
 
-type Preference = (site: SiteFacts, rivals: SiteFacts[]) => number;
+type Preference = (fence: Fence, rivals: Fence[]) => number | boolean;
 
 /** Narrows the sites to the highest scorers of each preference in turn. */
-function preferred(sites: SiteFacts[], preferences: Preference[]): SiteFacts | undefined {
-  let rivals = sites;
+function preferred(fences: Fence[], preferences: Preference[]): Fence | undefined {
+  let rivals = fences;
   for (const score of preferences) {
     if (rivals.length < 2) break;
-    const scores = rivals.map(site => score(site, rivals));
+    const scores = rivals.map(fence => Number(score(fence, rivals)));
     const best = Math.max(...scores);
     rivals = rivals.filter((_, index) => scores[index] === best);
   }
   return rivals[0];
 }
 
-export function chooseActiveSite(person: Person, world: World): SiteFacts | undefined {
+export function chooseActiveSite(
+  person: Person,
+  tracked: Fence[],
+  world: World,
+): Fence | undefined {
   const held = heldSite(person, world);
   if (held) return held;
 
-  const {presence, seats} = person;
-  const {fences, pickedSiteId} = presence;
-  let sites = sitesNamed([pickedSiteId, ...Object.keys(fences)], world).filter(site =>
-    isCandidate(person, site),
-  );
-  // A foreman who names no site and stands in none still hears their latest one.
-  if (sites.length === 0 && pickedSiteId === null && presence.shiftStartedAt !== null) {
-    const owned = Object.keys(seats).filter(siteId => seats[siteId]?.role === 'foreman');
-    sites = sitesNamed(owned, world).filter(site => site.status === 'live');
-  }
+  const {presence, memberships} = person;
+  const [picked] = fencesNamed([presence.pickedSiteId], world);
+  if (picked && isCandidate(person, picked)) return picked;
+  if (mustPick(person, tracked, world)) return undefined;
 
-  const isFunded = (site: SiteFacts): boolean => {
-    const {role, passDay} = seats[site.id]!;
-    return role === 'foreman' || site.tokenBalance > 0 || isCurrent(passDay, site, world.now);
-  };
-  return preferred(sites, [
-    site => Number(site.id === pickedSiteId),
+  let candidates = tracked.filter(fence => isCandidate(person, fence));
+  // An owner who names no site and stands in none still hears their latest one.
+  if (candidates.length === 0 && presence.pickedSiteId === null && isOnShift(presence)) {
+    const owned = fencesNamed(Object.keys(memberships), world).filter(
+      ({ownerId}) => ownerId === person.id,
+    );
+    const current = owned.find(({id}) => id === presence.activeSiteId);
+    candidates = current ? [current] : owned;
+  }
+  return preferred(candidates, [
+    ({status}) => status === 'live',
     // Yesterday's site, which this very fix is outside, must not delay today's.
-    site => Number(!fences[site.id]?.outsideSince),
-    site => seats[site.id]?.lastWorkedAt ?? 0,
-    site => Number(isFunded(site)),
-    (site, rivals) => Number(!rivals.some(rival => rival.id === site.parentSiteId)),
-    site => -site.radiusM,
-    site => Number(site.id === presence.activeSiteId),
+    ({id}) => !presence.fences[id]?.outsideSince,
+    ({jobId}) => placeIn(person, jobId).approvedBefore,
+    ({id}) => memberships[id]!.lastWorkedAt ?? 0,
+    fence => couldCarry(person, fence, world),
+    ({id, jobId}, rivals) => id === jobId || !rivals.some(rival => rival.id === jobId),
+    ({radiusM}) => -radiusM,
+    ({id}) => id === presence.activeSiteId,
   ]);
 }

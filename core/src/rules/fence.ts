@@ -21,5 +21,6 @@ export function judgeFix(fix: Estimate, fence: Circle): Verdict {
     return believed ? 'inside' : 'neither';
   }
   const sharp = accuracyM <= Math.min(SHARP_ACCURACY_M, radiusM / 4);
-  return sharp || distance - accuracyM > radiusM ? 'outside' : 'neither';
+  // A phone is outside its stated accuracy one time in three, so the margin is twice that.
+  return sharp || distance - 2 * accuracyM > radiusM ? 'outside' : 'neither';
 }

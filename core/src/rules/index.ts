@@ -1,11 +1,15 @@
-export {mayJoin, sitesNamed} from './activeSite';
+export * from './access';
 export * from './choices';
+export * from './decisions';
 export * from './fence';
 export * from './fixes';
 export * from './geo';
 export * from './groups';
+export {isRejected} from './joining';
 export * from './person';
 export * from './recipients';
-export {EXIT_CONFIRM_MS, SHIFT_LIMIT_MS, SILENCE_BLIND_MS, nextDeadline, settle} from './settle';
+export {EXIT_CONFIRM_MS, SHIFT_LIMIT_MS, nextDeadline, settle} from './settle';
 export * from './siteDay';
+export * from './standing';
 export * from './trades';
+export * from './world';

@@ -1,33 +1,25 @@
-import {HOUR_MS, MINUTE_MS, SECOND_MS} from '../protocol';
+import {HOUR_MS, SECOND_MS} from '../protocol';
+import {chooseActiveSite} from './activeSite';
+import {isBarred, isProvenInside, joinFences, reveal} from './joining';
+import {endShift, exitFence, leaveChannel, leaveJob} from './leaving';
+import {leaveNeighbours} from './neighbours';
 import {
-  chooseActiveSite,
-  heldSite,
-  isProvenInside,
-  mayJoin,
-  sitesNamed,
-  usablePick,
-} from './activeSite';
-import {
-  OFF_CHANNEL,
-  type Outcome,
   type Person,
   type Presence,
-  type SiteFacts,
-  type World,
-  exited,
+  activeSiteOf,
   isOnShift,
   isOpen,
+  noted,
+  withMembership,
+  withPlace,
   withPresence,
-  withSeat,
 } from './person';
-import {mapIdOf} from './recipients';
 import {isCurrent, siteDay} from './siteDay';
+import {type Fence, type World, fencesNamed} from './world';
 
 export const EXIT_CONFIRM_MS = 60 * SECOND_MS;
 export const SHIFT_LIMIT_MS = 16 * HOUR_MS;
-export const SILENCE_EXIT_MS = 16 * HOUR_MS;
-/** A phone silent for this long may be anywhere, so it is sent no positions. */
-export const SILENCE_BLIND_MS = 30 * MINUTE_MS;
+const SILENCE_EXIT_MS = 16 * HOUR_MS;
 
 const plus = (since: number | null, span: number): number => (since ?? Infinity) + span;
 
@@ -43,113 +35,77 @@ export function nextDeadline(presence: Presence): number {
   return deadline;
 }
 
-/** Applies what time, and edits to the sites, have already decided. */
+export const trackedFences = ({presence}: Person, world: World): Fence[] =>
+  fencesNamed(Object.keys(presence.fences), world);
+
+/** Applies what time, and the archiving of sites, have already decided. */
 export function lapse(before: Person, world: World): Person {
   const {now} = world;
-  let person = before;
-  if (shiftEndsAt(person.presence) <= now) person = offShift(person);
-
-  for (const siteId in person.presence.fences) {
-    const archived = (world.site(siteId)?.status ?? 'archived') === 'archived';
-    if (archived || exitsAt(person.presence, siteId) <= now) person = exited(person, siteId);
-  }
-  for (const [siteId, {state, rejectedDay}] of Object.entries(person.seats)) {
-    if (state !== 'rejected' && state !== 'pending') continue;
-    const site = world.site(siteId)!;
-    if (state === 'rejected' && !isCurrent(rejectedDay, site, now)) {
-      person = withSeat(person, siteId, {state: 'left'});
-    } else if (state === 'pending' && !site.approvalRequired) {
-      person = withSeat(person, siteId, {state: 'approved', approvedDay: siteDay(site, now)});
+  let person = shiftEndsAt(before.presence) <= now ? endShift(before, world) : before;
+  for (const siteId in before.presence.fences) {
+    if (!world.fence(siteId) || exitsAt(person.presence, siteId) <= now) {
+      person = exitFence(person, siteId, world);
     }
   }
   return person;
 }
 
-export function offShift(person: Person): Person {
-  const {activeSiteId} = person.presence;
-  const off = withPresence(person, {shiftStartedAt: null, pickedSiteId: null, position: null});
-  return leaveChannel(off, activeSiteId);
-}
-
-export function leaveChannel(person: Person, siteId: string | null): Person {
-  return siteId && person.seats[siteId] ? withSeat(person, siteId, OFF_CHANNEL) : person;
-}
-
-function joinFences(before: Person, world: World): Person {
-  const {now} = world;
-  const {presence} = before;
-  // Anyone can draw a fence, so one drawn over a working crew must not learn who they are.
-  const employerId = (heldSite(before, world) ?? usablePick(before, world))?.ownerId;
-  let person = before;
-  for (const site of sitesNamed(Object.keys(presence.fences), world)) {
-    if (!mayJoin(person, site, now) || (employerId && employerId !== site.ownerId)) continue;
-    const seat = person.seats[site.id];
-    const hidden = presence.inBackground && !isOnShift(presence) && !seat?.lastWorkedAt;
-    person = withSeat(person, site.id, {
-      joinedAt: now,
-      hidden,
-      everShown: seat?.everShown || !hidden,
-      ...(site.approvalRequired
-        ? {state: 'pending'}
-        : {state: 'approved', approvedDay: siteDay(site, now)}),
-    });
-  }
-  return person;
-}
-
-function activate(person: Person, site: SiteFacts | undefined, world: World): Person {
-  const {activeSiteId, position} = person.presence;
-  if (activeSiteId === (site?.id ?? null)) return person;
-  const [previous] = sitesNamed([activeSiteId], world);
-  const sameMap = site && previous && mapIdOf(site) === mapIdOf(previous);
-  return withPresence(leaveChannel(person, activeSiteId), {
-    activeSiteId: site?.id ?? null,
-    position: sameMap ? position : null,
+export function activate(before: Person, fence: Fence | undefined, world: World): Person {
+  if (before.presence.activeSiteId === (fence?.id ?? null)) return before;
+  const previous = activeSiteOf(before);
+  let person = withPresence(leaveChannel(before, world), {
+    activeSiteId: fence?.id ?? null,
+    position: fence?.jobId === previous?.jobId ? before.presence.position : null,
   });
-}
-
-/** Shows a site its hidden member once they open the app, or start a shift, in its fence. */
-function reveal(before: Person, world: World): Person {
-  const {presence} = before;
-  let person = before;
-  for (const site of sitesNamed(Object.keys(presence.fences), world)) {
-    const seat = person.seats[site.id];
-    if (!seat?.hidden || !isOpen(seat) || !isProvenInside(person, site, world.now)) continue;
-    const working = isOnShift(presence) && presence.activeSiteId === site.id;
-    if (working || !presence.inBackground) {
-      person = withSeat(person, site.id, {hidden: false, everShown: true});
-    }
-  }
+  for (const site of [previous, fence]) if (site) person = noted(person, 'ActiveSiteChanged', site);
   return person;
 }
 
-function admit(person: Person, site: SiteFacts, now: number): Outcome {
-  const seat = person.seats[site.id]!;
-  const free = (after: Person): Outcome => ({person: after, charge: null});
-  if (seat.state !== 'approved' || !isOnShift(person.presence)) {
-    return free(leaveChannel(person, site.id));
+function joinChannel(before: Person, fence: Fence, world: World): Person {
+  const {now} = world;
+  const on = withMembership(before, fence, {
+    onChannel: true,
+    waitingSince: null,
+    lastWorkedAt: now,
+  });
+  const person = noted(withPlace(on, fence.jobId, {ownAt: now}), 'ChannelJoined', fence);
+  return leaveNeighbours(person, Object.keys(person.places), world);
+}
+
+function admit(person: Person, fence: Fence, world: World): Person {
+  const {now} = world;
+  const {state, onChannel, passDay, waitingSince} = person.memberships[fence.id]!;
+  if (state !== 'approved' || fence.status !== 'live' || !isOnShift(person.presence)) {
+    return leaveChannel(person, world);
   }
   // A stay that is never broken needs no second pass after midnight.
-  if (seat.onChannel) return free(person);
-
-  const on = {onChannel: true, waitingSince: null, lastWorkedAt: now};
-  if (seat.role === 'foreman') return free(withSeat(person, site.id, on));
-  if (!isProvenInside(person, site, now)) return free(person);
-  if (isCurrent(seat.passDay, site, now)) return free(withSeat(person, site.id, on));
-  if (site.tokenBalance < 1) {
-    return free(withSeat(person, site.id, {waitingSince: seat.waitingSince ?? now}));
+  if (onChannel) return person;
+  if (fence.ownerId === person.id) return joinChannel(person, fence, world);
+  if (!isProvenInside(person, fence, now)) return person;
+  if (isCurrent(passDay, fence, now)) return joinChannel(person, fence, world);
+  if (fence.isFunded) {
+    const charged = withMembership(person, fence, {passDay: siteDay(fence, now)});
+    return joinChannel(noted(charged, 'PassCharged', fence), fence, world);
   }
-  const day = siteDay(site, now);
-  return {person: withSeat(person, site.id, {...on, passDay: day}), charge: {siteId: site.id, day}};
+  if (waitingSince !== null) return person;
+  return noted(withMembership(person, fence, {waitingSince: now}), 'TokenAwaited', fence);
 }
 
 /**
  * Brings a person in line with the clock and the sites: exits, joins, the active site and the
- * channel. Every event ends here, so the pass is charged by whichever one comes last.
+ * channel. Every rule ends here, so the pass is charged by whichever comes last.
  */
-export function settle(before: Person, world: World): Outcome {
-  const joined = joinFences(lapse(before, world), world);
-  const site = chooseActiveSite(joined, world);
-  const person = reveal(activate(joined, site, world), world);
-  return site ? admit(person, site, world.now) : {person, charge: null};
+export function settle(before: Person, world: World): Person {
+  let person = lapse(before, world);
+  const tracked = trackedFences(person, world);
+  for (const {id, jobId} of tracked) {
+    if (!isOpen(person.memberships[id])) continue;
+    person = isBarred(person, jobId, world)
+      ? leaveJob(person, jobId, world)
+      : leaveNeighbours(person, [jobId], world);
+  }
+  person = joinFences(person, tracked, world);
+  const active = chooseActiveSite(person, tracked, world);
+  person = reveal(activate(person, active, world), tracked, world);
+  return active ? admit(person, active, world) : person;
 }

@@ -1,10 +1,11 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 
-import type {Settings} from '../settings';
+import {type Settings, isLoopback} from '../settings';
 import {postSigned} from '../webhooks/signedHook';
+import type {CodeMessage} from './codeMessage';
 import type {Contact} from './contact';
 
-export type Courier = (to: string, code: string, text: string) => Promise<unknown>;
+export type Courier = (to: string, code: string, words: CodeMessage) => Promise<unknown>;
 
 /** The app gives up after 10 s, and nodemailer's own limits are minutes. */
 const SMTP_TIMEOUT_MS = 8 * SECOND_MS;
@@ -14,13 +15,14 @@ function mailCourier(url: string, from: string): Courier {
   const transport = import('nodemailer').then(({createTransport}) =>
     createTransport({
       url,
+      // Otherwise, whoever hides the offer of STARTTLS is sent the password and the codes.
+      requireTLS: !isLoopback(new URL(url).hostname),
       connectionTimeout: SMTP_TIMEOUT_MS,
       greetingTimeout: SMTP_TIMEOUT_MS,
       socketTimeout: SMTP_TIMEOUT_MS,
     }),
   );
-  return async (to, _code, text) =>
-    (await transport).sendMail({from, to, subject: 'Your Jobsite Push Talk code', text});
+  return async (to, _code, words) => (await transport).sendMail({from, to, ...words});
 }
 
 /** The operator's way to reach each kind of contact, or null where they have set none. */
@@ -31,6 +33,6 @@ export function couriersOf({
 }: Settings): Record<Contact['kind'], Courier | null> {
   return {
     email: smtpUrl ? mailCourier(smtpUrl, mailFrom) : null,
-    phone: smsHook && ((to, code, text) => postSigned(smsHook, {type: 'sms', to, code, text})),
+    phone: smsHook && ((to, code, {text}) => postSigned(smsHook, {type: 'sms', to, code, text})),
   };
 }

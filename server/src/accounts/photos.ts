@@ -1,9 +1,6 @@
-import {randomUUID} from 'node:crypto';
 import type Sharp from 'sharp';
 
-import type {UserRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
-import type {Draft} from '../live/draft';
 
 const SIDE_PIXELS = 256;
 const MOST_MEGAPIXELS = 25;
@@ -46,12 +43,4 @@ export async function toProfilePhoto(file: Buffer): Promise<Buffer> {
   return turn.catch((error: unknown) => {
     throw error instanceof ApiError ? error : notAnImage();
   });
-}
-
-/** A new photo gets a new id, so phones may cache each for good. */
-export function replacePhoto(draft: Draft, user: UserRow, jpeg: Buffer | null): UserRow {
-  const photo = jpeg && {id: randomUUID(), jpeg};
-  if (user.photoId) draft.write(db => db.deleteFrom('photos').where('id', '=', user.photoId));
-  if (photo) draft.write(db => db.insertInto('photos').values(photo));
-  return draft.put('users', {...user, photoId: photo?.id ?? null});
 }

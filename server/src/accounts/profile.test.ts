@@ -123,7 +123,8 @@ test("a deleted foreman's sites are archived, and their ledger is anonymous", as
   const {foreman, site, workers} = await jobsite.open({crew: 1});
   await foreman.api('deleteMe');
   expect((await workers[0].standing()).status).not.toBe('on_channel');
-  expect(services.live.state.sites.get(site.id)?.status).toBe('archived');
+  const sites = services.storage.reader.selectFrom('sites').select(['id', 'status']);
+  expect(await sites.execute()).toEqual([{id: site.id, status: 'archived'}]);
   const owners = services.storage.reader.selectFrom('ledger').select('ownerId').distinct();
   expect(await owners.execute()).toEqual([{ownerId: null}]);
 });

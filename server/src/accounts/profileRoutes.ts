@@ -1,48 +1,34 @@
 import type {User} from '@jobsite/core/protocol';
 
-import {notFound, unauthorized} from '../http/apiError';
-import {callerIn} from '../http/authenticate';
+import {notFound} from '../http/apiError';
 import type {Handlers} from '../http/handlers';
 import {iso} from '../http/paging';
-import {erasePerson} from '../presence/erasePerson';
-import {eraseHistory} from '../presence/history';
-import type {Services} from '../services';
-import {forgetCode} from './codes';
+import {eraseHistory} from '../location/history';
+import type {Context} from '../rooms/context';
+import {deleteAccount} from './deleteAccount';
 import {saveDevice} from './devices';
-import {replacePhoto, toProfilePhoto} from './photos';
-import {revokeSessions} from './sessions';
-import {userView} from './userView';
+import {toProfilePhoto} from './photos';
+import {replacePhoto, updateProfile} from './profile';
+import {readUser, userView} from './userView';
 
 export function profileRoutes(
-  services: Services,
+  context: Context,
 ): Handlers<
   'getMe' | 'updateMe' | 'deleteMe' | 'setPhoto' | 'removePhoto' | 'getPhoto' | 'registerDevice'
 > {
-  const {live, storage} = services;
-  const savePhoto = (userId: string, jpeg: Buffer | null): Promise<User> =>
-    live.change(draft => userView(replacePhoto(draft, callerIn(draft, userId), jpeg)));
+  const {transact, storage} = context;
+  const savePhoto = async (userId: string, jpeg: Buffer | null): Promise<User> =>
+    userView(await transact(change => replacePhoto(change, userId, jpeg)));
 
   return {
-    getMe({userId}) {
-      const user = live.state.users.get(userId);
-      if (!user) throw unauthorized();
-      return userView(user);
-    },
+    getMe: ({userId}) => readUser(storage.reader, userId),
 
-    updateMe: ({userId, body}) =>
-      live.change(draft => {
-        const user = {...callerIn(draft, userId), ...body};
-        return userView(draft.put('users', {...user, trade: user.trade || null}));
-      }),
+    updateMe: async ({userId, body}) =>
+      userView(await transact(change => updateProfile(change, userId, body))),
 
     async deleteMe({userId}) {
-      await live.change(draft => {
-        const user = replacePhoto(draft, callerIn(draft, userId), null);
-        forgetCode(draft, user.contact);
-        revokeSessions(draft, userId);
-        erasePerson(draft, userId);
-      });
-      await eraseHistory(services, userId);
+      await transact(change => deleteAccount(change, userId));
+      await eraseHistory(context, userId);
     },
 
     setPhoto: async ({userId, body}) =>
@@ -63,7 +49,7 @@ export function profileRoutes(
     },
 
     async registerDevice({userId, sessionId, body}) {
-      const device = await live.change(draft => saveDevice(draft, {userId, sessionId}, body));
+      const device = await transact(change => saveDevice(change, {userId, sessionId}, body));
       const {id, platform, pttToken, pushToken, lastSeenAt} = device;
       return {id, userId, platform, pttToken, pushToken, lastSeenAt: iso(lastSeenAt)};
     },

@@ -1,47 +1,61 @@
 import {randomBytes, randomUUID} from 'node:crypto';
 
 import {LIMITS} from '@jobsite/core/protocol';
-import {chooseShift} from '@jobsite/core/rules';
+import {leaveEverySite} from '@jobsite/core/rules';
 
-import type {SessionRow, UserRow} from '../db/tables';
+import type {UserRow} from '../db/tables';
 import {sessionIdOf} from '../http/authenticate';
-import type {Draft} from '../live/draft';
-import {applyRule} from '../presence/people';
+import {applyRules} from '../membership/applyRules';
+import type {Change} from '../rooms/change';
 
-/** The token stops working, its sockets close, and its device is no longer woken. */
-export function endSession(draft: Draft, {id, userId}: Pick<SessionRow, 'id' | 'userId'>): void {
-  draft.remove('sessions', id);
-  draft.write(db => db.deleteFrom('devices').where(row => row.and({userId, sessionId: id})));
-  // With no phone left to end it, the shift would show the last position for 16 hours.
-  if (draft.state.sessionsOfUser.get(userId).length === 0) {
-    applyRule(draft, userId, (person, world) => chooseShift(person, {onShift: false}, world));
+/**
+ * Ends the sessions that `ends` picks, from a list that is newest first. Their tokens stop working,
+ * their sockets close, and their devices are no longer woken. Returns how many there were.
+ */
+export async function endSessions(
+  change: Change,
+  userId: string,
+  ends: (sessionId: string) => boolean = () => true,
+): Promise<number> {
+  const {tx} = change;
+  await change.lockCaller(userId);
+  const sessions = tx.selectFrom('sessions').select('id').where('userId', '=', userId);
+  const ids = (await sessions.orderBy('createdAt', 'desc').execute()).map(({id}) => id);
+  const ended = ids.filter(ends);
+  if (ended.length > 0) {
+    await tx.deleteFrom('sessions').where('id', 'in', ended).execute();
+    await tx
+      .deleteFrom('devices')
+      .where('userId', '=', userId)
+      .where('sessionId', 'in', ended)
+      .execute();
   }
-}
-
-/** Signs a user out everywhere, and returns how many sessions that was. */
-export function revokeSessions(draft: Draft, userId: string): number {
-  const sessions = draft.state.sessionsOfUser.get(userId);
-  for (const session of sessions) endSession(draft, session);
-  return sessions.length;
+  change.tellUser(userId, {
+    type: 'SessionsChanged',
+    sessionIds: ids.filter(id => !ended.includes(id)),
+  });
+  if (ended.length === ids.length) await applyRules(change, [[userId, leaveEverySite]]);
+  return ended.length;
 }
 
 /** Signs in a contact who has proved it, making their account the first time. */
-export function startSession(draft: Draft, contact: string): {token: string; user: UserRow} {
-  const user =
-    draft.state.userByContact.get(contact) ??
-    draft.put('users', {
-      id: randomUUID(),
-      contact,
-      displayName: '',
-      trade: null,
-      photoId: null,
-      pool: 0,
-      createdAt: draft.now,
-    });
-  const earlier = draft.state.sessionsOfUser.get(user.id).sort((a, b) => a.createdAt - b.createdAt);
-  for (const oldest of earlier.slice(0, 1 - LIMITS.devicesPerUser)) endSession(draft, oldest);
+export async function startSession(
+  change: Change,
+  contact: string,
+): Promise<{token: string; user: UserRow}> {
+  const {tx, now} = change;
+  const blank = {displayName: '', trade: null, photoId: null, pool: 0, revision: 0};
+  const user = await tx
+    .insertInto('users')
+    .values({...blank, id: randomUUID(), contact, createdAt: now, changedAt: now})
+    .onConflict(clash => clash.column('contact').doUpdateSet({changedAt: now}))
+    .returningAll()
+    .executeTakeFirstOrThrow();
 
   const token = randomBytes(32).toString('base64url');
-  draft.put('sessions', {id: sessionIdOf(token), userId: user.id, createdAt: draft.now});
+  const id = sessionIdOf(token);
+  await tx.insertInto('sessions').values({id, userId: user.id, createdAt: now}).execute();
+  let others = 0;
+  await endSessions(change, user.id, other => other !== id && ++others >= LIMITS.devicesPerUser);
   return {token, user};
 }

@@ -6,7 +6,7 @@ import {LIMITS, MINUTE_MS} from '@jobsite/core/protocol';
 import {nodeApi} from '../nodeClient';
 import {testServer} from '../testing/testServer';
 import {findAccount} from './findAccount';
-import {revokeSessions} from './sessions';
+import {endSessions} from './sessions';
 import {startPostOffice} from './testing/postOffice';
 
 const DANA = 'dana@example.com';
@@ -36,7 +36,9 @@ describe('local mode', () => {
     const racing = Array.from({length: LIMITS.devicesPerUser}, () => verify(url, DANA, '000000'));
     const ids = (await Promise.all(racing)).map(({user}) => user.id);
     expect(new Set(ids)).toEqual(new Set([oldest.user.id]));
-    expect(services.live.state.sessionsOfUser.get(ids[0])).toHaveLength(LIMITS.devicesPerUser);
+    expect(await services.storage.reader.selectFrom('sessions').selectAll().execute()).toHaveLength(
+      LIMITS.devicesPerUser,
+    );
     await expect(nodeApi(url, oldest.token)('getMe')).rejects.toMatchObject({status: 401});
   });
 });
@@ -153,7 +155,7 @@ describe('ending sessions', () => {
     const find = typed => findAccount(services.storage.reader, typed, 'US');
 
     const userId = await find(person.contact.toUpperCase());
-    expect(await services.live.change(draft => revokeSessions(draft, userId))).toBe(2);
+    expect(await services.transact(change => endSessions(change, userId))).toBe(2);
     await expect(person.api('getMe')).rejects.toMatchObject({status: 401});
     expect((await other.api('getMe')).id).toBe(other.id);
     await expect(find('208 555 0142')).rejects.toThrow('No account has +12085550142');

@@ -1,18 +1,14 @@
 import {ApiError} from '../http/apiError';
-import {clientFinder} from '../http/client';
 import type {Handlers} from '../http/handlers';
-import type {Services} from '../services';
+import type {Context} from '../rooms/context';
 import {localCodes, sentCodes} from './codes';
 import {type Contact, parseContact} from './contact';
-import {endSession, startSession} from './sessions';
+import {endSessions, startSession} from './sessions';
 import {userView} from './userView';
 
-export function signInRoutes(
-  services: Services,
-): Handlers<'requestCode' | 'verifyCode' | 'signOut'> {
-  const {settings, live} = services;
-  const codes = settings.mode === 'local' ? localCodes : sentCodes(services);
-  const {addressOf} = clientFinder(settings);
+export function signInRoutes(context: Context): Handlers<'requestCode' | 'verifyCode' | 'signOut'> {
+  const {settings, transact} = context;
+  const codes = settings.mode === 'local' ? localCodes : sentCodes(context);
 
   function contactOf(typed: string): Contact {
     const contact = parseContact(typed, settings.phoneRegion);
@@ -22,20 +18,21 @@ export function signInRoutes(
   }
 
   return {
-    requestCode: ({body, exchange}) => codes.send(contactOf(body.contact), addressOf(exchange)),
+    requestCode: ({body, exchange}) => codes.send(contactOf(body.contact), exchange),
 
     async verifyCode({body, exchange}) {
       const contact = contactOf(body.contact);
       const code = body.code.normalize('NFKC').replace(/[\s-]/g, '');
-      const useUp = await codes.check(contact, code, addressOf(exchange));
-      const {token, user} = await live.change(async draft => {
-        await useUp(draft);
-        return startSession(draft, contact.address);
+      const useUp = await codes.check(contact, code, exchange);
+      const {token, user} = await transact(async change => {
+        await useUp(change.tx);
+        return startSession(change, contact.address);
       });
       return {token, user: userView(user)};
     },
 
-    signOut: ({userId, sessionId}) =>
-      live.change(draft => endSession(draft, {id: sessionId, userId})),
+    async signOut({userId, sessionId}) {
+      await transact(change => endSessions(change, userId, id => id === sessionId));
+    },
   };
 }

@@ -3,15 +3,15 @@ import {existsSync} from 'node:fs';
 import {LIMITS} from '@jobsite/core/protocol';
 
 import {findAccount} from '../accounts/findAccount';
-import {revokeSessions} from '../accounts/sessions';
+import {endSessions} from '../accounts/sessions';
 import {backUp} from '../db/backup';
 import {copyToPostgres} from '../db/copyToPostgres';
 import {type Storage, openStorage, sqliteFile} from '../db/storage';
-import {callerIn} from '../http/authenticate';
-import type {Draft} from '../live/draft';
-import {Live} from '../live/live';
 import {OperatorError} from '../operatorError';
 import {importAddresses} from '../places/importAddresses';
+import type {Change} from '../rooms/change';
+import {Fences} from '../rooms/fences';
+import {commit} from '../rooms/transact';
 import type {Settings} from '../settings';
 import {grantTokens} from '../tokens/ledger';
 
@@ -32,16 +32,18 @@ async function withStorage(
   await use(storage).finally(storage.close);
 }
 
-/** Makes a change to one account, and prints what it returns. A running server sees it in a second. */
+/** Makes a change to one account, and prints what it returns. A server sees it within 2 s. */
 function changeAccount(
   settings: Settings,
   contact: string,
-  change: (draft: Draft, userId: string) => string,
+  work: (change: Change, userId: string) => Promise<string>,
 ): Promise<void> {
   return withStorage(settings, async storage => {
     const userId = await findAccount(storage.reader, contact, settings.phoneRegion);
-    const live = await Live.open(storage);
-    console.log(await live.change(draft => change(draft, callerIn(draft, userId).id)));
+    const node = {engine: storage.engine, fences: new Fences(), heldAccount: () => undefined};
+    await node.fences.load(storage.reader);
+    const [report] = await commit(storage, node, Date.now, change => work(change, userId));
+    console.log(report);
   });
 }
 
@@ -50,17 +52,19 @@ export function grant(settings: Settings, contact: string, typedAmount: string):
   if (amount < 1 || amount > LIMITS.tokensPerMove) {
     throw new OperatorError(`The amount must be digits alone, from 1 to ${LIMITS.tokensPerMove}.`);
   }
-  return changeAccount(settings, contact, (draft, userId) => {
-    grantTokens(draft, userId, amount);
-    return `Granted ${amount}. The pool now holds ${callerIn(draft, userId).pool}.`;
-  });
+  return changeAccount(
+    settings,
+    contact,
+    async (change, userId) =>
+      `Granted ${amount}. The pool now holds ${await grantTokens(change, userId, amount)}.`,
+  );
 }
 
 export const revoke = (settings: Settings, contact: string): Promise<void> =>
   changeAccount(
     settings,
     contact,
-    (draft, id) => `Sessions revoked: ${revokeSessions(draft, id)}.`,
+    async (change, id) => `Sessions revoked: ${await endSessions(change, id)}.`,
   );
 
 export function importPlaces(settings: Settings, file: string): Promise<void> {

@@ -1,4 +1,5 @@
 import {Database} from 'bun:sqlite';
+import {sql} from 'kysely';
 
 import {OperatorError} from '../operatorError';
 import {openStorage, sqliteFile} from './storage';
@@ -28,7 +29,7 @@ export async function copyToPostgres(
       .flat() as never[];
     await target.writer.transaction().execute(async tx => {
       const head = await tx.deleteFrom('head').returningAll().executeTakeFirstOrThrow();
-      if (head.mode !== null || head.revision > 0) {
+      if (head.mode !== null) {
         throw new OperatorError('That PostgreSQL database has been used. Give an empty one.');
       }
       for (const table of tables) {
@@ -50,6 +51,7 @@ export async function copyToPostgres(
         await flush();
         onTable(table, count);
       }
+      await sql`select setval('log_seq', seq + 1) from head`.execute(tx);
     });
   } finally {
     for (const step of undo.reverse()) await step();

@@ -3,10 +3,15 @@ import {type Kysely, sql} from 'kysely';
 import {OperatorError} from '../operatorError';
 import {initial} from './migrations/001-initial';
 import {byPerson} from './migrations/002-by-person';
+import {jobs} from './migrations/003-jobs';
 import type {Engine} from './storage';
 
 /** Append only: a store's version is how many of these it has had. */
-const MIGRATIONS: ((db: Kysely<unknown>, engine: Engine) => Promise<void>)[] = [initial, byPerson];
+const MIGRATIONS: ((db: Kysely<unknown>, engine: Engine) => Promise<void>)[] = [
+  initial,
+  byPerson,
+  jobs,
+];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 

@@ -12,6 +12,7 @@ import {once} from 'node:events';
 import {createRequire} from 'node:module';
 import {Worker} from 'node:worker_threads';
 
+import {faultOf} from './faults';
 import type {WorkerOptions, WorkerReply, WorkerRequest} from './sqliteWorker';
 
 /** One SQLite connection on its own thread, so that no commit or scan ever stalls voice. */
@@ -51,7 +52,7 @@ class ThreadDriver implements Driver, DatabaseConnection {
     if (this.crash) throw this.crash;
     this.worker.postMessage({sql, parameters} satisfies WorkerRequest);
     const [reply] = (await once(this.worker, 'message')) as [WorkerReply];
-    if ('error' in reply) throw Object.assign(new Error(reply.error.message), reply.error);
+    if ('error' in reply) throw faultOf(Object.assign(new Error(), reply.error));
     return reply as QueryResult<Row>;
   }
 

@@ -64,7 +64,7 @@ port.on('message', (request: WorkerRequest) => {
   try {
     port.postMessage(run(request.sql, request.parameters));
   } catch (error) {
-    const {message, code} = error as NodeJS.ErrnoException;
+    const {message, code = 'SQLITE_ERROR'} = error as NodeJS.ErrnoException;
     port.postMessage({error: {message, code}} satisfies WorkerReply);
   }
 });

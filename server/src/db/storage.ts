@@ -1,4 +1,4 @@
-import {Kysely, PostgresDialect} from 'kysely';
+import {Kysely} from 'kysely';
 import {mkdirSync} from 'node:fs';
 import {join} from 'node:path';
 
@@ -13,7 +13,7 @@ export type Db = Kysely<Tables>;
 
 export interface Storage {
   engine: Engine;
-  /** Inside `live.change`, use the draft's own `read` and `write`: this waits for it to end. */
+  /** SQLite has one, so inside a transaction use that: this would wait for it to end. */
   writer: Db;
   /** Sees all that is committed, and never waits for the writer. */
   reader: Db;
@@ -22,8 +22,9 @@ export interface Storage {
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'jobsite.sqlite');
 
-interface Handles extends Pick<Storage, 'writer' | 'reader'> {
+export interface Handles extends Pick<Storage, 'writer' | 'reader'> {
   migrate(): Promise<void>;
+  close?(): Promise<void>;
 }
 
 function openSqlite(dataDir: string): Handles {
@@ -34,55 +35,27 @@ function openSqlite(dataDir: string): Handles {
   return {writer, reader: open(true), migrate: () => migrate(writer, 'sqlite')};
 }
 
-async function openPostgres(url: string): Promise<Handles> {
-  const {Pool, TypeOverrides, types} = await import('pg');
-  const numericBigints = new TypeOverrides();
-  numericBigints.setTypeParser(types.builtins.INT8, Number);
-  const open = (max: number, timeoutMs = 60_000): Db => {
-    const pool = new Pool({
-      connectionString: url,
-      max,
-      types: numericBigints,
-      connectionTimeoutMillis: 3000,
-      query_timeout: timeoutMs,
-      keepAlive: true,
-      // A node that freezes mid-change must not keep the write lock from the others.
-      idle_in_transaction_session_timeout: 10_000,
-    });
-    // A lost connection also fails its next query, which is where it is handled.
-    pool.on('error', () => undefined);
-    pool.on('connect', client => client.on('error', () => undefined));
-    return new Kysely({dialect: new PostgresDialect({pool})});
-  };
-  return {
-    writer: open(3),
-    reader: open(8),
-    migrate() {
-      // Indexing a large store takes as long as it takes.
-      const untimed = open(1, 0);
-      return migrate(untimed, 'postgres').finally(() => untimed.destroy());
-    },
-  };
-}
-
 /** Opens the store, creating or migrating it first. */
 export async function openStorage({
   dataDir,
   databaseUrl,
 }: Pick<Settings, 'dataDir' | 'databaseUrl'>): Promise<Storage> {
   const engine = databaseUrl ? 'postgres' : 'sqlite';
-  const handles = databaseUrl ? await openPostgres(databaseUrl) : openSqlite(dataDir);
+  const handles = databaseUrl
+    ? (await import('./postgres')).openPostgres(databaseUrl)
+    : openSqlite(dataDir);
   const {writer, reader} = handles;
   const close = async (): Promise<void> => {
     await reader.destroy();
     // The last connection to close folds SQLite's log into the file, and only a writer can.
     await writer.destroy();
+    await handles.close?.();
   };
   try {
     await handles.migrate();
   } catch (error) {
     await close();
-    const {message, code} = error as NodeJS.ErrnoException;
+    const {message, code} = ((error as Error).cause ?? error) as NodeJS.ErrnoException;
     const store = databaseUrl ? 'DATABASE_URL' : sqliteFile(dataDir);
     throw new OperatorError(`Cannot open ${store}: ${message || code}`, {cause: error});
   }

@@ -1,9 +1,27 @@
-import type {LedgerKind, Platform, SiteType, Store, TargetKind} from '@jobsite/core/protocol';
-import type {Fix, Presence, Seat, SiteFacts} from '@jobsite/core/rules';
+import type {
+  Circle,
+  EndReason,
+  LedgerKind,
+  OffTargets,
+  Platform,
+  SiteLayout,
+  SiteStatus,
+  SiteType,
+  Store,
+  TargetKind,
+} from '@jobsite/core/protocol';
+import type {CrewPlace, Fix, Membership, Presence} from '@jobsite/core/rules';
 
 // Times are epoch milliseconds.
 
-export interface UserRow {
+/** A row that nodes follow. One that missed a message learns so from these. */
+export interface Revised {
+  revision: number;
+  changedAt: number;
+}
+
+/** Locking it locks all of the person's rows. */
+export interface UserRow extends Revised {
   id: string;
   /** A lower-case e-mail address or an E.164 number. */
   contact: string;
@@ -21,22 +39,47 @@ export interface SessionRow {
   createdAt: number;
 }
 
-export interface SiteRow extends SiteFacts {
+/** Locking it locks the job's sites, groups and layout. */
+export interface JobRow extends Revised {
+  /** Its Main Site's id. */
+  id: string;
+  layout: SiteLayout;
+}
+
+export interface SiteRow extends Circle, Revised {
+  id: string;
+  jobId: string;
+  ownerId: string;
   type: SiteType;
+  parentSiteId: string | null;
   name: string;
-  /** When a worker was first kept off the channel since the last top-up. */
+  fenceRevision: number;
+  timeZone: string;
+  approvalRequired: boolean;
+  rememberApprovals: boolean;
+  offTargets: OffTargets | null;
+  status: SiteStatus;
+  tokenBalance: number;
+  /** The latest day on which it bought passes, and how many. */
+  usedDay: string | null;
+  usedCount: number;
+  /** Since when somebody has been waiting for a token. */
   shortSince: number | null;
-  /** On a Main Site, the slot of the next new member of its map. */
+  /** On a Main Site, the slot of the job's next new membership. */
   nextSlot: number;
   createdAt: number;
 }
 
-export interface MembershipRow extends Seat {
+export interface CrewPlaceRow extends CrewPlace {
+  userId: string;
+  jobId: string;
+}
+
+export interface MembershipRow extends Membership {
   id: string;
   siteId: string;
-  mapId: string;
   userId: string;
-  /** Never reused on its map, so positions and logs can name a member by it. */
+  /** Never reused on its job, so positions and logs can name a member by it. */
   slot: number;
   /** No call logged before this `seq` can name the slot. */
   firstSeq: number;
@@ -45,27 +88,21 @@ export interface MembershipRow extends Seat {
 export interface PresenceRow extends Presence {
   /** The user's id. */
   id: string;
+  /** No sooner than this will the clock alone change them. */
+  deadline: number | null;
 }
 
 export interface GroupRow {
   id: string;
   ownerId: string;
   siteId: string;
-  mapId: string;
+  jobId: string;
   name: string;
   colour: string;
   memberIds: string[];
+  trade: string | null;
+  excludedIds: string[];
   updatedAt: number;
-}
-
-/** The tables that every node holds in memory. They are written only through `Live`. */
-export interface LiveRows {
-  users: UserRow;
-  sessions: SessionRow;
-  sites: SiteRow;
-  memberships: MembershipRow;
-  presences: PresenceRow;
-  groups: GroupRow;
 }
 
 export interface LedgerEntry {
@@ -79,6 +116,10 @@ export interface LedgerEntry {
   storeTransactionId: string | null;
   /** The client's id for a move, which makes repeating it harmless. */
   moveId: string | null;
+  /** A pass's day at the site. */
+  day: string | null;
+  /** False for the rows that the history folds into another: a move's pool side, and later passes. */
+  opensLine: boolean;
   at: number;
 }
 
@@ -104,15 +145,19 @@ export interface DayPassRow {
 export interface TransmissionRow {
   seq: number;
   id: string;
-  mapId: string;
+  jobId: string;
   siteId: string;
   /** The sites whose floor it held, as `,ID,ID,`. */
   floorSiteIds: string;
   speakerSlot: number;
   targetKind: TargetKind;
-  groupName: string | null;
+  /** The group's name, or the one site's. */
+  targetName: string | null;
   /** As `,1,5,7,`. Slots are a seventh the size of ids, and die with the account. */
   recipientSlots: string;
+  /** In the same form. Null, as is `endReason`, in a row from format 2 or earlier. */
+  heardSlots: string | null;
+  endReason: EndReason | null;
   startedAt: number;
   durationMs: number;
 }
@@ -127,11 +172,20 @@ export interface DeviceRow {
   lastSeenAt: number;
 }
 
-export interface Tables extends LiveRows {
-  /** One row. Updating it is the write lock. */
-  head: {revision: number; seq: number; mode: 'local' | 'serve' | null};
-  /** The last minute's changes, for a node that missed their broadcast. */
-  journal: {revision: number; at: number; changes: string};
+export interface Tables {
+  /** One row. SQLite, which has no sequences, counts `seq` here. */
+  head: {seq: number; mode: 'local' | 'serve' | null};
+  users: UserRow;
+  sessions: SessionRow;
+  jobs: JobRow;
+  sites: SiteRow;
+  crewPlaces: CrewPlaceRow;
+  memberships: MembershipRow;
+  presences: PresenceRow;
+  /** A person's presence after fixes that needed no transaction. It is written behind. */
+  lastFixes: {id: string; at: number; presence: Presence};
+  groups: GroupRow;
+  planImages: {jobId: string; id: string; image: Uint8Array};
   ledger: LedgerEntry;
   purchases: PurchaseRow;
   dayPasses: DayPassRow;

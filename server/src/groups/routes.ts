@@ -1,66 +1,123 @@
 import {randomUUID} from 'node:crypto';
 
-import {type Group, type GroupInput, LIMITS} from '@jobsite/core/protocol';
-import {mapIdOf} from '@jobsite/core/rules';
+import type {Group, GroupInput} from '@jobsite/core/protocol';
+import {accessTo, usersOf} from '@jobsite/core/rules';
 
+import type {Db} from '../db/storage';
 import type {GroupRow} from '../db/tables';
-import {ApiError, notFound} from '../http/apiError';
+import {notFound} from '../http/apiError';
 import type {Handlers} from '../http/handlers';
 import {wholeList} from '../http/paging';
-import type {Draft} from '../live/draft';
-import type {Services} from '../services';
-import {accessTo, foremanOnly, knownSite, ownedSite} from '../sites/access';
-import {groupView, groupsFor, mayUseGroup} from './groups';
+import type {Change} from '../rooms/change';
+import type {Context} from '../rooms/context';
+import {groupsFor} from '../rooms/views';
+import {checkStillForeman, foremanOnly, knownSite, runSite} from '../sites/access';
+import {checkSpaceForGroups, deleteGroup, groupsOn, knownIds, saveGroup, without} from './editing';
 
-function ownedGroup({state, now}: Draft, userId: string, groupId: string): GroupRow {
-  const group = state.groups.get(groupId);
-  if (!group || !mayUseGroup(group, userId, accessTo(state, group.mapId, userId, now))) {
-    throw notFound('group');
-  }
-  if (group.ownerId !== userId) throw foremanOnly();
-  return group;
-}
+type GroupRoute = 'listGroups' | 'copyGroups' | `${'create' | 'update' | 'patch' | 'delete'}Group`;
 
-/** Keeps the ids of people who have been on the group's map, and ignores any other. */
-function save(
-  draft: Draft,
-  identity: Pick<GroupRow, 'id' | 'ownerId' | 'siteId' | 'mapId'>,
-  {trade: _trade, excludedIds: _excluded, ...input}: GroupInput,
-): Group {
-  const memberIds = [...new Set(input.memberIds)].filter(userId =>
-    draft.state.membershipsOfUser
-      .get(userId)
-      .some(row => row.mapId === identity.mapId && row.everShown),
+const findGroup = (db: Db, id: string): Promise<GroupRow | undefined> =>
+  db.selectFrom('groups').selectAll().where('id', '=', id).executeTakeFirst();
+
+/** A `trade` or `excludedIds` that is left out stays as it was. */
+async function replace(
+  change: Change,
+  before: Omit<GroupRow, 'updatedAt'>,
+  input: GroupInput,
+): Promise<Group> {
+  const {name, colour, trade = before.trade} = input;
+  const memberIds = await knownIds(change, before, input.memberIds);
+  const excludedIds = without(
+    await knownIds(change, before, input.excludedIds ?? before.excludedIds),
+    memberIds,
   );
-  return groupView(draft.put('groups', {...identity, ...input, memberIds, updatedAt: draft.now}));
+  return saveGroup(change, {...before, name, colour, trade, memberIds, excludedIds});
 }
 
-export function groupRoutes({
-  live,
-  clock,
-}: Services): Handlers<'listGroups' | 'createGroup' | 'updateGroup' | 'deleteGroup'> {
+export function groupRoutes(context: Context): Handlers<GroupRoute> {
+  const {transact, readAccount, storage, clock} = context;
+
+  async function changeOwnGroup<Result>(
+    userId: string,
+    groupId: string,
+    edit: (change: Change, group: GroupRow) => Promise<Result>,
+  ): Promise<Result> {
+    const [{person, profile}, seen] = await Promise.all([
+      readAccount(userId),
+      findGroup(storage.reader, groupId),
+    ]);
+    const isInsider = seen && accessTo(person, seen.jobId, clock.now()) !== 'outsider';
+    if (!isInsider || !usersOf(seen)({userId, ...profile})) throw notFound('group');
+    return transact(async change => {
+      await change.lockJobs([seen.jobId]);
+      const group = await findGroup(change.tx, groupId);
+      if (!group) throw notFound('group');
+      if (group.ownerId !== userId) throw foremanOnly();
+      return edit(change, group);
+    });
+  }
+
   return {
-    listGroups({userId, id}) {
-      const {site, access} = knownSite(live.state, userId, id, clock.now());
-      return wholeList(groupsFor(live.state, mapIdOf(site), userId, access));
+    async listGroups({userId, id}) {
+      const known = await knownSite(context, userId, id);
+      return wholeList(groupsFor(known, known.account));
     },
 
-    createGroup: ({userId, id, body: {newId = randomUUID(), ...body}}) =>
-      live.change(draft => {
-        const mapId = mapIdOf(ownedSite(draft.state, userId, id));
-        if (draft.state.groups.get(newId))
-          return save(draft, ownedGroup(draft, userId, newId), body);
-        if (draft.state.groupsOnMap.get(mapId).length >= LIMITS.groupsPerSite) {
-          const message = `A site can have ${LIMITS.groupsPerSite} groups. Delete one first.`;
-          throw new ApiError(409, 'too_many_groups', message);
-        }
-        return save(draft, {id: newId, ownerId: userId, siteId: id, mapId}, body);
-      }),
+    async createGroup({userId: ownerId, id: siteId, body: {newId: id = randomUUID(), ...input}}) {
+      const {jobId} = (await runSite(context, ownerId, siteId)).site;
+      return transact(async change => {
+        await checkStillForeman(change, ownerId, jobId);
+        const made = await findGroup(change.tx, id);
+        if (made && (made.ownerId !== ownerId || made.jobId !== jobId)) throw notFound('group');
+        if (!made) await checkSpaceForGroups(change, jobId, 1);
+        const blank = {
+          ...input,
+          id,
+          ownerId,
+          siteId,
+          jobId,
+          trade: null,
+          memberIds: [],
+          excludedIds: [],
+        };
+        return replace(change, made ?? blank, input);
+      });
+    },
 
     updateGroup: ({userId, id, body}) =>
-      live.change(draft => save(draft, ownedGroup(draft, userId, id), body)),
+      changeOwnGroup(userId, id, (change, group) => replace(change, group, body)),
 
-    deleteGroup: ({userId, id}) =>
-      live.change(draft => draft.remove('groups', ownedGroup(draft, userId, id).id)),
+    patchGroup: ({userId, id, body: {addedIds = [], removedIds = [], ...fields}}) =>
+      changeOwnGroup(userId, id, (change, before) => {
+        const group = {...before, ...fields};
+        return replace(change, before, {
+          ...group,
+          memberIds: [...without(group.memberIds, removedIds), ...addedIds],
+          excludedIds: group.trade ? [...group.excludedIds, ...removedIds] : [],
+        });
+      }),
+
+    deleteGroup: ({userId, id}) => changeOwnGroup(userId, id, deleteGroup),
+
+    /** Replies with the copies. Their members are in them from the day that they arrive. */
+    async copyGroups({userId, id: siteId, body}) {
+      const {jobId} = (await runSite(context, userId, siteId)).site;
+      const source = (await runSite(context, userId, body.fromSiteId)).site;
+      return transact(async change => {
+        await checkStillForeman(change, userId, jobId);
+        const own = (await groupsOn(change, [jobId, source.jobId])).filter(
+          group => group.ownerId === userId,
+        );
+        const taken = own
+          .filter(group => group.jobId === jobId)
+          .map(({name}) => name.toLowerCase());
+        const wanted = own.filter(({name}) => !taken.includes(name.toLowerCase()));
+        await checkSpaceForGroups(change, jobId, wanted.length);
+        const copies: Group[] = [];
+        for (const group of wanted)
+          copies.push(await saveGroup(change, {...group, id: randomUUID(), siteId, jobId}));
+        return wholeList(copies);
+      });
+    },
   };
 }

@@ -9,14 +9,15 @@ import {type App, type Exchange, sendJson} from './app';
 import {authenticate, bearerToken} from './authenticate';
 import type {Call, Caller, Handlers} from './handlers';
 import {parse} from './parse';
+import {Uploads} from './uploads';
 
 /** Per user, since a whole site may share one address. A phone makes a few calls a minute. */
 const REQUESTS_PER_MINUTE = 600;
 const BASE64_GROWTH = 4 / 3;
-const BODY_LIMITS: Partial<Record<RouteName, number>> = {
-  setPhoto: Math.ceil(LIMITS.photoBytes * BASE64_GROWTH) + 1024,
-};
 const pathParameters = z.object({id: id.optional()});
+
+const bodyLimitOf = ({uploadBytes}: Route): number =>
+  uploadBytes ? Math.ceil(uploadBytes * BASE64_GROWTH) + 1024 : LIMITS.bodyBytes;
 
 async function readJson(exchange: Exchange, maxSize: number): Promise<unknown> {
   if (!/^application\/json\s*(;|$)/i.test(exchange.req.header('content-type') ?? '')) {
@@ -40,12 +41,15 @@ async function readJson(exchange: Exchange, maxSize: number): Promise<unknown> {
 
 /** Serves core's route table. Sign-in is checked before the body is read, and schemas after. */
 export function serveApi(app: App, services: Services, handlers: Handlers): void {
-  const {live, broker, settings} = services;
+  const {storage, broker, settings} = services;
+  const uploads = new Uploads();
   const limit = broker.limiter({name: 'requests', points: REQUESTS_PER_MINUTE, seconds: 60});
 
   async function signIn(exchange: Exchange): Promise<Caller> {
-    await live.sync();
-    const caller = authenticate(live.state, bearerToken(exchange.req.header('authorization')));
+    const caller = await authenticate(
+      storage.reader,
+      bearerToken(exchange.req.header('authorization')),
+    );
     const waitSeconds = settings.mode === 'serve' ? await limit(caller.userId) : 0;
     if (waitSeconds > 0) {
       exchange.header('Retry-After', `${waitSeconds}`);
@@ -58,22 +62,27 @@ export function serveApi(app: App, services: Services, handlers: Handlers): void
     const route: Route = routes[name];
     const {method, path} = addressOf(name);
     const handle = handlers[name] as (call: Call<RouteName>) => unknown;
-    const maxBodyBytes = BODY_LIMITS[name] ?? LIMITS.bodyBytes;
+    const maxBodyBytes = bodyLimitOf(route);
     app.on(method, path, async exchange => {
       exchange.set('route', path);
-      const caller = route.open ? {} : await signIn(exchange);
+      const caller = route.open ? undefined : await signIn(exchange);
       const parameters = pathParameters.safeParse(exchange.req.param());
       if (!parameters.success) throw notFound('id');
       exchange.header('Cache-Control', 'no-store');
-      const result = await handle({
-        ...caller,
-        id: parameters.data.id,
-        query: route.query && parse(route.query, exchange.req.query()),
-        body: route.body && parse(route.body, await readJson(exchange, maxBodyBytes)),
-        exchange,
-      } as Call<RouteName>);
-      if (result === undefined) return exchange.body(null, 204);
-      return result instanceof Response ? result : sendJson(exchange, result);
+      const free = route.uploadBytes && uploads.admit(exchange, caller!.userId, maxBodyBytes);
+      try {
+        const result = await handle({
+          ...caller,
+          id: parameters.data.id,
+          query: route.query && parse(route.query, exchange.req.query()),
+          body: route.body && parse(route.body, await readJson(exchange, maxBodyBytes)),
+          exchange,
+        } as Call<RouteName>);
+        if (result === undefined) return exchange.body(null, 204);
+        return result instanceof Response ? result : sendJson(exchange, result);
+      } finally {
+        if (free) free();
+      }
     });
   }
 }

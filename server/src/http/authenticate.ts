@@ -1,8 +1,6 @@
 import {createHash} from 'node:crypto';
 
-import type {UserRow} from '../db/tables';
-import type {Draft} from '../live/draft';
-import type {State} from '../live/state';
+import type {Db} from '../db/storage';
 import {unauthorized} from './apiError';
 import type {Caller} from './handlers';
 
@@ -13,15 +11,14 @@ export const sessionIdOf = (token: string): string =>
 export const bearerToken = (header: string | undefined): string | undefined =>
   header?.match(/^Bearer +(\S+)$/i)?.[1];
 
-export function authenticate(state: State, token: string | undefined): Caller {
-  const session = token && state.sessions.get(sessionIdOf(token));
-  if (!session) throw unauthorized();
-  return {userId: session.userId, sessionId: session.id};
-}
-
-/** The caller's row inside a change. The account may have been deleted while the change queued. */
-export function callerIn(draft: Draft, userId: string): UserRow {
-  const user = draft.state.users.get(userId);
-  if (!user) throw unauthorized();
-  return user;
+/** The token's holder, with the revision of their account at which it was good. */
+export async function authenticate(db: Db, token = ''): Promise<Caller & {revision: number}> {
+  const caller = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['userId', 'sessions.id as sessionId', 'revision'])
+    .where('sessions.id', '=', sessionIdOf(token))
+    .executeTakeFirst();
+  if (!caller) throw unauthorized();
+  return caller;
 }

@@ -1,57 +1,18 @@
 import type {EventEmitter} from 'node:events';
 
-import type {TargetKind} from '@jobsite/core/protocol';
-
-import type {Edit} from '../live/changes';
-
-export interface CallStart {
-  kind: 'call_start';
-  callId: string;
-  siteId: string;
-  mapId: string;
-  floorSiteIds: string[];
-  speaker: {id: string; name: string};
-  targetKind: TargetKind;
-  recipientSlots: number[];
-  /** The revision that the recipients were chosen at. */
-  revision: number;
-}
-
-/** Without a frame, it only says that the speaker's node is alive. */
-export interface CallAudio {
-  kind: 'call_audio';
-  callId: string;
-  frame?: Uint8Array;
-}
-
-export interface CallEnd {
-  kind: 'call_end';
-  callId: string;
-}
-
-export type CallMessage = CallStart | CallAudio | CallEnd;
-
-export type NodeMessage =
-  | {kind: 'commit'; revision: number; edits: Edit[]}
-  | {kind: 'reach'; nodeId: string; userId: string; connected: boolean}
-  | {kind: 'roll_call'; nodeId: string; userIds: string[]}
-  | {kind: 'heard'; sessionId: string; cursor: string};
-
-export type BrokerEvents = {
-  [Message in CallMessage | NodeMessage as Message['kind']]: [Message];
-} & {
-  /** Messages may have been missed. */
+export interface BrokerEvents {
+  message: [channel: string, message: unknown];
+  /** Messages are being missed. */
   interrupted: [];
-};
-
-/** A call's hold on the floors of several sites. */
-export interface Lease {
-  callId: string;
-  siteIds: string[];
-  speakerName: string;
 }
 
-/** A lease that is not renewed runs out, which frees the floors of a node that has died. */
+/** One holder's claim on several keys. */
+export interface Lease {
+  keys: string[];
+  holder: string;
+}
+
+/** A lease that is not renewed runs out, which frees the keys of a node that has died. */
 export const LEASE_MS = 3000;
 
 export interface Limit {
@@ -65,14 +26,19 @@ export type Limiter = (key: string, points?: number) => Promise<number>;
 
 /** What nodes share besides the database. Its promises reject while it is away. */
 export interface Broker extends EventEmitter<BrokerEvents> {
-  /** Takes every floor or none. Resolves to null, or to the name of whoever holds one. */
-  takeFloor(lease: Lease): Promise<string | null>;
-  /** Renews the lease and tells every node, this one too. False, and silent, if it is gone. */
-  relay(lease: Lease, message: CallStart | CallAudio): Promise<boolean>;
-  /** Tells every node that the call is over, and frees its floors. */
-  releaseFloor(lease: Lease): Promise<void>;
-  /** Tells the other nodes, if it can. */
-  tellOthers(message: NodeMessage): void;
+  /** Never rejects: a channel that is wanted while the broker is away is joined on its return. */
+  subscribe(channel: string): Promise<void>;
+  unsubscribe(channel: string): void;
+  /** Tells the other nodes that subscribe, and resolves to how many they are. */
+  publish(channel: string, message: unknown): Promise<number>;
+  /** Publishes and renews the lease. Resolves to null, and is silent, if the lease is gone. */
+  publishHolding(lease: Lease, channel: string, message: unknown): Promise<number | null>;
+  /** Resolves once all that any node has published so far has arrived here. */
+  flush(): Promise<void>;
+  /** Takes every key or none. Resolves to null, or to whoever holds one. */
+  takeLease(lease: Lease): Promise<string | null>;
+  releaseLease(lease: Lease): Promise<void>;
+  holderOf(key: string): Promise<string | null>;
   limiter(limit: Limit): Limiter;
   checkReady(): Promise<void>;
   close(): Promise<void>;

@@ -1,34 +1,40 @@
 import {EventEmitter} from 'node:events';
 import {RateLimiterMemory} from 'rate-limiter-flexible';
 
-import type {Broker, BrokerEvents, CallAudio, CallStart, Lease, Limit, Limiter} from './broker';
+import type {Broker, BrokerEvents, Lease, Limit, Limiter} from './broker';
 import {limiterOn} from './limiter';
 
 /** The broker of a lone node. Its leases need no expiry, since they die with their holder. */
 export class EmbeddedBroker extends EventEmitter<BrokerEvents> implements Broker {
-  private readonly floors = new Map<string, Lease>();
+  private readonly holders = new Map<string, string>();
 
-  async takeFloor(lease: Lease): Promise<string | null> {
-    const holder = lease.siteIds.map(siteId => this.floors.get(siteId)).find(Boolean);
-    if (holder) return holder.speakerName;
-    for (const siteId of lease.siteIds) this.floors.set(siteId, lease);
-    return null;
+  async subscribe(): Promise<void> {}
+
+  unsubscribe(): void {}
+
+  async publish(): Promise<number> {
+    return 0;
   }
 
-  async relay(lease: Lease, message: CallStart | CallAudio): Promise<boolean> {
-    if (!this.holds(lease)) return false;
-    if (message.kind === 'call_start') this.emit('call_start', message);
-    else this.emit('call_audio', message);
-    return true;
+  async publishHolding({keys, holder}: Lease): Promise<number | null> {
+    return keys.every(key => this.holders.get(key) === holder) ? 0 : null;
   }
 
-  async releaseFloor(lease: Lease): Promise<void> {
-    if (!this.holds(lease)) return;
-    for (const siteId of lease.siteIds) this.floors.delete(siteId);
-    this.emit('call_end', {kind: 'call_end', callId: lease.callId});
+  async flush(): Promise<void> {}
+
+  async takeLease({keys, holder}: Lease): Promise<string | null> {
+    const rival = keys.map(key => this.holders.get(key)).find(Boolean);
+    if (!rival) for (const key of keys) this.holders.set(key, holder);
+    return rival ?? null;
   }
 
-  tellOthers(): void {}
+  async releaseLease({keys, holder}: Lease): Promise<void> {
+    for (const key of keys) if (this.holders.get(key) === holder) this.holders.delete(key);
+  }
+
+  async holderOf(key: string): Promise<string | null> {
+    return this.holders.get(key) ?? null;
+  }
 
   limiter({points, seconds}: Limit): Limiter {
     return limiterOn(new RateLimiterMemory({points, duration: seconds}));
@@ -37,8 +43,4 @@ export class EmbeddedBroker extends EventEmitter<BrokerEvents> implements Broker
   async checkReady(): Promise<void> {}
 
   async close(): Promise<void> {}
-
-  private holds(lease: Lease): boolean {
-    return this.floors.get(lease.siteIds[0]!) === lease;
-  }
 }

@@ -7,69 +7,48 @@ import {RateLimiterRedis} from 'rate-limiter-flexible';
 import {
   type Broker,
   type BrokerEvents,
-  type CallAudio,
-  type CallMessage,
-  type CallStart,
   LEASE_MS,
   type Lease,
   type Limit,
   type Limiter,
-  type NodeMessage,
 } from './broker';
 import {brokerAway, limiterOn} from './limiter';
 
 const TIMEOUT_MS = 2000;
 const RETRY_MS = 250;
 
-// A floor's value is its call's id, a space, and the speaker's name.
 const SCRIPTS = {
-  takeFloor: `
+  takeLease: `
     for _, key in ipairs(KEYS) do
       local holder = redis.call('GET', key)
       if holder then return holder end
     end
     for _, key in ipairs(KEYS) do redis.call('SET', key, ARGV[1], 'PX', ${LEASE_MS}) end
     return false`,
-  relay: `
+  publishHolding: `
     for _, key in ipairs(KEYS) do
-      if redis.call('GET', key) ~= ARGV[1] then return 0 end
+      if redis.call('GET', key) ~= ARGV[1] then return false end
     end
     for _, key in ipairs(KEYS) do redis.call('PEXPIRE', key, ${LEASE_MS}) end
-    redis.call('PUBLISH', ARGV[2], ARGV[3])
-    return 1`,
-  releaseFloor: `
+    return redis.call('PUBLISH', ARGV[2], ARGV[3])`,
+  releaseLease: `
     for _, key in ipairs(KEYS) do
       if redis.call('GET', key) == ARGV[1] then redis.call('DEL', key) end
-    end
-    return redis.call('PUBLISH', ARGV[2], ARGV[3])`,
+    end`,
 };
 type Scripted = Valkey & Record<keyof typeof SCRIPTS, (...args: unknown[]) => Promise<unknown>>;
 
-type Message = CallMessage | NodeMessage;
-const NEWLINE = 0x0a;
+const leaseKey = (key: string): string => `ptt:lease:${key}`;
+const refuse = (cause: unknown): Promise<never> => Promise.reject(brokerAway(cause));
 
-/** A line of JSON, then the audio as it is. `from` marks a message that its sender skips. */
-function encode(message: Message, from?: string): Buffer {
-  const {frame, ...fields} = message as CallAudio;
-  const head = Buffer.from(`${JSON.stringify({...fields, from})}\n`);
-  return frame ? Buffer.concat([head, frame]) : head;
-}
-
-function decode(bytes: Buffer): Message & {from?: string} {
-  const end = bytes.indexOf(NEWLINE);
-  const fields = JSON.parse(bytes.toString('utf8', 0, end)) as Message;
-  return end + 1 < bytes.length
-    ? ({...fields, frame: bytes.subarray(end + 1)} as CallAudio)
-    : fields;
-}
-
-/** Floors as expiring leases, and one channel that every node hears in the same order. */
+/** A message is its sender's id, so that the sender can skip it unread, and then JSON. */
 export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
-  private readonly nodeId = randomUUID();
+  private readonly senderId = randomUUID();
   private readonly commands: Scripted;
   private readonly subscriber: Valkey;
   /** Publishing ignores the database's number, so two stores on one server need two names. */
-  private readonly channel: string;
+  private readonly prefix: string;
+  private readonly channels = new Set<string>();
   private subscribed = false;
   private probe: NodeJS.Timeout | undefined;
 
@@ -87,15 +66,16 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
     };
     this.commands = new Valkey(url, options) as Scripted;
     this.subscriber = new Valkey(url, options);
-    this.channel = `ptt:${this.commands.options.db}:nodes`;
+    this.prefix = `ptt:${this.commands.options.db}:`;
     for (const [name, lua] of Object.entries(SCRIPTS)) this.commands.defineCommand(name, {lua});
     for (const client of [this.commands, this.subscriber]) {
       client.on('error', err => log.debug({err}, 'the broker does not answer'));
     }
 
-    this.subscriber.on('messageBuffer', (_channel: Buffer, bytes: Buffer) => {
-      const message = decode(bytes);
-      if (message.from !== this.nodeId) this.emit(message.kind, ...([message] as never));
+    this.subscriber.on('message', (name: string, text: string) => {
+      if (text.startsWith(this.senderId)) return;
+      const message: unknown = JSON.parse(text.slice(this.senderId.length));
+      this.emit('message', name.slice(this.prefix.length), message);
     });
     this.subscriber.on('close', () => {
       if (!this.subscribed) return;
@@ -107,9 +87,9 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
 
   async connect(): Promise<this> {
     await Promise.all([this.commands.connect(), this.subscriber.connect()]);
-    await this.subscribe();
+    this.subscribed = true;
     this.subscriber.on('ready', () =>
-      this.subscribe().catch(() => this.subscriber.disconnect(true)),
+      this.resubscribe().catch(() => this.subscriber.disconnect(true)),
     );
     // A subscriber only listens, so without this it would never notice a link that died silently.
     this.probe = setInterval(() => {
@@ -118,29 +98,44 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
     return this;
   }
 
-  async takeFloor(lease: Lease): Promise<string | null> {
-    // A node that hears nothing would grant calls that its own listeners miss.
+  async subscribe(channel: string): Promise<void> {
+    this.channels.add(channel);
+    if (this.subscriber.status !== 'ready') return;
+    await this.subscriber
+      .subscribe(this.prefix + channel)
+      .catch(() => this.subscriber.disconnect(true));
+  }
+
+  unsubscribe(channel: string): void {
+    this.channels.delete(channel);
+    this.subscriber.unsubscribe(this.prefix + channel).catch(() => undefined);
+  }
+
+  async publish(channel: string, message: unknown): Promise<number> {
+    return this.others(channel, await this.commands.publish(...this.encode(channel, message)));
+  }
+
+  async publishHolding(lease: Lease, channel: string, message: unknown): Promise<number | null> {
+    const count = await this.run('publishHolding', lease, ...this.encode(channel, message));
+    return count === null ? null : this.others(channel, count as number);
+  }
+
+  /** The server answers a subscriber in order, so the pong follows all that it had to tell. */
+  async flush(): Promise<void> {
     if (!this.subscribed) throw brokerAway('not subscribed');
-    const holder = (await this.run('takeFloor', lease)) as string | null;
-    return holder && holder.slice(holder.indexOf(' ') + 1);
+    await this.subscriber.ping().catch(refuse);
   }
 
-  async relay(lease: Lease, message: CallStart | CallAudio): Promise<boolean> {
-    return (await this.run('relay', lease, this.channel, encode(message))) === 1;
+  async takeLease(lease: Lease): Promise<string | null> {
+    return (await this.run('takeLease', lease)) as string | null;
   }
 
-  async releaseFloor(lease: Lease): Promise<void> {
-    await this.run(
-      'releaseFloor',
-      lease,
-      this.channel,
-      encode({kind: 'call_end', callId: lease.callId}),
-    );
+  async releaseLease(lease: Lease): Promise<void> {
+    await this.run('releaseLease', lease);
   }
 
-  tellOthers(message: NodeMessage): void {
-    // The journal and the next roll call make up for one that is lost.
-    this.commands.publish(this.channel, encode(message, this.nodeId)).catch(() => undefined);
+  holderOf(key: string): Promise<string | null> {
+    return this.commands.get(leaseKey(key)).catch(refuse);
   }
 
   limiter({name, points, seconds}: Limit): Limiter {
@@ -149,12 +144,7 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
   }
 
   async checkReady(): Promise<void> {
-    try {
-      await Promise.all([this.commands.ping(), this.subscriber.ping()]);
-    } catch (error) {
-      throw brokerAway(error);
-    }
-    if (!this.subscribed) throw brokerAway('not subscribed');
+    await Promise.all([this.commands.ping().catch(refuse), this.flush()]);
   }
 
   async close(): Promise<void> {
@@ -164,18 +154,22 @@ export class ValkeyBroker extends EventEmitter<BrokerEvents> implements Broker {
     await this.commands.quit().catch(() => this.commands.disconnect());
   }
 
-  private async subscribe(): Promise<void> {
-    await this.subscriber.subscribe(this.channel);
+  private async resubscribe(): Promise<void> {
+    const names = [...this.channels].map(channel => this.prefix + channel);
+    await Promise.all(names.map(name => this.subscriber.subscribe(name)));
     this.subscribed = true;
   }
 
-  private run(script: keyof typeof SCRIPTS, lease: Lease, ...args: unknown[]): Promise<unknown> {
-    const keys = lease.siteIds.map(siteId => `ptt:floor:${siteId}`);
-    return this.commands[script](
-      keys.length,
-      ...keys,
-      `${lease.callId} ${lease.speakerName}`,
-      ...args,
-    );
+  private encode(channel: string, message: unknown): [name: string, text: string] {
+    return [this.prefix + channel, this.senderId + JSON.stringify(message)];
+  }
+
+  private others(channel: string, subscribers: number): number {
+    return Math.max(0, subscribers - Number(this.channels.has(channel)));
+  }
+
+  private run(script: keyof typeof SCRIPTS, lease: Lease, ...args: string[]): Promise<unknown> {
+    const {keys, holder} = lease;
+    return this.commands[script](keys.length, ...keys.map(leaseKey), holder, ...args).catch(refuse);
   }
 }

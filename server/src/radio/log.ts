@@ -1,37 +1,26 @@
 import {DAY_MS, type Transmission} from '@jobsite/core/protocol';
-import {mapIdOf} from '@jobsite/core/rules';
+import type {Access} from '@jobsite/core/rules';
 
+import {forIds} from '../db/bulk';
+import type {Db} from '../db/storage';
 import type {TransmissionRow} from '../db/tables';
-import type {Handlers} from '../http/handlers';
-import {PAGE_QUERY_SIZE, iso, pageOf, seqBefore, wholeList} from '../http/paging';
-import type {State} from '../live/state';
+import {iso} from '../http/paging';
 import type {Services} from '../services';
-import {knownSite} from '../sites/access';
-import type {CallPlan} from './plan';
+import {countIn, slotsIn} from './slotLists';
 
 const LOG_MS = 90 * DAY_MS;
+const NAMED_RECIPIENTS = 3;
 
-/** With a comma at each end, `LIKE '%,ITEM,%'` finds an item on either database. */
-const commaList = (items: (string | number)[]): string => `,${items.join(',')},`;
-const holding = (item: string | number): string => `%,${item},%`;
+export interface Named {
+  userId: string;
+  displayName: string;
+}
 
-export function logTransmission(
-  {live}: Services,
-  {speaker, recipients, floorSiteIds, groupName}: CallPlan,
-  facts: Pick<TransmissionRow, 'id' | 'targetKind' | 'startedAt' | 'durationMs'>,
-): Promise<void> {
-  return live.change(draft =>
-    draft.append('transmissions', {
-      ...facts,
-      seq: draft.nextSeq(),
-      mapId: speaker.mapId,
-      siteId: speaker.siteId,
-      floorSiteIds: commaList(floorSiteIds),
-      speakerSlot: speaker.slot,
-      groupName,
-      recipientSlots: commaList(recipients.map(row => row.slot)),
-    }),
-  );
+/** Someone reading one job's log. */
+export interface Reader {
+  jobId: string;
+  access: Access;
+  ownSlots: number[];
 }
 
 export async function expireLog({storage, clock}: Services): Promise<void> {
@@ -41,60 +30,71 @@ export async function expireLog({storage, clock}: Services): Promise<void> {
     .execute();
 }
 
-function transmissionView(state: State, row: TransmissionRow, brief: boolean): Transmission {
-  const userIdIn = (slot: number): string | null =>
-    state.membershipInSlot(row.mapId, slot)?.userId ?? null;
-  const nameOf = (userId: string | null): string | null =>
-    state.users.get(userId ?? '')?.displayName ?? null;
-  const slots = row.recipientSlots.slice(1, -1).split(',');
-  const speakerId = userIdIn(row.speakerSlot);
-  return {
-    id: row.id,
-    siteId: row.siteId,
-    speakerId,
-    speakerName: nameOf(speakerId),
-    targetKind: row.targetKind,
-    targetName: row.targetKind === 'user' ? nameOf(userIdIn(Number(slots[0]))) : row.groupName,
-    recipientIds: brief ? [] : slots.flatMap(slot => userIdIn(Number(slot)) ?? []),
-    recipientCount: slots.length,
-    recipientNames: [],
-    heardCount: null,
-    endReason: null,
-    startedAt: iso(row.startedAt),
-    durationMs: row.durationMs,
-  };
-}
+/** Some rows of a job's log, as one reader may see them. */
+export class LogView {
+  private constructor(
+    private readonly reader: Reader,
+    private readonly isBrief: boolean,
+    private readonly people = new Map<number, Named>(),
+  ) {}
 
-export function logRoutes({live, storage, clock}: Services): Handlers<'listTransmissions'> {
-  const {state} = live;
-  return {
-    async listTransmissions({userId, id, query}) {
-      const {site, access} = knownSite(state, userId, id, clock.now());
-      if (access === 'outsider') return wholeList([]);
-      const mapId = mapIdOf(site);
-      const own = state.membershipsOfUser.get(userId).filter(row => row.mapId === mapId);
-      const ownSlots = own.map(row => row.slot);
-
-      const rows = await storage.reader
-        .selectFrom('transmissions')
-        .selectAll()
-        .where('mapId', '=', mapId)
-        .where('seq', '<', seqBefore(query.cursor))
-        .$if(site.type === 'off', rows => rows.where('floorSiteIds', 'like', holding(id)))
-        .$if(access !== 'foreman', rows =>
-          rows
-            .where('seq', '>', Math.min(...own.map(row => row.firstSeq)))
-            .where(row =>
-              row.or([
-                row('speakerSlot', 'in', ownSlots),
-                ...ownSlots.map(slot => row('recipientSlots', 'like', holding(slot))),
-              ]),
-            ),
+  /** Whoever has blocked the job, or deleted their account, goes unnamed. */
+  static async of(
+    db: Db,
+    reader: Reader,
+    rows: TransmissionRow[],
+    {isBrief = true} = {},
+  ): Promise<LogView> {
+    const view = new LogView(reader, isBrief);
+    const slots = new Set<number>();
+    for (const row of rows)
+      for (const slot of [row.speakerSlot, ...view.shownSlots(row)]) slots.add(slot);
+    const found = await forIds(slots, some =>
+      db
+        .selectFrom('memberships')
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .innerJoin('crewPlaces', join =>
+          join
+            .onRef('crewPlaces.userId', '=', 'users.id')
+            .onRef('crewPlaces.jobId', '=', 'memberships.jobId'),
         )
-        .orderBy('seq', 'desc')
-        .limit(PAGE_QUERY_SIZE)
-        .execute();
-      return pageOf(rows, row => transmissionView(state, row, query.brief !== undefined));
-    },
-  };
+        .select(['slot', 'users.id as userId', 'displayName', 'blocked'])
+        .where('memberships.jobId', '=', reader.jobId)
+        .where('slot', 'in', some),
+    );
+    for (const {slot, blocked, ...named} of found) if (!blocked) view.people.set(slot, named);
+    return view;
+  }
+
+  named(slots: number[]): Named[] {
+    return slots.flatMap(slot => this.people.get(slot) ?? []);
+  }
+
+  show(row: TransmissionRow): Transmission {
+    const {id, siteId, targetKind, heardSlots, endReason, durationMs} = row;
+    const {access, ownSlots} = this.reader;
+    const speaker = this.people.get(row.speakerSlot);
+    const recipients = this.named(this.shownSlots(row));
+    const recipientNames = recipients.slice(0, NAMED_RECIPIENTS).map(each => each.displayName);
+    const seesReceipts = access === 'foreman' || ownSlots.includes(row.speakerSlot);
+    return {
+      ...{id, siteId, targetKind, endReason, durationMs, recipientNames},
+      speakerId: speaker?.userId ?? null,
+      speakerName: speaker?.displayName ?? null,
+      targetName: targetKind === 'user' ? (recipientNames[0] ?? null) : row.targetName,
+      recipientIds: this.isBrief ? [] : recipients.map(({userId}) => userId),
+      recipientCount: countIn(row.recipientSlots),
+      heardCount: seesReceipts && heardSlots !== null ? countIn(heardSlots) : null,
+      startedAt: iso(row.startedAt),
+    };
+  }
+
+  /** A broadcast's recipients are the roster, so an outsider is shown only those whom they picked. */
+  shownSlots({recipientSlots, speakerSlot, targetKind, targetName}: TransmissionRow): number[] {
+    const {access, ownSlots} = this.reader;
+    const wasPicked = ownSlots.includes(speakerSlot) && targetKind !== 'all' && targetName === null;
+    if (access === 'outsider' && !wasPicked)
+      return slotsIn(recipientSlots).filter(slot => ownSlots.includes(slot));
+    return slotsIn(recipientSlots, this.isBrief ? NAMED_RECIPIENTS : Infinity);
+  }
 }

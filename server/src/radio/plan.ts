@@ -1,46 +1,40 @@
+import {randomUUID} from 'node:crypto';
+
 import type {DenialReason, KeyUp} from '@jobsite/core/protocol';
-import {audienceOf} from '@jobsite/core/rules';
+import {audienceOf, usersOf} from '@jobsite/core/rules';
 
-import type {MembershipRow} from '../db/tables';
-import {mayUseGroup} from '../groups/groups';
-import type {State} from '../live/state';
+import type {Room} from '../rooms/room';
+import type {TransmissionHeader} from './messages';
 
-/** Who a press reaches, fixed at key-up. */
-export interface CallPlan {
-  speaker: MembershipRow;
-  speakerName: string;
-  recipients: MembershipRow[];
-  /** The speaker's site, and every site with a recipient. */
-  floorSiteIds: string[];
-  groupName: string | null;
-}
+/** Fixes who a press reaches. */
+export function planTransmission(
+  room: Room,
+  speakerId: string,
+  target: KeyUp,
+  now: number,
+): TransmissionHeader | DenialReason {
+  const {siteId, targetKind, groupId, targetSiteId} = target;
+  const [speaker, from] = [room.onChannel.get(speakerId), room.sites.get(siteId)];
+  if (speaker?.siteId !== siteId || from?.status !== 'live') return 'not_on_channel';
 
-export function planCall(state: State, speakerId: string, keyUp: KeyUp): CallPlan | DenialReason {
-  const speaker = state.membership(keyUp.siteId, speakerId);
-  if (!speaker?.onChannel) return 'not_on_channel';
-
-  const named = keyUp.targetKind === 'group' ? state.groups.get(keyUp.groupId ?? '') : undefined;
-  const access = speaker.role === 'foreman' ? 'foreman' : 'crew';
-  const group =
-    named?.mapId === speaker.mapId && mayUseGroup(named, speakerId, access) ? named : undefined;
-  const {recipients} = audienceOf(
-    {
-      speakerId,
-      from: state.sites.get(speaker.siteId)!,
-      target: keyUp,
-      group: group && {...group, trade: null, excludedIds: []},
-    },
-    state.presentOnMap.get(speaker.mapId).map(row => ({...row, trade: null})),
-  );
+  const named = targetKind === 'group' ? room.groups.get(groupId ?? '') : undefined;
+  const group = named && usersOf(named)(speaker) ? named : undefined;
+  const {recipients} = audienceOf({speakerId, from, target, group}, room.onChannel.values());
   if (recipients.length === 0) return 'no_recipients';
 
-  const floorSiteIds = new Set([speaker.siteId]);
-  for (const {siteId} of recipients) floorSiteIds.add(siteId);
+  const floorSiteIds = new Set([siteId]);
+  for (const recipient of recipients) floorSiteIds.add(recipient.siteId);
+  const wholeSite = targetKind === 'selection' ? room.sites.get(targetSiteId ?? '') : undefined;
   return {
-    speaker,
-    speakerName: state.users.get(speakerId)!.displayName,
-    recipients,
+    id: randomUUID(),
+    jobId: room.jobId,
+    siteId,
     floorSiteIds: [...floorSiteIds],
-    groupName: group?.name ?? null,
+    speaker: {id: speakerId, name: room.crew.get(speakerId)!.profile.displayName},
+    speakerSlot: speaker.slot,
+    targetKind,
+    targetName: (group ?? wholeSite)?.name ?? null,
+    recipientSlots: recipients.map(({slot}) => slot),
+    startedAt: now,
   };
 }

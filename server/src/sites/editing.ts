@@ -1,34 +1,53 @@
-import timeZoneAt from '@photostructure/tz-lookup';
-import {randomUUID} from 'node:crypto';
-
 import {
-  type BodyOf,
+  EMPTY_LAYOUT,
   LIMITS,
   type SiteInput,
   type SitePatch,
   siteInput,
 } from '@jobsite/core/protocol';
-import {EMPTY_SEAT, settle} from '@jobsite/core/rules';
+import {METRES_PER_DEGREE, type Point, offsetM, ownNewSite} from '@jobsite/core/rules';
 
+import {forIds, toColumns} from '../db/bulk';
 import type {SiteRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
-import {callerIn} from '../http/authenticate';
 import {parse} from '../http/parse';
-import type {Draft} from '../live/draft';
-import type {State} from '../live/state';
-import {applyRule, saveSeat, settleSite} from '../presence/people';
-import {postMove} from '../tokens/ledger';
-import {ownedSite} from './access';
+import {applyRules, lockCrew, lockToSettle, stepsFor} from '../membership/applyRules';
+import type {Change} from '../rooms/change';
+import {Ledger} from '../tokens/ledger';
+import {checkStillForeman, ownerOnly} from './access';
+import {timeZoneAt} from './timeZone';
+
+/** A change to any of these takes effect on the job's people at once. */
+const ADMISSION_FIELDS = ['status', 'approvalRequired', 'rememberApprovals'] as const;
+const OWNER_FIELDS = [...ADMISSION_FIELDS, 'name', 'offTargets'] as const;
+
+/** The ids of the jobs on which the owner has an unarchived site, once for each such site. */
+export async function openJobIdsOf({tx}: Change, ownerId: string): Promise<string[]> {
+  const sites = tx.selectFrom('sites').select('jobId').where('ownerId', '=', ownerId);
+  return (await sites.where('status', '<>', 'archived').execute()).map(({jobId}) => jobId);
+}
+
+/** The jobs' pending and approved members. If tokens run short, the first to arrive get them. */
+export async function presentUserIds({tx}: Change, jobIds: string[]): Promise<string[]> {
+  const rows = await forIds(new Set(jobIds), ids =>
+    tx
+      .selectFrom('memberships')
+      .select('userId')
+      .where('jobId', 'in', ids)
+      .where('state', 'in', ['pending', 'approved'])
+      .orderBy('joinedAt'),
+  );
+  return [...new Set(rows.map(({userId}) => userId))];
+}
 
 /** Checks that the owner may have one more unarchived site, under this parent. */
-function checkRoom(state: State, ownerId: string, parentSiteId: string | null | undefined): void {
-  const open = state.sitesOfOwner.get(ownerId).filter(site => site.status !== 'archived');
-  if (open.length >= LIMITS.sitesPerUser) {
+async function checkSpace(change: Change, {ownerId, parentSiteId}: SiteRow): Promise<void> {
+  if ((await openJobIdsOf(change, ownerId)).length >= LIMITS.sitesPerUser) {
     const message = `An account can run ${LIMITS.sitesPerUser} sites. Archive one first.`;
     throw new ApiError(409, 'too_many_sites', message);
   }
   if (!parentSiteId) return;
-  const parent = ownedSite(state, ownerId, parentSiteId);
+  const parent = change.site(parentSiteId);
   if (parent.type !== 'main') {
     throw new ApiError(400, 'bad_parent', "An Off Site's parent must be a Main Site.");
   }
@@ -37,73 +56,108 @@ function checkRoom(state: State, ownerId: string, parentSiteId: string | null | 
   }
 }
 
-function settingsOf({
-  rememberApprovals: _unused,
-  ...input
-}: SiteInput): Omit<SiteInput, 'rememberApprovals' | 'parentSiteId' | 'offTargets'> &
-  Pick<SiteRow, 'parentSiteId' | 'offTargets' | 'timeZone'> {
+function settingsOf(input: SiteInput): Pick<SiteRow, keyof SiteInput> {
+  const isMain = input.type === 'main';
   return {
     ...input,
     parentSiteId: input.parentSiteId ?? null,
-    offTargets: input.type === 'off' ? (input.offTargets ?? 'main') : null,
-    timeZone: timeZoneAt(input.lat, input.lng),
+    offTargets: isMain ? null : (input.offTargets ?? 'main'),
+    rememberApprovals: isMain && (input.rememberApprovals ?? false),
   };
 }
 
-/** Repeated with the same `newId`, it edits the site that the first call made. */
-export function createSite(
-  draft: Draft,
-  ownerId: string,
-  {newId: id = randomUUID(), ...input}: BodyOf<'createSite'>,
-): string {
-  callerIn(draft, ownerId);
-  if (draft.state.sites.get(id)) {
-    updateSite(draft, ownerId, id, input);
-    return id;
-  }
-  checkRoom(draft.state, ownerId, input.parentSiteId);
-  draft.put('sites', {
-    id,
-    ownerId,
-    ...settingsOf(input),
+export async function createSite(
+  change: Change,
+  identity: Pick<SiteRow, 'id' | 'jobId' | 'ownerId' | 'timeZone'>,
+  input: SiteInput,
+): Promise<void> {
+  const {id, jobId, ownerId} = identity;
+  const revised = {revision: 0, changedAt: change.now};
+  await change.lockCaller(ownerId);
+  await change.tx
+    .insertInto('jobs')
+    .values(toColumns({id: jobId, layout: EMPTY_LAYOUT, ...revised}))
+    .onConflict(clash => clash.doNothing())
+    .execute();
+  await lockCrew(change, stepsFor([ownerId]), [jobId]);
+  // The same request, repeated, got here first.
+  if (change.site(id)) return;
+
+  const site: SiteRow = {
+    ...{...identity, ...settingsOf(input), ...revised},
     status: 'live',
     fenceRevision: 0,
     tokenBalance: 0,
+    usedDay: null,
+    usedCount: 0,
     shortSince: null,
     nextSlot: 0,
-    createdAt: draft.now,
-  });
-  const seat = {role: 'foreman', state: 'approved', joinedAt: draft.now, everShown: true} as const;
-  saveSeat(draft, id, ownerId, {...EMPTY_SEAT, ...seat});
-  applyRule(draft, ownerId, settle);
-  return id;
+    createdAt: change.now,
+  };
+  await checkSpace(change, site);
+  change.putSite(site, 'SiteEdited');
+  await applyRules(change, [[ownerId, (owner, world) => ownNewSite(owner, site, world)]]);
 }
 
 /** Archives the sites together, so that nobody is moved to, and charged by, one about to close. */
-export function archiveSites(draft: Draft, sites: SiteRow[]): void {
+export async function archiveSites(change: Change, sites: SiteRow[]): Promise<void> {
+  const ledger = new Ledger(change);
   for (const site of sites) {
-    draft.put('sites', {...site, status: 'archived', shortSince: null});
-    if (site.tokenBalance > 0) postMove(draft, site, -site.tokenBalance);
+    change.putSite({...site, status: 'archived'}, 'SiteEdited');
+    if (site.tokenBalance > 0) ledger.move(site, -site.tokenBalance);
   }
-  for (const site of sites) settleSite(draft, site.id);
+  await ledger.write();
 }
 
-export function updateSite(draft: Draft, ownerId: string, siteId: string, patch: SitePatch): void {
-  const {state} = draft;
-  const before = ownedSite(state, ownerId, siteId);
-  const {status = before.status} = patch;
-  const {type = before.type, parentSiteId = before.parentSiteId} = patch;
-  if (type !== before.type || parentSiteId !== before.parentSiteId) {
+async function putEdited(change: Change, before: SiteRow, patch: SitePatch): Promise<SiteRow> {
+  const settings = settingsOf(parse(siteInput, {...before, ...patch}));
+  const {lat, lng, radiusM} = settings;
+  const isMoved = lat !== before.lat || lng !== before.lng;
+  const site = {
+    ...{...before, ...settings},
+    status: patch.status ?? before.status,
+    timeZone: isMoved ? await timeZoneAt(lat, lng) : before.timeZone,
+    fenceRevision: before.fenceRevision + Number(isMoved || radiusM !== before.radiusM),
+  };
+  return change.putSite(site, 'SiteEdited');
+}
+
+/** The point that lies from `to` as `point` does from `from`. */
+function carried(point: Point, from: Point, to: Point): Point {
+  const degreesEast = ((point.lng - from.lng + 540) % 360) - 180;
+  const eastM = degreesEast * METRES_PER_DEGREE * Math.cos((from.lat * Math.PI) / 180);
+  return offsetM(to, (point.lat - from.lat) * METRES_PER_DEGREE, eastM);
+}
+
+export async function updateSite(
+  change: Change,
+  callerId: string,
+  {id, jobId}: SiteRow,
+  patch: SitePatch,
+): Promise<void> {
+  const movesPeople = ADMISSION_FIELDS.some(field => patch[field] !== undefined);
+  const settlePeople = await lockToSettle(change, callerId, [jobId], async () =>
+    movesPeople ? presentUserIds(change, [jobId]) : [],
+  );
+  await checkStillForeman(change, callerId, jobId);
+
+  const before = change.site(id);
+  const alters = (field: keyof SitePatch & keyof SiteRow): boolean =>
+    patch[field] !== undefined && patch[field] !== before[field];
+  if (alters('type') || alters('parentSiteId')) {
     const message = "A site's type and Main Site are fixed. Create a new site instead.";
     throw new ApiError(400, 'fixed_field', message);
   }
-  if (before.status === 'archived' && status !== 'archived')
-    checkRoom(state, ownerId, parentSiteId);
+  if (callerId !== before.ownerId && OWNER_FIELDS.some(alters)) throw ownerOnly();
+  if (before.status === 'archived' && alters('status')) await checkSpace(change, before);
 
-  const settings = settingsOf(parse(siteInput, {...before, ...patch}));
-  const moved = (['lat', 'lng', 'radiusM'] as const).some(key => settings[key] !== before[key]);
-  const fenceRevision = before.fenceRevision + Number(moved);
-  const site = draft.put('sites', {...before, ...settings, status, fenceRevision});
-  if (status !== 'archived') settleSite(draft, siteId);
-  else archiveSites(draft, type === 'main' ? state.sitesOnMap.get(siteId) : [site]);
+  const site = await putEdited(change, before, patch);
+  const offSites = change
+    .sitesOf(jobId)
+    .filter(off => off.parentSiteId === id && off.status !== 'archived');
+  if (site.status === 'archived') await archiveSites(change, [site, ...offSites]);
+  else if (patch.withOffSites && (alters('lat') || alters('lng'))) {
+    for (const off of offSites) await putEdited(change, off, carried(off, before, site));
+  }
+  await settlePeople();
 }

@@ -1,61 +1,60 @@
-import type {BodyOf, Site} from '@jobsite/core/protocol';
-import {type Decision, applyDecision, isCurrent, isOpen} from '@jobsite/core/rules';
+import {randomUUID} from 'node:crypto';
 
-import type {Caller, Handlers} from '../http/handlers';
+import type {Site, SitePatch} from '@jobsite/core/protocol';
+import {accessTo, isOpen} from '@jobsite/core/rules';
+
+import type {Handlers} from '../http/handlers';
 import {wholeList} from '../http/paging';
-import {applyRule} from '../presence/people';
-import type {Services} from '../services';
-import {knownSite, ownedSite} from './access';
+import {hasPartIn} from '../rooms/attendance';
+import type {Context} from '../rooms/context';
+import {isListedFor, mapView, membersOf, ownMembersOf, siteView} from '../rooms/views';
+import {knownSite, ownedSite, runSite} from './access';
 import {createSite, updateSite} from './editing';
-import {type Scene, membersFor, siteView} from './views';
+import {timeZoneAt} from './timeZone';
 
-type UserIds = BodyOf<'approveMembers'>;
-type SiteRoute = 'createSite' | 'listSites' | 'getSite' | 'updateSite' | 'listMembers';
+const isArchived = (site: Site): number => Number(site.status === 'archived');
 
 export function siteRoutes(
-  {live}: Services,
-  scene: () => Scene,
-): Handlers<SiteRoute | `${Decision}Members`> {
-  const {state} = live;
+  context: Context,
+): Handlers<'createSite' | 'listSites' | 'getSite' | 'updateSite' | 'getMap'> {
+  const {transact, readAccount, readRoom, storage, fences, clock} = context;
 
-  const siteFor = (userId: string, siteId: string): Site => {
-    const {site, access} = knownSite(state, userId, siteId, scene().now);
-    return siteView(state, site, access);
-  };
+  async function readSite(userId: string, siteId: string): Promise<Site> {
+    const known = await knownSite(context, userId, siteId);
+    return siteView(known, known.site);
+  }
 
-  /** Replies with the users that the decision changed. */
-  const decide =
-    (decision: Decision) =>
-    ({userId, id, body}: Caller & {id: string; body: UserIds}): Promise<UserIds> =>
-      live.change(draft => {
-        const site = ownedSite(draft.state, userId, id);
-        // If tokens run short, they go to whoever arrived first.
-        const rows = [...new Set(body.userIds)]
-          .flatMap(memberId => draft.state.membership(id, memberId) ?? [])
-          .sort((a, b) => a.joinedAt - b.joinedAt);
-        for (const row of rows) {
-          applyRule(draft, row.userId, (person, world) =>
-            applyDecision(person, site, decision, world),
-          );
-        }
-        const changed = rows.filter(
-          row => row.everShown && draft.state.memberships.get(row.id) !== row,
-        );
-        return {userIds: changed.map(row => row.userId)};
-      });
+  async function edit(userId: string, siteId: string, patch: SitePatch): Promise<Site> {
+    const {site} = await runSite(context, userId, siteId);
+    await transact(change => updateSite(change, userId, site, patch));
+    return readSite(userId, siteId);
+  }
 
   return {
-    async createSite({userId, body}) {
-      return siteFor(userId, await live.change(draft => createSite(draft, userId, body)));
+    /** Repeated with the same `newId`, it edits the site that the first call made. */
+    async createSite({userId, body: {newId: id = randomUUID(), ...input}}) {
+      const made = storage.reader.selectFrom('sites').select('id').where('id', '=', id);
+      if (await made.executeTakeFirst()) return edit(userId, id, input);
+      const parent = input.parentSiteId && (await ownedSite(context, userId, input.parentSiteId));
+      const timeZone = await timeZoneAt(input.lat, input.lng);
+      const identity = {id, jobId: parent ? parent.site.jobId : id, ownerId: userId, timeZone};
+      await transact(change => createSite(change, identity, input));
+      return readSite(userId, id);
     },
 
-    listSites({userId}) {
-      const {now} = scene();
-      const sites = state.membershipsOfUser
-        .get(userId)
-        .filter(row => isOpen(row) || isCurrent(row.rejectedDay, state.sites.get(row.siteId)!, now))
-        .map(row => siteFor(userId, row.siteId));
-      const isArchived = (site: Site): number => Number(site.status === 'archived');
+    async listSites({userId}) {
+      const account = await readAccount(userId);
+      const {person} = account;
+      const now = clock.now();
+      const jobIds = Object.keys(person.places).filter(id =>
+        hasPartIn(person, id, fences.worldAt(now)),
+      );
+      const sites = (await Promise.all(jobIds.map(readRoom))).flatMap(room => {
+        const viewpoint = {room, now, access: accessTo(person, room.jobId, now)};
+        return [...room.sites.values()]
+          .filter(site => isListedFor(viewpoint, account, site))
+          .map(site => siteView(viewpoint, site));
+      });
       return wholeList(
         sites.sort(
           (a, b) => isArchived(a) - isArchived(b) || a.createdAt.localeCompare(b.createdAt),
@@ -63,21 +62,18 @@ export function siteRoutes(
       );
     },
 
-    getSite: ({userId, id}) => siteFor(userId, id),
+    getSite: ({userId, id}) => readSite(userId, id),
 
-    async updateSite({userId, id, body}) {
-      await live.change(draft => updateSite(draft, userId, id, body));
-      return siteFor(userId, id);
+    updateSite: ({userId, id, body}) => edit(userId, id, body),
+
+    async getMap({userId, id}) {
+      const known = await knownSite(context, userId, id);
+      const {room, access, account} = known;
+      const members =
+        access === 'outsider'
+          ? ownMembersOf(known, account).filter(({siteId}) => siteId === id)
+          : [...room.crew.values()].flatMap(member => membersOf(known, member));
+      return {...mapView(known, account, id), members: members.filter(isOpen)};
     },
-
-    listMembers({userId, id}) {
-      const {access} = knownSite(state, userId, id, scene().now);
-      return wholeList(membersFor(scene(), state.membershipsOfSite.get(id), userId, access));
-    },
-
-    approveMembers: decide('approve'),
-    rejectMembers: decide('reject'),
-    muteMembers: decide('mute'),
-    unmuteMembers: decide('unmute'),
   };
 }

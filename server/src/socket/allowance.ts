@@ -9,7 +9,7 @@ export const COST: Record<ClientEvent['type'] | 'audio' | 'invalid', number> = {
   audio: 1,
   heartbeat: 1,
   key_down: 1,
-  heard: 2,
+  heard: 10,
   replay: 100,
   ping: 10,
   invalid: 10,

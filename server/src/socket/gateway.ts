@@ -2,14 +2,14 @@ import type {ServerWebSocket, WebSocketHandler} from 'bun';
 
 import {CLOSE, LIMITS, SUBPROTOCOL, TOKEN_SUBPROTOCOL_PREFIX} from '@jobsite/core/protocol';
 
-import {ApiError} from '../http/apiError';
+import {ApiError, unauthorized} from '../http/apiError';
 import type {Exchange} from '../http/app';
-import {authenticate, bearerToken} from '../http/authenticate';
+import {bearerToken} from '../http/authenticate';
 import type {Caller} from '../http/handlers';
 import type {Services} from '../services';
 import {Connection} from './connection';
 import type {ConnectionRegistry} from './connectionRegistry';
-import {type Desks, inboundHandler} from './inbound';
+import {type SocketHandlers, inboundHandler} from './inbound';
 import {Pacer} from './pacer';
 
 const GOING_AWAY = 1001;
@@ -37,12 +37,19 @@ export interface Gateway {
   close(): void;
 }
 
+export interface SocketSignIn {
+  /** Signs a token in, and loads all that its socket will need. */
+  admit(token: string | undefined): Promise<Caller>;
+  isSignedIn(caller: Caller): boolean;
+}
+
 export function openGateway(
   services: Services,
   registry: ConnectionRegistry,
-  desks: Desks,
+  accounts: SocketSignIn,
+  handlers: SocketHandlers,
 ): Gateway {
-  const {live, broker, settings, log} = services;
+  const {broker, settings, log} = services;
   const pacer = new Pacer();
   const limitConnects = broker.limiter({name: 'connects', points: 120, seconds: 60});
   let isClosed = false;
@@ -51,11 +58,11 @@ export function openGateway(
     const {caller, heard} = socket.data;
     const connection = new Connection(caller, socket, pacer);
     // The oldest gives way: it is the likeliest to be a dead link that has not timed out yet.
-    const open = registry.connectionsOf(caller.userId).filter(other => other.isOpen);
+    const open = registry.of(caller.userId).filter(other => other.isOpen);
     if (open.length >= LIMITS.socketsPerUser)
       open[0]!.close(CLOSE.tooManySockets, 'Too many sockets');
 
-    socket.data.line = {connection, onMessage: inboundHandler(services, desks, connection)};
+    socket.data.line = {connection, onMessage: inboundHandler(log, handlers, connection)};
     registry.add(connection, heard);
   }
 
@@ -73,14 +80,14 @@ export function openGateway(
         .find(name => name.startsWith(TOKEN_SUBPROTOCOL_PREFIX))
         ?.slice(TOKEN_SUBPROTOCOL_PREFIX.length);
 
-    await live.sync();
-    const {userId} = authenticate(live.state, token);
-    if (settings.mode === 'serve' && (await limitConnects(userId)) > 0) {
+    const caller = await accounts.admit(token);
+    if (settings.mode === 'serve' && (await limitConnects(caller.userId)) > 0) {
       throw new ApiError(429, 'rate_limited', 'Too many connections. Try again in a minute.');
     }
     if (isClosed) throw new ApiError(503, 'unavailable', 'The server is restarting.');
     // Checked again with no wait before the upgrade, so that no sign-out can slip between.
-    const data: SocketData = {caller: authenticate(live.state, token), heard};
+    if (!accounts.isSignedIn(caller)) throw unauthorized();
+    const data: SocketData = {caller, heard};
     const headers = offered.includes(SUBPROTOCOL)
       ? {'Sec-WebSocket-Protocol': SUBPROTOCOL}
       : undefined;
@@ -114,7 +121,7 @@ export function openGateway(
     },
     close() {
       isClosed = true;
-      for (const connection of registry.connections()) connection.close(GOING_AWAY, 'Restarting');
+      for (const connection of registry.all()) connection.close(GOING_AWAY, 'Restarting');
     },
   };
 }

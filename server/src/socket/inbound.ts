@@ -1,6 +1,8 @@
+import type {Logger} from 'pino';
 import * as z from 'zod';
 
 import {
+  type AudioFrame,
   CLOSE,
   type ClientEvent,
   clientEvent,
@@ -9,20 +11,15 @@ import {
 } from '@jobsite/core/protocol';
 
 import {ApiError} from '../http/apiError';
-import {iso} from '../http/paging';
 import {parse} from '../http/parse';
-import {type PingInbox, reportOf} from '../presence/reports';
-import type {Floor} from '../radio/floor';
-import type {Watchers} from '../roster/watchers';
-import type {Services} from '../services';
 import {Allowance, COST} from './allowance';
 import type {Connection} from './connection';
 
-export interface Desks {
-  floor: Floor;
-  watchers: Watchers;
-  pings: PingInbox;
-}
+type Handler<Message> = (connection: Connection, message: Message) => void | Promise<void>;
+
+export type SocketHandlers = {audio: Handler<AudioFrame>} & {
+  [Event in ClientEvent as Event['type']]: Handler<Event>;
+};
 
 const anyPress = z.object({type: keyUp.shape.type, pressId: keyUp.shape.pressId});
 
@@ -36,8 +33,8 @@ function jsonIn(text: string): unknown {
 
 /** Returns the handler of one socket's messages. A bad one gets an `error`, and changes nothing. */
 export function inboundHandler(
-  {clock, log}: Services,
-  {floor, watchers, pings}: Desks,
+  log: Logger,
+  handlers: SocketHandlers,
   connection: Connection,
 ): (data: string | Buffer) => void {
   const allowance = new Allowance();
@@ -46,19 +43,11 @@ export function inboundHandler(
     return connection.isOpen;
   };
 
-  function onEvent(event: ClientEvent): void {
-    switch (event.type) {
-      case 'ping':
-        return pings.add(connection.userId, reportOf([event], event.background));
-      case 'key_up':
-        return floor.press(connection, event);
-      case 'key_down':
-        return floor.release(connection, event.pressId);
-      case 'watch':
-        return watchers.watch(connection, event.siteId);
-      case 'heartbeat':
-        return connection.onHeartbeat(event, iso(clock.now()));
-    }
+  function refuse(err: unknown): void {
+    if (!(err instanceof ApiError)) log.error({err}, 'a socket message failed');
+    const {code, message} =
+      err instanceof ApiError ? err : {code: 'internal', message: 'The server failed.'};
+    if (afford(COST.invalid)) connection.send({type: 'error', code, message});
   }
 
   /** A press is always answered, even one that cannot be read. */
@@ -77,10 +66,13 @@ export function inboundHandler(
     if (typeof data !== 'string') {
       const frame = decodeAudioFrame(data);
       if (!frame) throw new ApiError(400, 'invalid', 'Not a whole audio frame.');
-      if (afford(COST.audio)) floor.speak(connection, frame);
+      if (!afford(COST.audio)) return;
+      connection.onVoice(frame.packets.length);
+      void handlers.audio(connection, frame);
     } else {
       const event = eventIn(jsonIn(data));
-      if (afford(COST[event.type])) onEvent(event);
+      const handle = handlers[event.type] as Handler<ClientEvent>;
+      if (afford(COST[event.type])) handle(connection, event)?.catch(refuse);
     }
   }
 
@@ -89,10 +81,7 @@ export function inboundHandler(
     try {
       onMessage(data);
     } catch (err) {
-      if (!(err instanceof ApiError)) log.error({err}, 'a socket message failed');
-      const {code, message} =
-        err instanceof ApiError ? err : {code: 'internal', message: 'The server failed.'};
-      if (afford(COST.invalid)) connection.send({type: 'error', code, message});
+      refuse(err);
     }
   };
 }

@@ -4,11 +4,14 @@ import {type ClientOptions, WebSocket} from 'ws';
 
 import {
   type Move,
+  ROSTER_FRAME,
+  type RosterEntry,
   type ServerEvent,
   type ServerEventOf,
   type Target,
   decodeAudioFrame,
   decodePositionFrame,
+  decodeRosterFrame,
   encodeAudioFrame,
   serverEvent,
 } from '@jobsite/core/protocol';
@@ -44,6 +47,7 @@ export class Phone {
   events: ServerEvent[] = [];
   heard: Uint8Array[] = [];
   moves: Move[] = [];
+  roster: RosterEntry[] = [];
   closeCode: number | undefined;
   private presses = 0;
 
@@ -56,6 +60,7 @@ export class Phone {
     this.socket.on('close', code => (this.closeCode = code));
     this.socket.on('message', (data: Buffer, isBinary) => {
       if (!isBinary) return this.events.push(serverEvent.parse(JSON.parse(data.toString())));
+      if (data[0] === ROSTER_FRAME) this.roster.push(...decodeRosterFrame(data));
       this.heard.push(...(decodeAudioFrame(data)?.packets ?? []));
       this.moves.push(...(decodePositionFrame(data) ?? []));
     });
@@ -84,9 +89,9 @@ export class Phone {
   }
 
   async watch(site: {id: string}) {
-    const before = this.all('watching').length;
+    const before = this.all('map').length;
     this.send({type: 'watch', siteId: site.id});
-    await until(() => this.all('watching').length > before, 'watching');
+    await until(() => this.all('map').length > before, 'the map');
   }
 
   press(site: {id: string}, target = EVERYONE) {

@@ -1,50 +1,81 @@
 import {randomUUID} from 'node:crypto';
 
-import type {LedgerKind} from '@jobsite/core/protocol';
+import {chunksOf} from '../db/storage';
+import type {DayPassRow, LedgerEntry, SiteRow} from '../db/tables';
+import type {Change} from '../rooms/change';
 
-import type {SiteRow} from '../db/tables';
-import type {Draft} from '../live/draft';
+/** `siteId` is null for the pool. */
+type Posting = {ownerId: string} & Pick<LedgerEntry, 'siteId' | 'delta' | 'kind'> &
+  Partial<Pick<LedgerEntry, 'storeTransactionId' | 'moveId' | 'day' | 'opensLine'>>;
 
-export interface Posting {
-  ownerId: string;
-  /** Null for the pool. */
-  siteId: string | null;
-  delta: number;
-  kind: LedgerKind;
-  storeTransactionId?: string;
-  moveId?: string;
-}
+const PLAIN_ROW = {storeTransactionId: null, moveId: null, day: null, opensLine: true};
 
-/** The only way that a balance changes, so that it always equals its rows' sum. Returns the id. */
-export function post(draft: Draft, posting: Posting): string {
-  const {ownerId, siteId, delta, kind, storeTransactionId = null, moveId = null} = posting;
-  if (siteId) {
-    const site = draft.state.sites.get(siteId)!;
-    const shortSince = delta > 0 ? null : site.shortSince;
-    draft.put('sites', {...site, tokenBalance: site.tokenBalance + delta, shortSince});
-  } else {
-    const owner = draft.state.users.get(ownerId)!;
-    draft.put('users', {...owner, pool: owner.pool + delta});
+/**
+ * The only way that a balance changes, so that it always equals its rows' sum. The change must hold
+ * a pool's owner, or a site's job.
+ */
+export class Ledger {
+  private readonly rows: Omit<LedgerEntry, 'seq'>[] = [];
+  private readonly passes: DayPassRow[] = [];
+
+  constructor(private readonly change: Change) {}
+
+  post(posting: Posting): this {
+    const {change} = this;
+    const {ownerId, siteId, delta} = posting;
+    if (siteId) {
+      const site = change.site(siteId);
+      change.putSite({...site, tokenBalance: site.tokenBalance + delta}, 'BalanceChanged');
+    } else {
+      const owner = change.users.get(ownerId)!;
+      change.users.set(ownerId, {...owner, pool: owner.pool + delta});
+    }
+    this.rows.push({...PLAIN_ROW, ...posting, id: randomUUID(), at: change.now});
+    return this;
   }
-  const id = randomUUID();
-  const row = {id, ownerId, siteId, delta, kind, storeTransactionId, moveId, at: draft.now};
-  draft.append('ledger', {seq: draft.nextSeq(), ...row});
-  return id;
+
+  /** Moves tokens from the owner's pool to the site, or back if `amount` is negative. */
+  move({id: siteId, ownerId}: SiteRow, amount: number, moveId: string | null = null): this {
+    const move = {ownerId, kind: 'move', moveId} as const;
+    this.post({...move, siteId: null, delta: -amount, opensLine: false});
+    return this.post({...move, siteId, delta: amount});
+  }
+
+  chargeDayPass(siteId: string, userId: string, day: string): void {
+    const site = this.change.site(siteId);
+    const opensLine = site.usedDay !== day;
+    this.change.putSite({...site, usedDay: day, usedCount: opensLine ? 1 : site.usedCount + 1});
+    this.post({ownerId: site.ownerId, siteId, delta: -1, kind: 'dayPass', day, opensLine});
+    this.passes.push({id: randomUUID(), siteId, userId, day, tokenLedgerId: this.rows.at(-1)!.id});
+  }
+
+  async write(): Promise<void> {
+    const {change, rows, passes} = this;
+    const {tx} = change;
+    if (rows.length === 0) return;
+    const seqs = await change.nextSeqs(rows.length);
+    for (const chunk of chunksOf(rows.map((row, index) => ({...row, seq: seqs[index]!})))) {
+      await tx.insertInto('ledger').values(chunk).execute();
+    }
+    for (const chunk of chunksOf(passes)) await tx.insertInto('dayPasses').values(chunk).execute();
+    for (const id of new Set(rows.flatMap(({siteId, ownerId}) => (siteId ? [] : ownerId!)))) {
+      await tx
+        .updateTable('users')
+        .set({pool: change.users.get(id)!.pool})
+        .where('id', '=', id)
+        .execute();
+      change.tellUser(id, {type: 'WalletChanged'});
+    }
+  }
 }
 
-/** Moves tokens from the owner's pool to the site, or back if `amount` is negative. */
-export function postMove(draft: Draft, site: SiteRow, amount: number, moveId?: string): void {
-  const move = {ownerId: site.ownerId, kind: 'move', moveId} as const;
-  post(draft, {...move, siteId: null, delta: -amount});
-  post(draft, {...move, siteId: site.id, delta: amount});
-}
-
-export function chargeDayPass(draft: Draft, siteId: string, userId: string, day: string): void {
-  const {ownerId} = draft.state.sites.get(siteId)!;
-  const tokenLedgerId = post(draft, {ownerId, siteId, delta: -1, kind: 'dayPass'});
-  draft.append('dayPasses', {id: randomUUID(), siteId, userId, day, tokenLedgerId});
-}
-
-export function grantTokens(draft: Draft, ownerId: string, amount: number): void {
-  post(draft, {ownerId, siteId: null, delta: amount, kind: 'grant'});
+/** Returns the pool's new balance. */
+export async function grantTokens(
+  change: Change,
+  ownerId: string,
+  amount: number,
+): Promise<number> {
+  const {pool} = await change.lockCaller(ownerId);
+  await new Ledger(change).post({ownerId, siteId: null, delta: amount, kind: 'grant'}).write();
+  return pool + amount;
 }

@@ -1,45 +1,37 @@
+import {batched} from '../batched';
 import type {Handlers} from '../http/handlers';
-import {PAGE_QUERY_SIZE, iso, pageOf, seqBefore} from '../http/paging';
-import type {Services} from '../services';
-import {moveTokens, walletOf} from './wallet';
+import type {Context} from '../rooms/context';
+import type {OnlineUser} from '../rooms/onlineUsers';
+import {ownedSite} from '../sites/access';
+import {eventFrame} from '../socket/frames';
+import {readHistory, readLedger} from './history';
+import {moveTokens, readWallet} from './wallet';
 
-export function walletRoutes({
-  live,
-  storage,
-}: Services): Handlers<'getWallet' | 'listLedger' | 'moveTokens'> {
+export function walletRoutes(
+  context: Context,
+): Handlers<'getWallet' | 'listLedger' | 'listHistory' | 'moveTokens'> {
+  const {transact, users, log} = context;
+  const db = context.storage.reader;
+
+  // One read at a time for each user, so that an older balance never arrives last.
+  const tellWallet = batched(Infinity, async ([user]: OnlineUser[]) => {
+    const frame = eventFrame({type: 'wallet_update', wallet: await readWallet(db, user!.id)});
+    return user!.connections.map(connection => connection.queue(frame));
+  });
+  users.events.on('WalletChanged', user => {
+    if (user.isInUse)
+      tellWallet(user, user.id).catch((err: unknown) => log.warn({err}, 'a wallet was not sent'));
+  });
+
   return {
-    async getWallet({userId}) {
-      // An operator's grant comes from another process, even on the embedded store.
-      await live.refresh();
-      return walletOf(live.state, userId);
-    },
-
-    async listLedger({userId, query}) {
-      const rows = await storage.reader
-        .selectFrom('ledger')
-        .leftJoin('dayPasses', 'dayPasses.tokenLedgerId', 'ledger.id')
-        .selectAll('ledger')
-        .select('dayPasses.userId as workerId')
-        .where('ownerId', '=', userId)
-        .where('seq', '<', seqBefore(query.cursor))
-        .orderBy('seq', 'desc')
-        .limit(PAGE_QUERY_SIZE)
-        .execute();
-      return pageOf(rows, ({id, siteId, delta, kind, storeTransactionId, at, workerId}) => ({
-        id,
-        ownerId: userId,
-        siteId,
-        delta,
-        kind,
-        storeTransactionId,
-        at: iso(at),
-        workerName: live.state.users.get(workerId ?? '')?.displayName ?? null,
-      }));
-    },
+    getWallet: ({userId}) => readWallet(db, userId),
+    listLedger: ({userId, query}) => readLedger(db, userId, query),
+    listHistory: ({userId, query}) => readHistory(db, userId, query),
 
     async moveTokens({userId, body}) {
-      await live.change(draft => moveTokens(draft, userId, body));
-      return walletOf(live.state, userId);
+      const {site} = await ownedSite(context, userId, body.siteId);
+      await transact(change => moveTokens(change, site, body));
+      return readWallet(db, userId);
     },
   };
 }

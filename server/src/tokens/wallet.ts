@@ -1,38 +1,50 @@
 import type {MoveInput, Wallet} from '@jobsite/core/protocol';
 
+import type {Db} from '../db/storage';
+import type {SiteRow} from '../db/tables';
 import {ApiError} from '../http/apiError';
-import {callerIn} from '../http/authenticate';
-import type {Draft} from '../live/draft';
-import type {State} from '../live/state';
-import {settleSite} from '../presence/people';
-import {ownedSite} from '../sites/access';
-import {postMove} from './ledger';
+import {lockToSettle} from '../membership/applyRules';
+import type {Change} from '../rooms/change';
+import {Ledger} from './ledger';
+import {reviewShortage, waitingUserIds} from './shortage';
 
-export function walletOf(state: State, userId: string): Wallet {
+/** One statement, so that a move is seen on both its sides or on neither. */
+export async function readWallet(db: Db, userId: string): Promise<Wallet> {
+  const rows = await db
+    .selectFrom('users')
+    .leftJoin('sites', join =>
+      join.onRef('ownerId', '=', 'users.id').on('status', '<>', 'archived'),
+    )
+    .select(['pool', 'sites.id as siteId', 'tokenBalance'])
+    .where('users.id', '=', userId)
+    .orderBy('sites.createdAt')
+    .execute();
   return {
-    pool: state.users.get(userId)?.pool ?? 0,
-    sites: state.sitesOfOwner
-      .get(userId)
-      .filter(site => site.status !== 'archived')
-      .sort((a, b) => a.createdAt - b.createdAt)
-      .map(site => ({siteId: site.id, balance: site.tokenBalance})),
+    pool: rows[0]?.pool ?? 0,
+    sites: rows.flatMap(({siteId, tokenBalance}) =>
+      siteId ? {siteId, balance: tokenBalance!} : [],
+    ),
   };
 }
 
-export async function moveTokens(draft: Draft, userId: string, move: MoveInput): Promise<void> {
-  const {pool} = callerIn(draft, userId);
-  const site = ownedSite(draft.state, userId, move.siteId);
+export async function moveTokens(
+  change: Change,
+  {id, jobId, ownerId}: SiteRow,
+  move: MoveInput,
+): Promise<void> {
   const amount = move.to === 'site' ? move.amount : -move.amount;
-
-  const earlier = await draft.read(db =>
-    db
-      .selectFrom('ledger')
-      .select(['siteId', 'delta'])
-      .where(row => row.and({moveId: move.id, ownerId: userId}))
-      .where('siteId', 'is not', null)
-      .executeTakeFirst(),
+  const admitWaiting = await lockToSettle(change, ownerId, [jobId], async () =>
+    amount > 0 ? waitingUserIds(change, id) : [],
   );
-  if (earlier?.siteId === site.id && earlier.delta === amount) return;
+  const [site, {pool}] = [change.site(id), change.users.get(ownerId)!];
+
+  const earlier = await change.tx
+    .selectFrom('ledger')
+    .select(['siteId', 'delta'])
+    .where(row => row.and({moveId: move.id, ownerId}))
+    .where('siteId', 'is not', null)
+    .executeTakeFirst();
+  if (earlier?.siteId === id && earlier.delta === amount) return;
   if (earlier) throw new ApiError(409, 'move_id_used', 'Another move already has this id.');
 
   if (site.status === 'archived') {
@@ -43,6 +55,7 @@ export async function moveTokens(draft: Draft, userId: string, move: MoveInput):
     const held = `${available} ${available === 1 ? 'token' : 'tokens'}`;
     throw new ApiError(409, 'not_enough_tokens', `${source} has only ${held}.`);
   }
-  postMove(draft, site, amount, move.id);
-  if (amount > 0) settleSite(draft, site.id);
+  await new Ledger(change).move(site, amount, move.id).write();
+  await admitWaiting();
+  await reviewShortage(change, id);
 }

@@ -1,15 +1,22 @@
 import {Positions} from '@jobsite/core/map';
-import {MINUTE_MS, type Move, type ServerEvent, type SiteMap} from '@jobsite/core/protocol';
+import {
+  MINUTE_MS,
+  type Member,
+  type Move,
+  type RosterEntry,
+  type ServerEvent,
+  type SiteMap,
+} from '@jobsite/core/protocol';
 import type {Cancel} from '@jobsite/core/radio';
-import {ApiError, api, errorMessage} from 'src/apis';
+import {ApiError, errorMessage} from 'src/apis';
 import {store} from 'src/redux';
 import {
-  mapEventReceived,
   mapFailed,
   mapReceived,
   mapRefused,
   mapRemembered,
   mapRequested,
+  membersChanged,
   selectMap,
   showsSite,
 } from 'src/redux/mapSlice';
@@ -18,7 +25,7 @@ import {radio} from 'src/socket/radio';
 const REMEMBER_EVERY_MS = MINUTE_MS;
 const RETRY_MS = 5000;
 
-type News = ServerEvent | Move[];
+const memberOf = ({hasPosition: _, ...entry}: RosterEntry): Member => ({...entry, position: null});
 
 /** Keeps one map live while a screen shows it: the roster in the store, and positions here. */
 class MapFeed {
@@ -28,8 +35,10 @@ class MapFeed {
   private viewers: {siteId: string}[] = [];
   private siteId: string | null = null;
   private subscriptions: Cancel[] = [];
-  /** What arrived during the fetch under way, to be applied on top of its reply. */
-  private held: News[] | null = null;
+  /** The whole map that is on its way, from `watching` until `map`. */
+  private incoming: {members: Member[]; moves: Move[]} | null = null;
+  /** Until this map has come, frames may still be the last one's, whose slots mean other people. */
+  private isLive = false;
   private retry?: ReturnType<typeof setTimeout>;
 
   /** Calls back whenever a position changes. */
@@ -52,27 +61,10 @@ class MapFeed {
     };
   }
 
-  readonly reload = async (): Promise<void> => {
-    const {siteId} = this;
-    if (!siteId) return;
-    const held: News[] = (this.held = []);
+  readonly reload = (): void => {
     clearTimeout(this.retry);
     store.dispatch(mapRequested());
-    try {
-      const map = await api('getMap', {id: siteId});
-      if (this.held !== held) return;
-      this.held = null;
-      this.show(map);
-      for (const news of held) this.take(news);
-      this.remember();
-    } catch (error) {
-      if (this.held !== held) return;
-      this.held = null;
-      const refused = error instanceof ApiError && (error.status === 403 || error.status === 404);
-      store.dispatch((refused ? mapRefused : mapFailed)(errorMessage(error)));
-      if (refused) this.positions.replace([]);
-      else this.retry = setTimeout(this.reload, RETRY_MS);
-    }
+    radio.watch(this.siteId);
   };
 
   private follow(): void {
@@ -80,48 +72,62 @@ class MapFeed {
     if (siteId === this.siteId) return;
     this.remember();
     for (const cancel of this.subscriptions.splice(0)) cancel();
-    clearTimeout(this.retry);
-    this.held = null;
+    this.incoming = null;
+    this.isLive = false;
     this.siteId = siteId;
     if (siteId) this.start(siteId);
-    radio.watch(siteId);
+    this.reload();
   }
 
   private start(siteId: string): void {
     const {current, lastKnown} = store.getState().map;
-    store.dispatch(mapRequested());
     if (!showsSite(current, siteId) && showsSite(lastKnown, siteId)) this.show(lastKnown);
     const timer = setInterval(() => this.remember(), REMEMBER_EVERY_MS);
     this.subscriptions = [
       () => clearInterval(timer),
-      radio.onMoves(moves => this.take(moves)),
-      radio.onEvent(event => {
-        if (event.type === 'watching') void this.reload();
-        // A site that may not be watched is refused over HTTP with a reason.
-        else if (event.type === 'error' && event.code === 'not_found') void this.reload();
-        else this.take(event);
-      }),
+      radio.onEvent(event => this.onEvent(event)),
+      radio.onMembers(entries => this.onMembers(entries)),
+      radio.onMoves(moves => this.onMoves(moves)),
     ];
   }
 
-  private show(map: SiteMap): void {
+  private show(map: SiteMap, moves: Move[] = []): void {
     this.positions.replace(map.members);
+    this.positions.move(moves);
     store.dispatch(mapReceived(map));
     this.notify();
   }
 
-  /** News applies at once, so that a slow fetch never holds up a mute or a departure. */
-  private take(news: News): void {
-    this.held?.push(news);
-    const before = this.shown();
-    if (!before) return;
-    if (Array.isArray(news)) this.positions.move(news);
-    else {
-      store.dispatch(mapEventReceived(news));
-      // A foreman also hears of their other maps, whose slots mean other people.
-      if (news.type !== 'member_update' || this.shown() === before) return;
-      this.positions.merge(news.members);
+  private onEvent(event: ServerEvent): void {
+    if (event.type === 'watching' && event.siteId === this.siteId) {
+      this.incoming = {members: [], moves: []};
+    } else if (event.type === 'map' && this.incoming) {
+      const {members, moves} = this.incoming;
+      this.incoming = null;
+      this.isLive = true;
+      this.show({...event.map, members}, moves);
+      this.remember();
+    } else if (event.type === 'error' && !this.isLive) {
+      const isRefused = event.code === 'not_found';
+      const message = errorMessage(new ApiError(isRefused ? 404 : 503, event.code, event.message));
+      store.dispatch((isRefused ? mapRefused : mapFailed)(message));
+      if (isRefused) this.positions.replace([]);
+      else this.retry = setTimeout(this.reload, RETRY_MS);
     }
+  }
+
+  private onMembers(entries: RosterEntry[]): void {
+    if (this.incoming) return void this.incoming.members.push(...entries.map(memberOf));
+    if (!this.isLive) return;
+    this.positions.merge(entries.filter(({hasPosition}) => !hasPosition).map(memberOf));
+    store.dispatch(membersChanged(entries.map(memberOf)));
+    this.notify();
+  }
+
+  private onMoves(moves: Move[]): void {
+    if (this.incoming) return void this.incoming.moves.push(...moves);
+    if (!this.isLive) return;
+    this.positions.move(moves);
     this.notify();
   }
 

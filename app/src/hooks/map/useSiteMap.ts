@@ -11,7 +11,7 @@ export interface LiveMap {
   /** Null until it is loaded. Offline, it is the last known. */
   map: SiteMap | null;
   error: string | null;
-  reload: () => Promise<void>;
+  reload: () => void;
 }
 
 /** The map that this site is on, kept live for as long as the calling screen can be seen. */

@@ -1,13 +1,14 @@
 import {HOUR_MS, type Store} from '@jobsite/core/protocol';
 
 import {parseContact} from '../../accounts/contact';
+import {readUser} from '../../accounts/userView';
 import {ApiError} from '../../http/apiError';
 import type {Handlers} from '../../http/handlers';
 import {OperatorError} from '../../operatorError';
-import type {Services} from '../../services';
+import type {Context} from '../../rooms/context';
 import type {Settings} from '../../settings';
 import {creditPurchase} from '../purchases';
-import {walletOf} from '../wallet';
+import {readWallet} from '../wallet';
 import type {ReceiptVerifier} from './purchase';
 import {applyRefundNews, takeBackVoided} from './refunds';
 import {standInStore} from './standIn';
@@ -24,9 +25,9 @@ function sandboxBuyersOf({sandboxBuyers, phoneRegion}: Settings): string[] {
 }
 
 export async function storeRoutes(
-  services: Services,
+  context: Context,
 ): Promise<Handlers<'verifyReceipt' | 'appStoreNotification'>> {
-  const {settings, live, log, every} = services;
+  const {settings, transact, storage, log, every} = context;
   const isLocal = settings.mode === 'local';
   const sandboxBuyers = sandboxBuyersOf(settings);
   // Each store's library is large, so only a server that sells there loads it.
@@ -38,7 +39,7 @@ export async function storeRoutes(
     google,
     local: isLocal ? standInStore : null,
   };
-  if (google) every(HOUR_MS, 'Google Play refunds', () => takeBackVoided(live, google));
+  if (google) every(HOUR_MS, 'Google Play refunds', () => takeBackVoided(transact, google));
 
   return {
     async verifyReceipt({userId, body: {store, receipt}}) {
@@ -48,23 +49,23 @@ export async function storeRoutes(
       if (purchase.buyerId?.toLowerCase() !== userId) {
         throw new ApiError(403, 'wrong_account', 'Sign in with the account that bought this pack.');
       }
-      const contact = live.state.users.get(userId)?.contact ?? '';
+      const {contact} = await readUser(storage.reader, userId);
       if (purchase.isSandbox && !isLocal && !sandboxBuyers.includes(contact)) {
         throw new ApiError(403, 'sandbox_purchase', 'Test purchases add no tokens on this server.');
       }
 
-      await live.change(draft => creditPurchase(draft, userId, {store, ...purchase}));
+      await transact(change => creditPurchase(change, userId, {store, ...purchase}));
       // The credit stands. The store offers an unfinished purchase again, and this runs again.
       await purchase
         .finish?.()
         .catch((err: unknown) => log.warn({err}, 'a purchase is unfinished'));
-      return walletOf(live.state, userId);
+      return readWallet(storage.reader, userId);
     },
 
     async appStoreNotification({body}) {
       if (!apple) throw storeNotSetUp();
       const news = await apple.readNotification(body.signedPayload);
-      if (news) await live.change(draft => applyRefundNews(draft, news));
+      if (news) await transact(change => applyRefundNews(change, news));
     },
   };
 }

@@ -1,0 +1,63 @@
+import {type Move, SECOND_MS, encodePositionFrame} from '@jobsite/core/protocol';
+import {seesPositions} from '@jobsite/core/rules';
+
+import type {Connection} from '../../socket/connection';
+import {type Frame, binaryFrame} from '../../socket/frames';
+import {throttled} from '../../throttled';
+import type {Feed} from './feed';
+import {mapFrame} from './rosterPages';
+
+/** Past this backlog, a link is sent no more moves until it has caught up. */
+const BACKLOG_BYTES = 32 * 1024;
+
+export const positionFrames = (moves: Move[], now: number): Frame[] =>
+  moves.length > 0 ? [mapFrame(binaryFrame(encodePositionFrame(moves, now)))] : [];
+
+/** Sends a room's moves as one frame, once a second at most, to the phones that show its map. */
+export class PositionFeed {
+  private readonly movedIds = new Set<string>();
+  private readonly behind = new WeakSet<Connection>();
+  private whole: Frame[] | null = null;
+  private readonly sendSoon = throttled(
+    () => SECOND_MS,
+    () => this.send(),
+  );
+
+  constructor(private readonly feed: Feed) {
+    const {room, watches} = feed;
+    room.on('member', () => (this.whole = null));
+    room.on('moved', userId => {
+      if (watches.of(room.jobId).size === 0) return void (this.whole = null);
+      this.movedIds.add(userId);
+      this.sendSoon();
+    });
+  }
+
+  /** Every pin. What has moved since this was framed goes out with the next moves. */
+  frames(): Frame[] {
+    const {room, clock} = this.feed;
+    return (this.whole ??= positionFrames([...room.positions.values()], clock.now()));
+  }
+
+  private send(): void {
+    const {room, watches, clock} = this.feed;
+    const now = clock.now();
+    const moves = positionFrames(
+      [...this.movedIds].flatMap(userId => room.positions.get(userId) ?? []),
+      now,
+    );
+    this.movedIds.clear();
+    this.whole = null;
+    for (const [connection, {access}] of watches.of(room.jobId)) {
+      const accessNow = room.users.get(connection.userId)?.accessTo(room.jobId, now);
+      if (!access || access !== accessNow || !seesPositions(access)) continue;
+      if (connection.isResting || connection.queuedBytes > BACKLOG_BYTES) {
+        this.behind.add(connection);
+        this.sendSoon();
+      } else {
+        for (const frame of this.behind.delete(connection) ? this.frames() : moves)
+          connection.queue(frame);
+      }
+    }
+  }
+}
