@@ -94,6 +94,36 @@ test('sign-out leaves nothing of the user in the browser', async ({jobsite, open
   await expect.poll(stored).not.toMatch(new RegExp(`Dana|Sam|Mill|${foreman.id}|${site.id}`));
 });
 
+test('a language chosen in Settings applies at once, and outlasts sign-out', async ({
+  jobsite,
+  openApp,
+}) => {
+  const person = await jobsite.person('Dana', 'Plumbing');
+  const page = await openApp({as: person});
+  await openTab(page, 'Settings');
+  await expect(page.getByText(person.contact)).toBeVisible();
+  await page.getByRole('radio', {name: 'Español'}).click();
+  await expect(page.getByRole('heading', {name: 'Ajustes'})).toBeVisible();
+  await expect(page.getByRole('button', {name: /Dana Plomería/})).toBeVisible();
+  await expect(page.getByText('lo tradujo un modelo')).toBeVisible();
+
+  await press(page, 'Cerrar sesión');
+  await expect(page.getByRole('button', {name: 'Enviar código'})).toBeVisible();
+  await page.reload();
+  await expect(page.getByRole('button', {name: 'Enviar código'})).toBeVisible();
+});
+
+test('a profile edited on two devices keeps both changes', async ({jobsite, openApp}) => {
+  const person = await jobsite.person('Dana');
+  const page = await openApp({as: person});
+  await press(page, /your profile/);
+  await page.getByLabel('Name', {exact: true}).fill('Dana Ortiz');
+  await person.api('updateMe', {body: {trade: 'Roofing'}});
+  await press(page, 'Save profile');
+  await expect(page.getByRole('heading', {name: 'Sites'})).toBeVisible();
+  expect(await person.api('getMe')).toMatchObject({displayName: 'Dana Ortiz', trade: 'Roofing'});
+});
+
 test('deleting an account first says how many tokens will be lost', async ({jobsite, openApp}) => {
   const foreman = await jobsite.person('Dana');
   await jobsite.site(foreman, {tokens: 20});
