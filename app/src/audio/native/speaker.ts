@@ -1,10 +1,9 @@
 import {type MessageDescriptor, i18n} from '@lingui/core';
 import {msg, t} from '@lingui/core/macro';
 
-import {type Cue, type Playback, type Speaker, TimeStretcher} from '@jobsite/core/radio';
+import {type Cue, type Playback, type Speaker, TimeStretcher, toneSamples} from '@jobsite/core/radio';
 import {audioGate} from 'src/platform/audioGate';
 
-import {toneSamples} from '../tones';
 import {Decoder} from './opus';
 import {Sound} from './sound';
 

@@ -1,1 +1,0 @@
-export {toneSamples} from '@jobsite/core/radio';
