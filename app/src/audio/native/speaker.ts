@@ -1,7 +1,13 @@
 import {type MessageDescriptor, i18n} from '@lingui/core';
 import {msg, t} from '@lingui/core/macro';
 
-import {type Cue, type Playback, type Speaker, TimeStretcher, toneSamples} from '@jobsite/core/radio';
+import {
+  type Cue,
+  type Playback,
+  type Speaker,
+  TimeStretcher,
+  toneSamples,
+} from '@jobsite/core/radio';
 import {audioGate} from 'src/platform/audioGate';
 
 import {Decoder} from './opus';

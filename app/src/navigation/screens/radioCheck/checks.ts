@@ -2,6 +2,7 @@ import {i18n} from '@lingui/core';
 import {t} from '@lingui/core/macro';
 
 import type {Action} from 'src/components';
+import {openPermissions} from 'src/helpers/openPermissions';
 import {requestLocationPermission} from 'src/location';
 import {deviceSettings} from 'src/platform/deviceSettings';
 import {askForMicrophone} from 'src/platform/microphoneAccess';
@@ -13,8 +14,6 @@ import {type LocationAccess, isGranted} from 'src/redux/locationSlice';
 import {selectWorking} from 'src/redux/phoneSlice';
 import {selectIsOnline} from 'src/redux/radioSlice';
 import {selectStanding} from 'src/redux/standingSlice';
-
-import {openPermissions} from './openPermissions';
 
 export interface Check {
   /** `stops` stops calls, and `risk` may. */
