@@ -14,6 +14,11 @@ export const LAUNCH_OPTIONS = {
   ],
 };
 
-export const PHONE = {viewport: {width: 390, height: 844}, deviceScaleFactor: 2, hasTouch: true};
+export const PHONE = {
+  viewport: {width: 390, height: 844},
+  deviceScaleFactor: 2,
+  hasTouch: true,
+  locale: 'en-US',
+};
 export const SMALL_PHONE = {...PHONE, viewport: {width: 360, height: 640}};
 export const LAPTOP = {viewport: {width: 1280, height: 800}, deviceScaleFactor: 1, hasTouch: false};
