@@ -5,12 +5,22 @@ import {findChromium} from '../../scripts/programs';
 /** What every page's microphone hears, on a loop. */
 export const SPEECH_WAV = fileURLToPath(new URL('../fixtures/speech.wav', import.meta.url));
 
+const DISABLED_FEATURES = [
+  // Even headless, each window loads its address bar's popups, at more CPU than the app takes.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'PreloadTopChromeWebUI'],
+  // This list replaces Playwright's own. From that: what upsets its driving, and what calls Google.
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'DestroyProfileOnBrowserClose', 'PaintHolding'],
+  ...['AimEnabled', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...['OptimizationHints', 'PreconnectToSearch'],
+];
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${SPEECH_WAV}`,
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
 
