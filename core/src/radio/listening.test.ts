@@ -27,7 +27,7 @@ describe('listening', () => {
     expect(radio.state.talker).toBeNull();
   });
 
-  test('reconnects one packet short of a transmission whose end it lacks, or else with the cursor from hello', async () => {
+  test('reconnects with the last packet received, or else with the cursor from hello', async () => {
     const {sockets, reconnect} = onlineRig();
     sockets.latest.replay(first.start, first.audio(0, 10));
     sockets.latest.drop();
@@ -36,7 +36,7 @@ describe('listening', () => {
     await reconnect();
     expect(sockets.all.map(({path}) => path.split('=')[1])).toEqual([
       undefined,
-      `${idOf(1)}:8`,
+      `${idOf(1)}:9`,
       `${idOf(9)}:4`,
     ]);
   });

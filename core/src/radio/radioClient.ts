@@ -1,8 +1,8 @@
 import {
-  type Member,
   type Move,
   type Ping,
   ROSTER_FRAME,
+  type RosterEntry,
   type ServerEvent,
   type Target,
   decodePositionFrame,
@@ -27,7 +27,7 @@ export class RadioClient {
   private readonly states = new Emitter<RadioState>();
   private readonly events = new Emitter<ServerEvent>();
   private readonly moves = new Emitter<Move[]>();
-  private readonly members = new Emitter<Member[]>();
+  private readonly members = new Emitter<RosterEntry[]>();
 
   constructor(private readonly ports: RadioPorts) {
     this.serverClock = new ServerClock(ports.clock);
@@ -51,7 +51,7 @@ export class RadioClient {
   }
 
   /** Members of the watched map, as they now are. */
-  onMembers(listener: (members: Member[]) => void): Cancel {
+  onMembers(listener: (members: RosterEntry[]) => void): Cancel {
     return this.members.on(listener);
   }
 

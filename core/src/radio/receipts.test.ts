@@ -76,13 +76,15 @@ describe('a receipt', () => {
   });
 
   test('that died with its link is repeated, and nothing is called missed', async () => {
-    const {sockets, clock, listed, receipts, missedIds, reconnect} = onShift();
+    const {sockets, clock, audio, listed, receipts, missedIds, reconnect} = onShift();
     sockets.latest.replay(call.start, call.audio(0, 50), call.end);
     await clock.advance(2000);
     sockets.latest.drop();
     listed([1]);
     await reconnect();
+    sockets.latest.replay(call.missed, call.end);
     await clock.advance(LIST_DELAY_MS);
+    expect(audio.playbacks).toHaveLength(1);
     expect([receipts(), missedIds()]).toEqual([[idOf(1)], []]);
   });
 });

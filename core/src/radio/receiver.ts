@@ -90,6 +90,8 @@ export class Receiver {
     const {transmissionId, siteId, speaker, targetKind, stream} = event;
     if (!speaker) return this.closeFloor(transmissionId, event.endReason);
     if (speaker.id === this.userId) return;
+    // Catch-up names it again for as long as the server lacks a receipt.
+    if (!event.replayed && this.find(transmissionId)?.endReason) return;
     this.closeFloor(transmissionId);
 
     const talker: Talker = {transmissionId, siteId, speaker, targetKind, source: sourceOf(event)};
@@ -111,8 +113,8 @@ export class Receiver {
     if (!transmission) return;
     const wasBrush = transmission.isBrush;
     transmission.add(frame);
-    // One packet short, so that if only the end is lost, the server still has something to resume.
-    this.moveCursor(transmission, transmission.nextIndex - 2);
+    const {talker, nextIndex} = transmission;
+    if (talker.source !== 'replay') this.cursor = `${talker.transmissionId}:${nextIndex - 1}`;
     this.player.update(transmission);
     if (wasBrush && !transmission.isBrush) this.showTalker();
   }
@@ -153,10 +155,12 @@ export class Receiver {
     this.closeFloors();
   }
 
+  private find(transmissionId: string): IncomingTransmission | undefined {
+    return this.remembered.find(({talker}) => talker.transmissionId === transmissionId);
+  }
+
   private open(talker: Talker, startTime?: string): IncomingTransmission {
-    const known = this.remembered.find(
-      each => each.talker.transmissionId === talker.transmissionId,
-    );
+    const known = this.find(talker.transmissionId);
     if (known && talker.source !== 'replay') {
       return Object.assign(known, {talker, ended: false, endReason: null});
     }
@@ -182,8 +186,7 @@ export class Receiver {
     const {transmission} = floor;
     if (transmission) {
       Object.assign(transmission, {ended: true, endReason});
-      if (endReason) this.moveCursor(transmission, transmission.nextIndex - 1);
-      else this.owner.onBrokenOff();
+      if (!endReason) this.owner.onBrokenOff();
       if (transmission.skipped) this.reportUnheard(transmission);
       this.player.update(transmission);
       this.showRecent();

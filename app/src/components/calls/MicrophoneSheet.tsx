@@ -5,8 +5,8 @@ import {type ReactElement, useCallback, useEffect, useRef, useState} from 'react
 import Button from 'src/components/buttons/Button';
 import AppText from 'src/components/labels/AppText';
 import Sheet from 'src/components/sheets/Sheet';
+import {openPermissions} from 'src/helpers/openPermissions';
 import {warn} from 'src/helpers/warn';
-import {openMicrophoneSettings} from 'src/hooks/calls/talkInput';
 import {useOnScreen} from 'src/hooks/map/useOnScreen';
 import {
   askForMicrophone,
@@ -38,7 +38,7 @@ function Explanation({onClose}: {onClose: () => void}): ReactElement {
   return (
     <Sheet title={t`Allow the microphone`} onClose={onClose}>
       <AppText>{t`Nobody heard that. You can still listen, but talking needs the microphone.`}</AppText>
-      <Button title={t`Open Settings`} onPress={openMicrophoneSettings} />
+      <Button title={t`Open Settings`} onPress={openPermissions} />
       <Button kind="plain" title={t`Not now`} onPress={onClose} />
     </Sheet>
   );

@@ -1,4 +1,4 @@
-import {AppState, Linking, type ViewProps} from 'react-native';
+import {AppState, type ViewProps} from 'react-native';
 
 import type {Cancel} from '@jobsite/core/radio';
 
@@ -22,5 +22,3 @@ export const talkButtonProps = (onActivate: () => void): ViewProps => ({
   accessibilityActions: [{name: 'activate'}],
   onAccessibilityAction: onActivate,
 });
-
-export const openMicrophoneSettings = (): Promise<void> => Linking.openSettings();

@@ -1,9 +1,7 @@
-import {t} from '@lingui/core/macro';
 import type {MouseEvent} from 'react';
 import type {ViewProps} from 'react-native';
 
 import type {Cancel} from '@jobsite/core/radio';
-import {showToast} from 'src/components/indicators/toast';
 
 /** The space bar talks, except in a text field or a sheet. Enter still works every button. */
 export function onTalkKey(onDown: () => void, onUp: () => void): Cancel {
@@ -42,8 +40,3 @@ export const talkButtonProps = (onActivate: () => void): ViewProps =>
     onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
     style: {touchAction: 'none', userSelect: 'none', cursor: 'pointer'},
   }) as ViewProps;
-
-/** A page cannot open the browser's settings, only say where they are. */
-export async function openMicrophoneSettings(): Promise<void> {
-  showToast(t`Allow the microphone for this page, from the icon beside the address bar.`);
-}

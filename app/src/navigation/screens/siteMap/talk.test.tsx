@@ -13,6 +13,7 @@ import {
   SITE,
   aWorker,
   closeMap,
+  markerOf,
   microphone,
   navigation,
   openMap,
