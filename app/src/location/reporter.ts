@@ -11,7 +11,7 @@ type Fix = Estimate & {takenAt: number};
 
 export interface ReporterPorts {
   clock: Clock;
-  situation(): Situation | Situation['standing'];
+  situation(): Situation;
   /** Asks for a reading, which arrives through `offer`. A watch is silent while nothing moves. */
   askForFix(): void;
   report(fix: Fix): void;
@@ -55,7 +55,7 @@ export class Reporter {
     const {reported, held, ports} = this;
     const now = ports.clock.now();
     if (reported && reported.at <= now) {
-      const waitMs = reported.at + gapMs(reported.fix, held, this.situation()) - now;
+      const waitMs = reported.at + gapMs(reported.fix, held, ports.situation()) - now;
       if (waitMs > 0) return this.reviewIn(waitMs);
     }
     if (!held) return this.ask();
@@ -64,14 +64,8 @@ export class Reporter {
     this.reported = {fix: held, at: now};
     // An old fix still tells where the phone was, but not where it is.
     if (now - held.takenAt > HELD_FIX_KEEPS_MS) this.ask();
-    else this.reviewIn(gapMs(held, null, this.situation()));
+    else this.reviewIn(gapMs(held, null, ports.situation()));
     ports.report(held);
-  }
-
-  private situation(): Situation {
-    const given = this.ports.situation();
-    if (given && 'standing' in given) return given;
-    return {standing: given, isAppOpen: true, isWatched: true, wakeRings: null};
   }
 
   private ask(): void {

@@ -1,7 +1,8 @@
 import {describe, expect, test} from 'vitest';
 
-import {CLOSE, encodePositionFrame} from '../protocol';
+import {CLOSE, encodePartFrame, encodePositionFrame} from '../protocol';
 import {retryDelayMs} from './connection';
+import {numberedPacket, numbers} from './testing';
 import {ME, SITE, createRig, idOf, onlineRig, standingEvent} from './testing/rig';
 
 describe('the connection', () => {
@@ -82,6 +83,48 @@ describe('the connection', () => {
     radio.checkLink();
     await clock.advance(3000);
     expect(radio.state.link).toBe('reconnecting');
+  });
+
+  test('after a change of network, keeps a socket that answers and soon replaces one that does not', async () => {
+    const {radio, sockets, clock} = onlineRig();
+    radio.onNetworkChange();
+    await clock.advance(1000);
+    sockets.latest.answersHeartbeats = false;
+    radio.onNetworkChange();
+    radio.checkLink();
+    await clock.advance(600);
+    expect(sockets.all.map(({closed}) => closed)).toEqual([true, false]);
+  });
+
+  test('groups speech as the server advises, and sends the rest before letting go', async () => {
+    const {radio, sockets, clock, audio} = onlineRig();
+    radio.press(SITE, {targetKind: 'all'});
+    const speak = (count: number) =>
+      numbers(0, count).map(numberedPacket).forEach(audio.capture.speak);
+    speak(2);
+    sockets.latest.replay({type: 'signal', quality: 'fair', packetsPerMessage: 4});
+    speak(7);
+    radio.release();
+    await clock.advance(500);
+    const {sentAudio, sent} = sockets.latest;
+    expect(sentAudio.map(({index, packets}) => `${index}+${packets.length}`).join(' ')).toBe(
+      '0+1 1+1 2+4 6+3',
+    );
+    expect(sent.at(-1)!.type).toBe('key_down');
+  });
+
+  test('joins a message that comes in parts, with others between them', () => {
+    const {radio, sockets} = onlineRig();
+    const seen: unknown[] = [];
+    radio.onEvent(event => seen.push(event));
+    const long = {type: 'error', code: 'invalid', message: '屋根'};
+    const bytes = new TextEncoder().encode(JSON.stringify(long));
+    sockets.latest.replay(
+      encodePartFrame('more', bytes.subarray(0, -3)),
+      standingEvent('outside'),
+      encodePartFrame('endsText', bytes.subarray(-3)),
+    );
+    expect(seen).toEqual([standingEvent('outside'), long]);
   });
 
   test('replaces the socket at once after a long sleep', () => {

@@ -22,6 +22,7 @@ export class Heartbeat {
   private hadVoiceSinceBeat = false;
   private lastMessageAt = 0;
   private trustedUntil = 0;
+  private deadAt = 0;
   /** When each unanswered heartbeat was sent. The server answers them in order. */
   private readonly unanswered: number[] = [];
   private readonly next: Timer;
@@ -68,9 +69,9 @@ export class Heartbeat {
     if (isTalking) this.watchSpeech();
   }
 
-  /** Gives the link this long to answer. */
+  /** Gives the link no more than this to answer. */
   probe(withinMs: number): void {
-    this.deadline.set(withinMs, () => this.owner.onDead());
+    this.expectMessage(withinMs);
     this.beat();
   }
 
@@ -105,11 +106,18 @@ export class Heartbeat {
 
   private beat(extra?: Pick<ClientHeartbeat, 'adapts'>): void {
     this.unanswered.push(this.clock.now());
-    if (!this.deadline.isSet) this.deadline.set(this.patienceMs(), () => this.owner.onDead());
+    this.expectMessage(this.patienceMs());
     if (!this.stall.isSet && !this.isResting) this.stall.set(STALL_MS, () => this.setStalled(true));
     this.hadVoiceSinceBeat = false;
     this.scheduleBeat();
     this.owner.send({type: 'heartbeat', ...(this.isResting && {isResting: true}), ...extra});
+  }
+
+  private expectMessage(withinMs: number): void {
+    const dueAt = this.clock.now() + withinMs;
+    if (this.deadline.isSet && this.deadAt <= dueAt) return;
+    this.deadAt = dueAt;
+    this.deadline.set(withinMs, () => this.owner.onDead());
   }
 
   /** A sleeping modem is slow to answer, and nobody is waiting for it. */

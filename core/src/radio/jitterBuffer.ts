@@ -1,49 +1,18 @@
 import {PACKET_MS} from '../protocol';
+import type {Cushion} from './cushion';
 import type {Clock, Playback} from './ports';
 import {HURRIED_PACKET_MS} from './timeStretcher';
 import {Timer} from './timer';
 
-export const SHORTEST_CUSHION_MS = 20;
-const LONGEST_CUSHION_MS = 240;
-/** A longer gap is a stall. No cushion would have hidden it, so it teaches nothing. */
-const STALL_MS = 500;
-/** Nor does a gap this early in a call, while both ends start codecs and redraw their screens. */
+export {Cushions} from './cushion';
+
+/** Lateness this early in a call teaches nothing: both ends are starting codecs and redrawing. */
 const WARM_UP_MS = 300;
-const REVIEW_MS_PER_CUSHION_MS = 25;
-const LONGEST_REVIEW_MS = 2000;
-const CUSHION_KEPT_PER_REVIEW = 0.8;
+/** How much audio to watch before cutting the delay. */
+const REVIEW_MS = 500;
 const TOLERATED_SPARE_MS = 5;
 /** The speaker gets no more than this ahead, so that a backlog can still be hurried. */
 const FEED_AHEAD_MS = 200;
-
-/** How much audio to keep in hand on this link. It is learned across calls. */
-export class Cushion {
-  ms = SHORTEST_CUSHION_MS;
-
-  /** How much audio to watch before cutting the delay. A rougher link gets a longer look. */
-  get reviewMs(): number {
-    return Math.min(this.ms * REVIEW_MS_PER_CUSHION_MS, LONGEST_REVIEW_MS);
-  }
-
-  ranDry(gapMs: number): void {
-    if (gapMs < STALL_MS) this.ms = Math.min(this.ms + gapMs / 2, LONGEST_CUSHION_MS);
-  }
-
-  heldUp(): void {
-    this.ms = Math.max(this.ms * CUSHION_KEPT_PER_REVIEW, SHORTEST_CUSHION_MS);
-  }
-}
-
-/** A speaker on one bar of signal must not make everyone else's calls late. */
-export class Cushions {
-  private readonly bySpeaker = new Map<string, Cushion>();
-
-  of(speakerId: string): Cushion {
-    const cushion = this.bySpeaker.get(speakerId) ?? new Cushion();
-    this.bySpeaker.set(speakerId, cushion);
-    return cushion;
-  }
-}
 
 /** A call's audio, which grows as it arrives. */
 export interface Tape {
@@ -65,10 +34,12 @@ export class JitterBuffer {
   private dryAt: number | null = null;
   /** When each packet that the speaker has yet to finish will end. */
   private packetEnds: number[] = [];
-  private fillingSince: number | null = null;
+  private fillingSince = Infinity;
+  /** When the next message should come, going by the last. */
+  private nextDueAt: number | null = null;
   private seenCount: number;
   private excessMs = 0;
-  private review = {audioMs: 0, leastInHandMs: Infinity};
+  private review = {audioMs: 0, inHandMs: [] as number[]};
   private readonly timer: Timer;
 
   constructor(
@@ -94,7 +65,7 @@ export class JitterBuffer {
     if (hasMore() || aheadMs > 0) {
       while (hasMore() && aheadMs < FEED_AHEAD_MS) {
         const hurried = this.urgent || this.excessMs > 0;
-        if (hurried) this.excessMs -= PACKET_MS - HURRIED_PACKET_MS;
+        if (hurried) this.excessMs = Math.max(0, this.excessMs - (PACKET_MS - HURRIED_PACKET_MS));
         aheadMs += hurried ? HURRIED_PACKET_MS : PACKET_MS;
         this.packetEnds.push(now + aheadMs);
         this.playback.play(tape.packets[tape.position++]!, hurried);
@@ -130,38 +101,48 @@ export class JitterBuffer {
   private isFilled(now: number): boolean {
     const heldMs = (this.tape.packets.length - this.tape.position) * PACKET_MS;
     if (heldMs === 0) return this.tape.ended;
-    this.fillingSince = Math.min(this.fillingSince ?? now, now);
+    this.fillingSince = Math.min(this.fillingSince, now);
     const waitMs = this.fillingSince + this.cushion.ms - now;
     if (waitMs > 0 && !this.tape.ended && heldMs < this.cushion.ms + FEED_AHEAD_MS) {
       this.timer.set(waitMs, () => this.update());
       return false;
     }
-    this.fillingSince = null;
+    this.fillingSince = Infinity;
     return true;
   }
 
   private noteArrival(now: number): void {
     const arrivedMs = (this.tape.packets.length - this.seenCount) * PACKET_MS;
     const unfedMs = (this.seenCount - this.tape.position) * PACKET_MS;
+    const ranDry = now > (this.dryAt ?? now) && unfedMs === 0 && this.aheadMs(now) === 0;
+    const slipMs = now - (this.nextDueAt ?? now);
+    if (this.seenCount * PACKET_MS > WARM_UP_MS) this.cushion.noteMessage(arrivedMs, slipMs);
+    if (ranDry) this.cushion.ranDry(slipMs);
+    this.nextDueAt = now + arrivedMs;
     this.seenCount = this.tape.packets.length;
-    if (this.dryAt === null) return;
 
-    if (unfedMs === 0 && now > this.dryAt && this.aheadMs(now) === 0) {
-      if (this.tape.position * PACKET_MS > WARM_UP_MS) this.cushion.ranDry(now - this.dryAt);
+    if (this.dryAt === null || ranDry) {
+      // A message that is hard on the heels of others shows that those were late.
+      this.fillingSince = Math.min(this.fillingSince, now - unfedMs);
       this.dryAt = null;
       this.excessMs = 0;
-      this.review = {audioMs: 0, leastInHandMs: Infinity};
-      return;
+      this.review = {audioMs: 0, inHandMs: []};
+    } else {
+      this.reviewDelay(arrivedMs, this.aheadMs(now) + unfedMs);
     }
+  }
 
-    // What even the latest packet found still in hand is delay that bought nothing.
+  /** What a prompt message finds in hand beyond the cushion is delay that buys nothing. */
+  private reviewDelay(arrivedMs: number, inHandMs: number): void {
     const {review} = this;
-    review.leastInHandMs = Math.min(review.leastInHandMs, this.aheadMs(now) + unfedMs);
+    // The excess is already being hurried away.
+    review.inHandMs.push(inHandMs - this.excessMs);
     review.audioMs += arrivedMs;
-    if (review.audioMs < this.cushion.reviewMs) return;
-    this.cushion.heldUp();
-    const spareMs = review.leastInHandMs - this.cushion.ms;
-    this.excessMs = spareMs > TOLERATED_SPARE_MS ? spareMs : 0;
-    this.review = {audioMs: 0, leastInHandMs: Infinity};
+    if (review.audioMs < REVIEW_MS) return;
+    const mostMs = Math.max(...review.inHandMs);
+    const promptMs = Math.min(...review.inHandMs.filter(ms => ms >= mostMs - PACKET_MS));
+    const spareMs = promptMs - this.cushion.ms;
+    if (spareMs > TOLERATED_SPARE_MS) this.excessMs += spareMs;
+    this.review = {audioMs: 0, inHandMs: []};
   }
 }

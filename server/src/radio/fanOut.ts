@@ -5,7 +5,7 @@ import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
 import {getOrSet} from '../getOrSet';
 import type {Connection} from '../socket/connection';
 import {type Frame, binaryFrame} from '../socket/frames';
-import {VoiceLoad} from './voiceLoad';
+import type {VoiceLoad} from './voiceLoad';
 
 /** One second of speech a message. */
 const CATCH_UP_PACKETS = 50;
@@ -35,14 +35,11 @@ export class FanOut<Socket extends Listener> {
   private readonly arrivals: number[] = [];
   private timer: NodeJS.Timeout | undefined;
   private roundQueued = false;
-  private readonly load: VoiceLoad;
 
   constructor(
     private readonly stream: number,
-    load: VoiceLoad | number | null,
-  ) {
-    this.load = load instanceof VoiceLoad ? load : new VoiceLoad(load);
-  }
+    private readonly load: VoiceLoad,
+  ) {}
 
   get packetCount(): number {
     return this.packets.length;

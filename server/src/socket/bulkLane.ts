@@ -6,7 +6,7 @@ import {type Frame, binaryFrame} from './frames';
 const TARGET_WAIT_MS = 60;
 /** The first is that wait at 64 kbit/s. */
 const WINDOW_BYTES = {least: 128, first: 480, most: 64 * 1024};
-const GROWTH = 4;
+const GROWTH = 7;
 /** Between calls only a call's first word can be held up, so the window is this much wider. */
 const QUIET_FACTOR = 4;
 /** One TLS record. */
@@ -72,9 +72,10 @@ export class BulkLane {
     if (bytes === 0) return;
     this.unconfirmedBytes -= bytes;
     const share = TARGET_WAIT_MS / Math.max(waitMs, 1);
-    const wasTooMuch = waitMs > TARGET_WAIT_MS * (isQuiet ? QUIET_FACTOR : 1);
+    const factor = isQuiet ? QUIET_FACTOR : 1;
+    const wasTooMuch = waitMs > TARGET_WAIT_MS * factor;
     // A window that goes unused shrinks, since the link may no longer be what it was.
-    const provenBytes = Math.max(GROWTH * bytes, WINDOW_BYTES.first);
+    const provenBytes = Math.max((GROWTH * bytes) / factor, WINDOW_BYTES.first);
     const fitting = wasTooMuch
       ? bytes * share
       : Math.min(Math.max(this.windowBytes, burstBytes * share), provenBytes);

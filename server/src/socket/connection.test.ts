@@ -188,8 +188,7 @@ describe('speech', () => {
     };
     hiccup();
     expect(phone.signals().at(-1)).toMatchObject({quality: 'good', packetsPerMessage: 1});
-    hiccup();
-    hiccup();
+    for (let count = 0; count < 4; count++) hiccup();
     expect(phone.signals().at(-1)).toMatchObject({quality: 'weak', packetsPerMessage: 4});
   });
 
@@ -234,6 +233,18 @@ describe('silence', () => {
     const phone = deadPhone(true);
     phone.listen(9100);
     expect(phone.link.wasDropped).toBe(true);
+  });
+
+  test('a modem that is slow to wake is not taken for a weak link', () => {
+    const phone = phoneOn({roundTripMs: 100});
+    for (let wake = 0; wake < 5; wake++) {
+      phone.beat({isResting: true});
+      vi.advanceTimersByTime(20_000);
+      phone.link.freeAt = Date.now() + 1300;
+      phone.connection.queue(MOVES);
+      vi.advanceTimersByTime(10_000);
+    }
+    expect(phone.signals()).toEqual([]);
   });
 
   test('waking is announced once', () => {

@@ -27,11 +27,13 @@ const RIDE_BYTES = 14 * 1024;
 /** Each socket's rides fall on different messages, so a second's moves hold up none for long. */
 const MESSAGES_PER_RIDE = 5;
 /** A pong costs about what a message does, so a link that keeps well is timed ever more seldom. */
-const MESSAGES_PER_PING = {least: 4, most: 40};
+const MESSAGES_PER_PING = {least: 4, growth: 1.3, most: 40};
 /** So many round trips are timed before a call needs to know the quickest. */
 const BASELINE_SAMPLES = 3;
 /** Bulk is sent on the strength of no older a round trip. */
 const BULK_PING_MS = 3 * SECOND_MS;
+/** Behind more bulk than this, a ping is late on a link that is ample for speech. */
+const LONG_BURST_BYTES = 2048;
 const QUIET_AFTER_MS = SECOND_MS;
 const PACKETS_PER_RECEIPT = 12;
 const SPELL_MS = LINK_DEAD_MS / 2;
@@ -57,7 +59,7 @@ export class Connection implements Caller {
   private silentSpells = 0;
   private isOnLastSpell = false;
   /** The one ping that may be unanswered. */
-  private ping: Burst | null = null;
+  private ping: (Burst & {isExcused: boolean}) | null = null;
   private pingedAt = 0;
   private messagesPerPing = MESSAGES_PER_PING.least;
   private messagesToPing = randomInt(MESSAGES_PER_PING.least, 3 * MESSAGES_PER_PING.least);
@@ -65,7 +67,7 @@ export class Connection implements Caller {
   private signal: ServerEventOf<'signal'> | null = null;
   private packetsSinceReceipt = 0;
   private voiceMessages = randomInt(MESSAGES_PER_RIDE);
-  private hadVoiceSinceTurn = false;
+  private hasFreshVoice = false;
   private quietFrom = 0;
 
   constructor(
@@ -93,7 +95,7 @@ export class Connection implements Caller {
   }
 
   private get isQuiet(): boolean {
-    return !this.hadVoiceSinceTurn && performance.now() >= this.quietFrom;
+    return !this.hasFreshVoice && performance.now() >= this.quietFrom;
   }
 
   noteLife(): void {
@@ -107,7 +109,7 @@ export class Connection implements Caller {
     const {ping, meter, bulk} = this;
     if (!ping || payload.length !== PING_PAYLOAD.length) return;
     this.ping = null;
-    bulk.confirm(ping, meter.add(performance.now() - this.pingedAt, ping.burstBytes));
+    bulk.confirm(ping, meter.add(performance.now() - this.pingedAt, ping.isExcused));
     if (meter.isInDoubt) this.messagesToPing = this.messagesPerPing = MESSAGES_PER_PING.least;
     if (bulk.queuedBytes > 0) this.pacer.request(this);
     this.tellChangeOfSignal();
@@ -118,6 +120,7 @@ export class Connection implements Caller {
       this.bulk.maySplit = true;
       this.signal ??= {type: 'signal', quality: 'good', packetsPerMessage: 1};
     }
+    this.dateVoice();
     if (this.meter.isInDoubt || this.meter.sampleCount < BASELINE_SAMPLES) this.sendPing();
     this.send({type: 'heartbeat', now});
     const wakes = this.isResting && !isResting;
@@ -127,6 +130,8 @@ export class Connection implements Caller {
 
   /** The phone has sent speech. Receipts let its user know at once when that stops arriving. */
   onVoice(packetCount: number): void {
+    // Speakers are few, and their trouble is every listener's, so they are always timed often.
+    this.messagesToPing = Math.min(this.messagesToPing, MESSAGES_PER_PING.least);
     if (this.countMessage()) this.sendPing();
     this.packetsSinceReceipt += packetCount;
     if (this.packetsSinceReceipt >= PACKETS_PER_RECEIPT) this.tellSignal();
@@ -144,7 +149,7 @@ export class Connection implements Caller {
   /** A write costs far more than its bytes do, so a ping or a short queue of bulk rides along. */
   writeVoice(frames: Frame[]): void {
     const {queuedBytes} = this.bulk;
-    this.hadVoiceSinceTurn = true;
+    this.hasFreshVoice = true;
     const isRide = ++this.voiceMessages % MESSAGES_PER_RIDE === 0;
     const hasRiders = isRide && queuedBytes > 0 && queuedBytes <= RIDE_BYTES;
     const isPingDue = this.countMessage();
@@ -174,9 +179,8 @@ export class Connection implements Caller {
   /** Writes one turn's bulk, unless voice is likely to carry it. */
   takeTurn(): TurnResult {
     const {bulk} = this;
-    const mayRide = this.hadVoiceSinceTurn && bulk.queuedBytes <= RIDE_BYTES;
-    if (this.hadVoiceSinceTurn) this.quietFrom = performance.now() + QUIET_AFTER_MS;
-    this.hadVoiceSinceTurn = false;
+    const mayRide = this.hasFreshVoice && bulk.queuedBytes <= RIDE_BYTES;
+    this.dateVoice();
     if (!this.isOpen || bulk.queuedBytes === 0) return 'done';
     if (mayRide) return 'later';
     this.socket.cork(() => this.writeBulk());
@@ -186,6 +190,12 @@ export class Connection implements Caller {
 
   close(code: number, reason: string): void {
     this.socket.close(code, reason);
+  }
+
+  /** Writing voice only sets a flag, since reading the clock for every listener would add up. */
+  private dateVoice(): void {
+    if (this.hasFreshVoice) this.quietFrom = performance.now() + QUIET_AFTER_MS;
+    this.hasFreshVoice = false;
   }
 
   private writeBulk(): void {
@@ -200,9 +210,10 @@ export class Connection implements Caller {
   /** Counts a message of speech, in either direction. Returns whether a ping is due. */
   private countMessage(): boolean {
     const {ping} = this;
-    if (ping) this.meter.noteUnanswered(performance.now() - this.pingedAt, ping.burstBytes);
+    if (ping) this.meter.noteUnanswered(performance.now() - this.pingedAt, ping.isExcused);
     if (--this.messagesToPing > 0 || ping) return false;
-    this.messagesPerPing = Math.min(2 * this.messagesPerPing, MESSAGES_PER_PING.most);
+    const {growth, most} = MESSAGES_PER_PING;
+    this.messagesPerPing = Math.min(growth * this.messagesPerPing, most);
     // Uneven, so that an audience does not answer all at once.
     this.messagesToPing = this.messagesPerPing * (1 + Math.random() / 2);
     return true;
@@ -210,7 +221,10 @@ export class Connection implements Caller {
 
   private sendPing(burstBytes = 0): void {
     if (this.ping) return;
-    this.ping = {bytes: this.bulk.unconfirmedBytes, burstBytes, isQuiet: this.isQuiet};
+    const {isQuiet} = this;
+    // A sleeping modem takes a second or so to wake.
+    const isExcused = burstBytes > LONG_BURST_BYTES || (this.isResting && isQuiet);
+    this.ping = {bytes: this.bulk.unconfirmedBytes, burstBytes, isQuiet, isExcused};
     this.pingedAt = performance.now();
     this.socket.ping(PING_PAYLOAD);
   }

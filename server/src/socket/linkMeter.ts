@@ -2,17 +2,17 @@ import type {LinkQuality} from '@jobsite/core/protocol';
 
 /** A round trip this much over the quickest met a retransmission or a queue. */
 const LATE_MS = 100;
-/** Behind a longer burst of bulk, a round trip is late on a link that is ample for speech. */
-const TELLING_BURST_BYTES = 2048;
 /** The quickest round trip is forgotten in time, since a phone may fall back to a slower network. */
 const SAMPLES_PER_BASELINE = 100;
 /** One late round trip may be a hiccup of ours. Two this close together are the link's. */
 const SUSPECT_SAMPLES = 30;
-/** About a minute of speech. A narrow link looks well until it is tried again, so this doubles. */
-const FIRST_HOLD_SAMPLES = 150;
-const LONGEST_HOLD_SAMPLES = 1200;
-const WEAK = {afterLate: 3, untilPrompt: 15};
-const CONGESTED = {afterLateInARow: 4, untilPrompt: 5};
+/** On a narrow link, even a prompt round trip waits longer than this for the speech ahead of it. */
+const ROOMY_MS = 15;
+/** So many roomy round trips, about two minutes of speech, earn short messages again. */
+const RECOVERY_SAMPLES = 240;
+const WEAK = {afterLate: 4, untilPrompt: 25};
+/** A queue that stands, where a retransmission would have passed. */
+const CONGESTED = {afterLateInARow: 4, fromMs: 600, untilMs: 250};
 /** Headers are two thirds of a one-packet message, a third of four packets and a fifth of eight. */
 const PACKETS = {good: 1, troubled: 4, congested: 8};
 
@@ -27,7 +27,7 @@ export class LinkMeter {
   private lateInARow = 0;
   /** Since the link last ran well for a while. */
   private lateCount = 0;
-  private holdSamples = FIRST_HOLD_SAMPLES;
+  private roomySinceLate = 0;
   private isTroubled = false;
   private isCongested = false;
 
@@ -36,8 +36,8 @@ export class LinkMeter {
     return this.isTroubled || this.promptInARow < SUSPECT_SAMPLES;
   }
 
-  /** Returns how much of the round trip was spent waiting. */
-  add(roundTripMs: number, burstBytes: number): number {
+  /** Returns how much of the round trip was spent waiting. An excused one may be late on any link. */
+  add(roundTripMs: number, isExcused: boolean): number {
     const waitMs = this.waitIn(roundTripMs);
     this.quickestMs = Math.min(this.quickestMs, roundTripMs);
     this.nextQuickestMs = Math.min(this.nextQuickestMs, roundTripMs);
@@ -45,9 +45,12 @@ export class LinkMeter {
       this.quickestMs = this.nextQuickestMs;
       this.nextQuickestMs = Infinity;
     }
-    if (burstBytes > TELLING_BURST_BYTES && waitMs > LATE_MS) return waitMs;
+    if (isExcused && waitMs > LATE_MS) return waitMs;
     if (waitMs > LATE_MS) this.noteLate();
-    else this.notePrompt();
+    else this.notePrompt(waitMs);
+    this.isCongested = this.isCongested
+      ? waitMs > CONGESTED.untilMs
+      : waitMs > CONGESTED.fromMs && this.lateInARow >= CONGESTED.afterLateInARow;
 
     if (this.isTroubled) this.quality = this.lateCount >= WEAK.afterLate ? 'weak' : 'fair';
     else this.quality = 'good';
@@ -58,8 +61,8 @@ export class LinkMeter {
   }
 
   /** A queue grows while its round trip is awaited, so messages lengthen before that ends. */
-  noteUnanswered(ageMs: number, burstBytes: number): void {
-    if (burstBytes > TELLING_BURST_BYTES || this.waitIn(ageMs) <= LATE_MS) return;
+  noteUnanswered(ageMs: number, isExcused: boolean): void {
+    if (isExcused || this.waitIn(ageMs) <= LATE_MS) return;
     this.packetsPerMessage = Math.max(this.packetsPerMessage, PACKETS.troubled);
   }
 
@@ -69,18 +72,15 @@ export class LinkMeter {
 
   private noteLate(): void {
     this.isTroubled = this.isInDoubt;
-    this.promptInARow = 0;
+    this.promptInARow = this.roomySinceLate = 0;
     this.lateCount++;
-    if (++this.lateInARow >= CONGESTED.afterLateInARow) this.isCongested = true;
+    this.lateInARow++;
   }
 
-  private notePrompt(): void {
+  private notePrompt(waitMs: number): void {
     this.lateInARow = 0;
     this.promptInARow++;
-    if (this.promptInARow >= CONGESTED.untilPrompt) this.isCongested = false;
     if (this.promptInARow >= WEAK.untilPrompt) this.lateCount = 0;
-    if (!this.isTroubled || this.promptInARow < this.holdSamples) return;
-    this.isTroubled = false;
-    this.holdSamples = Math.min(2 * this.holdSamples, LONGEST_HOLD_SAMPLES);
+    if (waitMs < ROOMY_MS && ++this.roomySinceLate >= RECOVERY_SAMPLES) this.isTroubled = false;
   }
 }
