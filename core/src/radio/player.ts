@@ -1,6 +1,7 @@
 import {CATCH_UP_MS, SECOND_MS} from '../protocol';
+import {Cushions} from './cushion';
 import type {IncomingTransmission} from './incoming';
-import {Cushions, JitterBuffer} from './jitterBuffer';
+import {JitterBuffer} from './jitterBuffer';
 import type {Playback, RadioPorts} from './ports';
 import {Timer} from './timer';
 

@@ -194,10 +194,6 @@ export class Receiver {
     this.showTalker();
   }
 
-  private moveCursor({talker}: IncomingTransmission, index: number): void {
-    if (talker.source !== 'replay' && index >= 0) this.cursor = `${talker.transmissionId}:${index}`;
-  }
-
   private reportUnheard(transmission: IncomingTransmission): void {
     const {endReason, packets, talker} = transmission;
     if (endReason && packets.length > 0 && talker.source !== 'replay') {
