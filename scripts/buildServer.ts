@@ -9,6 +9,7 @@ const ENTRY_POINTS = {
   cli: 'server/src/cli/launch.ts',
   main: 'server/src/cli/main.ts',
   sqliteWorker: 'server/src/db/sqliteWorker.ts',
+  planConverter: 'server/src/plans/converter.ts',
 };
 
 /** A build leaves earlier chunks for any server still running, but a package must not hold them. */

@@ -44,4 +44,57 @@ export type SiteLayout = z.infer<typeof siteLayout>;
 
 export const EMPTY_LAYOUT: SiteLayout = {plan: null, spots: []};
 
-export const planRoutes = {} as const satisfies Record<string, Route>;
+const planFile = z.object({
+  base64: z.string().describe('A PDF, PNG, JPEG or WebP file'),
+  page: z.int().min(1).default(1).describe('Which page of a PDF'),
+});
+
+export const planPreview = z.object({
+  base64: z.string().describe('A WebP picture'),
+  aspect: sitePlan.shape.aspect,
+  pageCount: z.int(),
+});
+export type PlanPreview = z.infer<typeof planPreview>;
+
+/** Each takes any of a job's sites, and all but `getPlan` are for its foremen. */
+export const planRoutes = {
+  previewPlan: {
+    call: 'POST /sites/:id/plan/preview',
+    summary: 'Turn a file into the picture that a plan would be, and store nothing',
+    body: planFile,
+    uploadBytes: PLAN_LIMITS.fileBytes,
+    reply: planPreview,
+  },
+  setPlan: {
+    call: 'PUT /sites/:id/plan',
+    summary: "Lay a plan on the job's map, in place of any other",
+    body: planFile.extend({placement: planPlacement}),
+    uploadBytes: PLAN_LIMITS.fileBytes,
+    reply: siteLayout,
+  },
+  movePlan: {
+    call: 'PATCH /sites/:id/plan',
+    summary: 'Move, scale or turn the plan',
+    body: z.object({planId: id, placement: planPlacement}),
+    reply: siteLayout,
+  },
+  getPlan: {
+    call: 'GET /sites/:id/plan',
+    summary: "The plan's picture, whole or one `Range` of it, for the job's approved members",
+    query: z.object({planId: id}),
+    file: 'image/webp',
+  },
+  removePlan: {call: 'DELETE /sites/:id/plan', summary: 'Remove the plan', reply: siteLayout},
+  setSpot: {
+    call: 'PUT /sites/:id/spots',
+    summary: 'Add a named spot, or rename or move the one with this id',
+    body: spot,
+    reply: siteLayout,
+  },
+  removeSpot: {
+    call: 'DELETE /sites/:id/spots',
+    summary: 'Remove a named spot',
+    query: z.object({spotId: id}),
+    reply: siteLayout,
+  },
+} as const satisfies Record<string, Route>;
