@@ -12,6 +12,8 @@ export interface Size {
   height: number;
 }
 
+export type Rect = XY & Size;
+
 export interface Camera {
   centre: Point;
   /** As Google and Leaflet count it: the world is 256 × 2^zoom pixels wide. */
@@ -32,7 +34,7 @@ export const worldPx = (zoom: number): number => TILE_PX * 2 ** zoom;
 export const mercatorX = (lng: number): number => lng / 360 + 0.5;
 
 export function mercatorY(lat: number): number {
-  const sin = Math.sin(Math.max(-MAX_LATITUDE, Math.min(MAX_LATITUDE, lat)) * RADIANS);
+  const sin = Math.sin(clamp(lat, -MAX_LATITUDE, MAX_LATITUDE) * RADIANS);
   return 0.5 - Math.atanh(sin) / (2 * Math.PI);
 }
 
@@ -50,6 +52,22 @@ export function toScreen(point: Point, {centre, zoom, width, height}: Viewport):
     y: (mercatorY(point.lat) - mercatorY(centre.lat)) * worldPx(zoom) + height / 2,
   };
 }
+
+export function fromScreen({x, y}: XY, {centre, zoom, width, height}: Viewport): Point {
+  return pointAt({
+    x: mercatorX(centre.lng) + (x - width / 2) / worldPx(zoom),
+    y: mercatorY(centre.lat) + (y - height / 2) / worldPx(zoom),
+  });
+}
+
+export const gapBetween = (a: XY, b: XY): number => Math.hypot(a.x - b.x, a.y - b.y);
+
+/** Degrees clockwise from up, which is north. */
+export const bearingBetween = (from: XY, to: XY): number =>
+  (Math.atan2(to.x - from.x, from.y - to.y) / RADIANS + 360) % 360;
+
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.max(least, Math.min(most, value));
 
 export function metresPerPixel({centre, zoom}: Camera): number {
   return (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / worldPx(zoom);
@@ -75,6 +93,6 @@ export function cameraFitting(circles: readonly Circle[], size: Size, margin: nu
   const scale = Math.min(room(size.width) / (east - west), room(size.height) / (south - north));
   return {
     centre: pointAt({x: originX + (west + east) / 2, y: (north + south) / 2}),
-    zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, Math.log2(scale / TILE_PX))),
+    zoom: clamp(Math.log2(scale / TILE_PX), MIN_ZOOM, MAX_ZOOM),
   };
 }

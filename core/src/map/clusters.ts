@@ -1,125 +1,118 @@
-import {type Viewport, type XY, eastOf, mercatorX, mercatorY, worldPx} from './camera';
-import type {Position, Positions} from './positions';
+import {
+  type Viewport,
+  type XY,
+  clamp,
+  eastOf,
+  mercatorX,
+  mercatorY,
+  metresPerPixel,
+  toScreen,
+  worldPx,
+} from './camera';
+import type {Positions} from './positions';
 import type {Person} from './roster';
 
-/** People nearer than this on screen share a marker. It is also a marker's touch target. */
-export const PIN_SPACING_PX = 56;
-
-/** One person, or several drawn where the first of them, their leader, stands. */
-export interface Cluster {
-  spot: Position;
+/** People who stand together, at the middle of them on screen. */
+export interface Cluster extends XY {
+  key: string;
   people: Person[];
 }
 
-type Node = Cluster & XY;
+interface Gathering extends Cluster {
+  /** Stays where it is while people come and go, so that the cluster keeps its key. */
+  hub: XY;
+}
 
-/** Someone must walk further to leave a cluster than to join it, so that none flickers. */
-const LEAVING_PX = 64;
-/** Markers just out of view are kept, so that a short pan reveals no gap. */
-const MARGIN_PX = 96;
-const GRID_COLUMNS = 4096;
+export const CLUSTER_RADIUS_PX = 76;
+const WANDER_M = 12;
+const SETTLING_PASSES = 2;
 
-/**
- * Gathers the people in view into markers that never overlap. It does one zoom level at a time,
- * and remembers the last result, so that a cluster stays put while people mill about in it.
- */
+/** How far apart two fixes of someone standing still may show. */
+export const wanderPx = (viewport: Viewport): number =>
+  clamp(WANDER_M / metresPerPixel(viewport), 16, 96);
+
+/** How far the ground has slid on screen between two views, or null if the zoom differs. */
+export function panBetween(from: Viewport | null, to: Viewport): XY | null {
+  if (!from || Math.abs(from.zoom - to.zoom) > 0.01) return null;
+  const {x, y} = toScreen(from.centre, to);
+  return {x: x - from.width / 2, y: y - from.height / 2};
+}
+
+/** Sorts people into clusters, and remembers them, so that they hold while people mill about. */
 export class Clusterer {
-  /** Each slot's leader's slot. */
-  private leaders: number[] = [];
-  private zoom = Infinity;
+  private clusters: Gathering[] = [];
+  private bySlot: (Gathering | undefined)[] = [];
+  private viewport: Viewport | null = null;
+  private founded = 0;
 
-  run(people: readonly Person[], positions: Positions, viewport: Viewport): Cluster[] {
-    if (Math.abs(viewport.zoom - this.zoom) > 0.01) {
-      // Whoever comes first may stand at a crowd's edge, so a trial pass finds the middles.
-      this.zoom = viewport.zoom;
-      this.leaders = [];
-      const middles = this.gather(people, positions, viewport).map(each =>
-        middleOf(each, positions),
-      );
-      this.leaders = [];
-      for (const {slot} of middles) this.leaders[slot] = slot;
+  run(
+    people: readonly Person[],
+    positions: Positions,
+    viewport: Viewport,
+  ): {clusters: Cluster[]; outOfView: Person[]} {
+    const pan = panBetween(this.viewport, viewport);
+    this.viewport = viewport;
+    if (pan) {
+      for (const each of this.clusters) each.hub = {x: each.hub.x + pan.x, y: each.hub.y + pan.y};
+    } else {
+      // Whoever founds a cluster may stand at a gang's edge, so hubs move to the middles first.
+      this.clusters = [];
+      for (let pass = 0; pass < SETTLING_PASSES; pass++) {
+        this.bySlot = [];
+        this.gather(people, positions, viewport);
+        for (const each of this.clusters) each.hub = {x: each.x, y: each.y};
+      }
+      this.bySlot = [];
     }
-    return this.gather(people, positions, viewport);
+    const outOfView = this.gather(people, positions, viewport);
+    return {clusters: this.clusters, outOfView};
   }
 
-  /** Runs for thousands each second with no JIT, so it allocates only for leaders. */
-  private gather(people: readonly Person[], positions: Positions, viewport: Viewport): Cluster[] {
+  /** Runs for thousands each second with no JIT, so it makes no object for a person. */
+  private gather(people: readonly Person[], positions: Positions, viewport: Viewport): Person[] {
     const {centre, zoom, width, height} = viewport;
     const [scale, originX, originY] = [worldPx(zoom), mercatorX(centre.lng), mercatorY(centre.lat)];
-    const [reachX, reachY] = [width / 2 + MARGIN_PX, height / 2 + MARGIN_PX];
-    const {leaders} = this;
-    const grid = new Grid();
-    const nodes = new Map<number | undefined, Node>();
+    const leaving = (CLUSTER_RADIUS_PX + wanderPx(viewport)) ** 2;
+    const before = this.bySlot;
+    const bySlot: typeof before = (this.bySlot = []);
+    const outOfView: Person[] = [];
+    for (const each of this.clusters) Object.assign(each, {people: [], x: 0, y: 0});
 
-    const place = (person: Person): void => {
-      const {slot} = person;
-      const spot = positions.get(slot);
-      if (!spot) return;
-      const y = (spot.y - originY) * scale;
-      if (y < -reachY || y > reachY) return;
-      const x = eastOf(spot.x, originX) * scale;
-      if (x < -reachX || x > reachX) return;
-
-      let host = nodes.get(leaders[slot]);
-      if (!host || gapSquared(host, x, y) > LEAVING_PX * LEAVING_PX) host = grid.nearest(x, y);
-      if (!host) {
-        host = {spot, people: [], x, y};
-        grid.add(host);
-        nodes.set(slot, host);
-      }
-      host.people.push(person);
-      leaders[slot] = host.spot.slot;
-    };
-
-    const followers: Person[] = [];
     for (const person of people) {
-      if (leaders[person.slot] === person.slot) place(person);
-      else followers.push(person);
+      const position = positions.get(person.slot);
+      if (!position) continue;
+      const x = eastOf(position.x, originX) * scale + width / 2;
+      const y = (position.y - originY) * scale + height / 2;
+      if (x < 0 || x > width || y < 0 || y > height) {
+        outOfView.push(person);
+        continue;
+      }
+      let cluster = before[person.slot];
+      if (!cluster || gapSquared(cluster.hub, x, y) > leaving) cluster = this.clusterAt(x, y);
+      const count = cluster.people.push(person);
+      cluster.x += (x - cluster.x) / count;
+      cluster.y += (y - cluster.y) / count;
+      bySlot[person.slot] = cluster;
     }
-    followers.forEach(place);
-    return [...nodes.values()];
+    this.clusters = this.clusters.filter(each => each.people.length > 0);
+    return outOfView;
+  }
+
+  private clusterAt(x: number, y: number): Gathering {
+    let nearest: Gathering | undefined;
+    let least = CLUSTER_RADIUS_PX ** 2;
+    for (const each of this.clusters) {
+      const gap = gapSquared(each.hub, x, y);
+      if (gap >= least) continue;
+      nearest = each;
+      least = gap;
+    }
+    if (nearest) return nearest;
+    const founded = {key: `cluster-${this.founded++}`, people: [], x: 0, y: 0, hub: {x, y}};
+    this.clusters.push(founded);
+    return founded;
   }
 }
 
 const gapSquared = (from: XY, x: number, y: number): number =>
   (from.x - x) * (from.x - x) + (from.y - y) * (from.y - y);
-
-function middleOf({people, spot}: Cluster, positions: Positions): Position {
-  if (people.length <= 2) return spot;
-  const spots = people.map(({slot}) => positions.get(slot)!);
-  const mean = (axis: keyof XY): number =>
-    spots.reduce((sum, each) => sum + each[axis], 0) / spots.length;
-  const [x, y] = [mean('x'), mean('y')];
-  return spots.reduce((a, b) => (gapSquared(b, x, y) < gapSquared(a, x, y) ? b : a));
-}
-
-const cellOf = (x: number, y: number): number =>
-  Math.floor(y / PIN_SPACING_PX) * GRID_COLUMNS + Math.floor(x / PIN_SPACING_PX);
-
-/** Each node is filed under its own cell and the eight round it, so a search reads one cell. */
-class Grid {
-  private readonly cells = new Map<number, Node[]>();
-
-  add(node: Node): void {
-    const home = cellOf(node.x, node.y);
-    for (const row of [-GRID_COLUMNS, 0, GRID_COLUMNS]) {
-      for (let key = home + row - 1; key <= home + row + 1; key++) {
-        const cell = this.cells.get(key);
-        if (cell) cell.push(node);
-        else this.cells.set(key, [node]);
-      }
-    }
-  }
-
-  nearest(x: number, y: number): Node | undefined {
-    let nearest: Node | undefined;
-    let least = PIN_SPACING_PX * PIN_SPACING_PX;
-    for (const node of this.cells.get(cellOf(x, y)) ?? []) {
-      const gap = gapSquared(node, x, y);
-      if (gap >= least) continue;
-      nearest = node;
-      least = gap;
-    }
-    return nearest;
-  }
-}

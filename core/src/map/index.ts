@@ -1,10 +1,13 @@
 export * from './camera';
-export * from './clusters';
+export * from './framing';
+export * from './looks';
 export * from './names';
 export * from './picking';
 export * from './pins';
+export * from './plan';
 export * from './positions';
 export * from './roster';
 export * from './search';
 export * from './spots';
+export type {NamedFence, Subject} from './subjects';
 export * from './targeting';

@@ -1,26 +1,25 @@
 import type {Point} from '../rules';
-import {type Viewport, type XY, toScreen} from './camera';
+import {type Viewport, type XY, gapBetween, toScreen} from './camera';
 
+const FACE_PX = 24;
+/** The middle of a face and its name together is this far below the face's centre. */
+const NAME_DROP_PX = 8;
 /** A gloved thumb lands a little wide. */
-const TOUCH_REACH_PX = 36;
+const TOUCH_REACH_PX = 40;
 
-/** The marker that a touch at this point meant, if any. */
+/** The marker that a touch at this point meant: the face under it, else the nearest name. */
 export function markerAt<Marker extends Point>(
   markers: readonly Marker[],
   touch: Point,
   viewport: Viewport,
 ): Marker | undefined {
+  const nearest = (to: XY, withinPx: number): Marker | undefined =>
+    markers
+      .map(marker => ({marker, gap: gapBetween(toScreen(marker, viewport), to)}))
+      .filter(({gap}) => gap <= withinPx)
+      .sort((a, b) => a.gap - b.gap)[0]?.marker;
   const {x, y} = toScreen(touch, viewport);
-  let nearest: Marker | undefined;
-  let least = TOUCH_REACH_PX;
-  for (const marker of markers) {
-    const at = toScreen(marker, viewport);
-    const gap = Math.hypot(at.x - x, at.y - y);
-    if (gap > least) continue;
-    nearest = marker;
-    least = gap;
-  }
-  return nearest;
+  return nearest({x, y}, FACE_PX) ?? nearest({x, y: y - NAME_DROP_PX}, TOUCH_REACH_PX);
 }
 
 /** By winding number, so that a loop which overshoots its start still holds all that it went round. */

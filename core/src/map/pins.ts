@@ -1,118 +1,150 @@
 import {FIX_FRESH_MS} from '../protocol';
-import {METRES_PER_DEGREE, type Point} from '../rules';
-import {type Viewport, metresPerPixel} from './camera';
-import {type Cluster, Clusterer} from './clusters';
-import type {Positions} from './positions';
-import {type Person, firstName} from './roster';
+import {type Point, distanceM} from '../rules';
+import {type XY, bearingBetween, fromScreen, gapBetween, toScreen} from './camera';
+import {CLUSTER_RADIUS_PX, Clusterer} from './clusters';
+import {
+  type ContactLook,
+  type Highlights,
+  type PinLook,
+  clusterLook,
+  lookKey,
+  lookOf,
+} from './looks';
+import type {Person} from './roster';
+import {Spreader, type Surroundings} from './spreader';
+import {
+  type Stage,
+  type Subject,
+  clustersToOpen,
+  subjectsInView,
+  subjectsOutOfView,
+} from './subjects';
 
-/** Why someone would not hear a call, if they would not. */
-export type Hindrance = 'pending' | 'muted' | 'off_channel' | 'unreachable';
-
-export interface PersonLook extends Pick<Person, 'displayName' | 'photoUrl' | 'trade'> {
-  kind: 'person';
-  hindrance: Hindrance | null;
-  stale: boolean;
-  selected: boolean;
-  /** In the chosen group or Off Site. */
-  included: boolean;
-  talking: boolean;
-}
-
-export interface ClusterLook {
-  kind: 'cluster';
-  count: number;
-  /** First names, for a pair only. */
-  names: string | null;
-  pendingCount: number;
-  /** Selected, or in the chosen group or Off Site. */
-  targetedCount: number;
-  talking: boolean;
-}
-
-/** All that decides a pin's picture, as flat values, so equal looks can share one. */
-export type PinLook =
-  PersonLook | ClusterLook | {kind: 'own'} | {kind: 'dropped'} | {kind: 'place'; name: string};
-
+/** A marker on the ground, which moves with the map. */
 export interface Pin extends Point {
   key: string;
   look: PinLook;
+  /** Where its people really are, if the pin stands aside. */
+  truePlace?: Point;
 }
 
-export interface Highlights {
-  selection: Readonly<Record<string, string>>;
-  includedIds: ReadonlySet<string>;
-  talkerId: string | null;
+/** A marker on the glass, for someone or somewhere out of view. Both figures are from the middle. */
+export interface EdgePin extends XY {
+  key: string;
+  look: ContactLook;
+  bearing: number;
+  distanceM: number;
 }
 
-export function hindranceOf(person: Person): Hindrance | null {
-  if (person.state === 'pending') return 'pending';
-  if (person.mutedByForeman) return 'muted';
-  if (!person.onChannel) return 'off_channel';
-  return person.reachable ? null : 'unreachable';
+export interface PinLayout {
+  pins: Pin[];
+  edgePins: EdgePin[];
+  /** Whom each pin stands for, by its key. */
+  subjects: ReadonlyMap<string, Subject>;
 }
 
-export function lookOf(person: Person, highlights: Highlights, stale = false): PersonLook {
-  return {
-    kind: 'person',
-    displayName: person.displayName,
-    photoUrl: person.photoUrl,
-    trade: person.trade,
-    hindrance: hindranceOf(person),
-    stale,
-    selected: person.userId in highlights.selection,
-    included: highlights.includedIds.has(person.userId),
-    talking: person.userId === highlights.talkerId,
-  };
+export interface PinScene
+  extends Omit<Stage, 'featuredIds'>, Pick<Surroundings, 'covered' | 'held'> {
+  people: readonly Person[];
+  highlights: Highlights;
+  /** Who needs a pin of their own, besides the talker, a small selection and the foremen. */
+  wantedIds: readonly string[];
+  landmarks: readonly Pin[];
+  now: number;
 }
 
-function clusterLook({people, spot}: Cluster, highlights: Highlights, now: number): PinLook {
-  if (people.length === 1) return lookOf(people[0]!, highlights, now - spot.at > FIX_FRESH_MS);
-  const {selection, includedIds, talkerId} = highlights;
-  let [pendingCount, targetedCount, talking] = [0, 0, false];
-  for (const {userId, state} of people) {
-    if (state === 'pending') pendingCount += 1;
-    if (userId in selection || includedIds.has(userId)) targetedCount += 1;
-    if (userId === talkerId) talking = true;
-  }
-  const names =
-    people.length === 2 ? people.map(each => firstName(each.displayName)).join(', ') : null;
-  return {kind: 'cluster', count: people.length, names, pendingCount, targetedCount, talking};
-}
+/** A larger selection stays in its clusters. */
+export const SMALL_SELECTION = 8;
+/** A true place nearer than this to a pin's centre is under the face. */
+const FACE_RADIUS_PX = 22;
+/** A true place that has moved less than this is not redrawn. */
+const UNSEEN_PX = 4;
 
-export const isSameLook = (a: PinLook, b: PinLook): boolean =>
-  (Object.keys(a) as (keyof PinLook)[]).every(key => a[key] === b[key]);
-
-/** Turns a roster into pins. A pin and its look keep their identity until they visibly change. */
+/** Lays a roster out as pins that never overlap. A pin is the same object until it visibly changes. */
 export class PinBoard {
   private readonly clusterer = new Clusterer();
-  private clusters = new Map<string, Cluster>();
-  private pins: Pin[] = [];
-  private degreesPerPixel = 0;
+  private readonly spreader = new Spreader();
+  private openClusters = new Set<string>();
+  private featuredIds = new Set<string>();
+  private pins = new Map<string, Pin>();
+  private looks = new Map<string, ContactLook>();
 
-  /** Call when people, positions or the view change, and then `draw`. */
-  arrange(people: readonly Person[], positions: Positions, viewport: Viewport): void {
-    const clusters = this.clusterer.run(people, positions, viewport);
-    this.clusters = new Map(clusters.map(cluster => [cluster.people[0]!.userId, cluster]));
-    this.degreesPerPixel = metresPerPixel(viewport) / METRES_PER_DEGREE;
+  layOut(scene: PinScene): PinLayout {
+    const {viewport} = scene;
+    const subjects = this.subjectsOf(scene);
+    const landmarks = scene.landmarks.flatMap(pin => partsOf(pin.look, toScreen(pin, viewport)));
+    const placements = this.spreader.run(subjects, {...scene, landmarks});
+    const middle = toScreen(viewport.centre, viewport);
+    const looks: typeof this.looks = new Map();
+    const pins: Pin[] = [];
+    const edgePins: EdgePin[] = [];
+
+    for (const subject of subjects) {
+      const at = placements.get(subject.key)?.at;
+      if (!at) continue;
+      const fresh = subjectLook(subject, scene);
+      const likeness = lookKey(fresh);
+      const look = this.looks.get(likeness) ?? fresh;
+      looks.set(likeness, look);
+      if (!subject.atEdge) pins.push(this.pinOf(subject, at, look, scene));
+      else {
+        edgePins.push({
+          key: subject.key,
+          look,
+          ...at,
+          bearing: bearingBetween(middle, subject),
+          distanceM: distanceM(viewport.centre, fromScreen(subject, viewport)),
+        });
+      }
+    }
+    this.looks = looks;
+    this.pins = new Map(pins.map(pin => [pin.key, pin]));
+    return {pins, edgePins, subjects: new Map(subjects.map(subject => [subject.key, subject]))};
   }
 
-  /** Returns the same array as last time if nothing needs redrawing. */
-  draw(highlights: Highlights, now: number): Pin[] {
-    const before = new Map(this.pins.map(pin => [pin.key, pin]));
-    const pins = [...this.clusters].map(([key, cluster]): Pin => {
-      const {lat, lng} = cluster.spot;
-      const look = clusterLook(cluster, highlights, now);
-      const old = before.get(key);
-      if (!old || !isSameLook(old.look, look)) return {key, lat, lng, look};
-      const moved = Math.hypot(lat - old.lat, lng - old.lng) > this.degreesPerPixel;
-      return moved ? {...old, lat, lng} : old;
-    });
-    const same = pins.length === before.size && pins.every(pin => before.get(pin.key) === pin);
-    if (!same) this.pins = pins;
-    return this.pins;
+  private subjectsOf(scene: PinScene): Subject[] {
+    const {people, positions, viewport, highlights, wantedIds, held} = scene;
+    const selectedIds = Object.keys(highlights.selection);
+    this.featuredIds = new Set([
+      ...wantedIds,
+      ...(highlights.talkerId ? [highlights.talkerId] : []),
+      ...(selectedIds.length <= SMALL_SELECTION ? selectedIds : []),
+      // A face must not fold back into its cluster under the finger that unticked it.
+      ...(held ? this.featuredIds : []),
+    ]);
+    const stage = {...scene, featuredIds: this.featuredIds};
+    const {clusters, outOfView} = this.clusterer.run(people, positions, viewport);
+    this.openClusters = clustersToOpen(clusters, this.openClusters, viewport);
+    return [
+      ...subjectsOutOfView(outOfView, stage),
+      ...subjectsInView(clusters, this.openClusters, stage),
+    ];
   }
 
-  peopleAt(key: string): Person[] {
-    return this.clusters.get(key)?.people ?? [];
+  private pinOf(subject: Subject, at: XY, look: PinLook, {viewport}: PinScene): Pin {
+    const old = this.pins.get(subject.key);
+    const reuse = (point: Point | undefined, place: XY, withinPx: number): Point =>
+      point && gapBetween(toScreen(point, viewport), place) < withinPx
+        ? point
+        : fromScreen(place, viewport);
+
+    const reach = look.kind === 'person' ? FACE_RADIUS_PX : CLUSTER_RADIUS_PX / 2;
+    const point = reuse(old, at, 0.01);
+    const truePlace =
+      gapBetween(at, subject) > reach ? reuse(old?.truePlace, subject, UNSEEN_PX) : undefined;
+    return point === old && look === old.look && truePlace === old.truePlace
+      ? old
+      : {key: subject.key, lat: point.lat, lng: point.lng, look, truePlace};
   }
+}
+
+/** The points to keep in sight. A sign stands above its place, and is wider than a dot. */
+const partsOf = ({kind}: PinLook, {x, y}: XY): XY[] =>
+  kind === 'spot' ? [-22, 22].map(side => ({x: x + side, y: y - 14})) : [{x, y}];
+
+function subjectLook({people, site}: Subject, {highlights, positions, now}: PinScene): ContactLook {
+  if (site) return {...clusterLook(people, highlights), kind: 'site', name: site.name};
+  if (people.length > 1) return clusterLook(people, highlights);
+  const person = people[0]!;
+  return lookOf(person, highlights, now - positions.get(person.slot)!.at > FIX_FRESH_MS);
 }

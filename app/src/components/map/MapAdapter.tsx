@@ -2,13 +2,23 @@ import {type ReactElement, useEffect, useRef, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import MapView, {Circle, type Camera as GoogleCamera, PROVIDER_GOOGLE} from 'react-native-maps';
 
-import type {Camera} from '@jobsite/core/map';
+import {type Camera, lookKey} from '@jobsite/core/map';
 
-import {BASE_MAP_STYLE, CAMERA_MS, FENCE, isContact} from './look';
+import {
+  BASE_MAP_STYLE,
+  CAMERA_MS,
+  FENCE,
+  fenceFill,
+  isContact,
+  isTethered,
+  lineColour,
+} from './look';
 import NativePin from './native/NativePin';
+import NativePlan from './native/NativePlan';
+import NativeTether from './native/NativeTether';
 import PinStudio from './native/PinStudio';
-import {toLatLng, toPoint} from './native/coordinates';
-import {pictureKeyOf, pinPictures, usePinPictures} from './native/pinPictures';
+import {circleStroke, toLatLng, toPoint} from './native/coordinates';
+import {pinPictures, usePinPictures} from './native/pinPictures';
 import type {AdapterProps} from './types';
 
 const toGoogle = ({centre, zoom}: Camera): GoogleCamera => ({
@@ -23,6 +33,9 @@ export default function MapAdapter({
   camera,
   circles,
   pins,
+  plan,
+  satellite,
+  metresPerPixel,
   onCameraChange,
   onPinPress,
   onPress,
@@ -41,12 +54,13 @@ export default function MapAdapter({
 
   return (
     <>
-      <PinStudio looks={pins.map(pin => pin.look)} />
+      <PinStudio pins={pins} />
       <MapView
         ref={map}
         accessibilityLabel={label}
         provider={PROVIDER_GOOGLE}
         style={StyleSheet.absoluteFill}
+        mapType={satellite ? 'hybrid' : 'standard'}
         customMapStyle={BASE_MAP_STYLE}
         userInterfaceStyle="light"
         initialCamera={toGoogle(initialCamera)}
@@ -72,18 +86,28 @@ export default function MapAdapter({
           if (nativeEvent.action !== 'marker-press') onPress(toPoint(nativeEvent.coordinate));
         }}
         onLongPress={({nativeEvent}) => onLongPress(toPoint(nativeEvent.coordinate))}>
+        {plan && <NativePlan plan={plan} />}
         {circles.map(circle => (
           <Circle
             key={circle.id}
             center={toLatLng(circle)}
             radius={circle.radiusM}
-            strokeColor={FENCE.stroke}
-            strokeWidth={circle.dashed ? FENCE.width / 2 : FENCE.width}
-            fillColor={FENCE.fill}
+            strokeColor={lineColour(satellite)}
+            strokeWidth={circleStroke(circle.dashed ? FENCE.width / 2 : FENCE.width)}
+            fillColor={fenceFill({plan, satellite})}
+            zIndex={1}
+          />
+        ))}
+        {pins.filter(isTethered).map(pin => (
+          <NativeTether
+            key={pin.key}
+            pin={pin}
+            satellite={satellite}
+            metresPerPixel={metresPerPixel}
           />
         ))}
         {pins.map(pin => (
-          <NativePin key={pin.key} pin={pin} picture={pinPictures.get(pictureKeyOf(pin.look))} />
+          <NativePin key={pin.key} pin={pin} picture={pinPictures.get(lookKey(pin.look))} />
         ))}
       </MapView>
     </>

@@ -13,16 +13,18 @@ import {
 
 import {MAX_ZOOM, MIN_ZOOM} from '@jobsite/core/map';
 
-import {CAMERA_MS, FENCE} from './look';
+import {CAMERA_MS, FENCE, fenceFill, isTethered, lineColour} from './look';
 import type {AdapterProps} from './types';
 import BaseMap from './web/BaseMap';
 import LeafletPin from './web/LeafletPin';
+import LeafletPlan from './web/LeafletPlan';
+import LeafletTether from './web/LeafletTether';
 import {listenForTouches} from './web/listenForTouches';
 
 import './web/map.css';
 
 export default function MapAdapter(props: AdapterProps): ReactElement {
-  const {label, size, camera, circles, pins} = props;
+  const {label, size, camera, circles, pins, plan, satellite} = props;
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
   const latest = useEffectEvent(() => props);
@@ -65,26 +67,34 @@ export default function MapAdapter(props: AdapterProps): ReactElement {
       map?.flyTo(camera.centre, camera.zoom, {animate: near, duration: CAMERA_MS / 1000});
   }, [map, camera]);
 
+  const fillColor = fenceFill(props);
   useEffect(() => {
     if (!map) return;
     const layers = circles.map(({lat, lng, radiusM, dashed}) =>
       L.circle([lat, lng], {
         radius: radiusM,
-        color: FENCE.stroke,
+        color: lineColour(satellite),
         weight: FENCE.width,
-        fillColor: FENCE.fill,
+        fillColor,
         fillOpacity: 1,
         dashArray: dashed ? FENCE.dash : undefined,
         interactive: false,
-      }).addTo(map),
+      })
+        .addTo(map)
+        .bringToBack(),
     );
     return () => layers.forEach(layer => layer.remove());
-  }, [map, circles]);
+  }, [map, circles, satellite, fillColor]);
 
   return (
     <>
-      {map && <BaseMap map={map} />}
+      {map && <BaseMap map={map} satellite={satellite} />}
       <div ref={container} role="group" aria-label={label} className="map-layer" />
+      {map && plan && <LeafletPlan map={map} plan={plan} />}
+      {map &&
+        pins
+          .filter(isTethered)
+          .map(pin => <LeafletTether key={pin.key} map={map} pin={pin} satellite={satellite} />)}
       {map && pins.map(pin => <LeafletPin key={pin.key} map={map} pin={pin} />)}
     </>
   );

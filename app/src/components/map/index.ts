@@ -1,4 +1,9 @@
-export {default as MapCanvas} from './MapCanvas';
-export {default as PinArt} from './art/PinArt';
-export {HINDRANCES, describePin} from './describePin';
-export type {Fence} from './types';
+export {default as MapButton} from './MapButton';
+export {buttonsRect} from './MapButtons';
+export {type Frame, default as MapCanvas} from './MapCanvas';
+export {default as LivePinArt} from './art/LivePinArt';
+export {frameOf} from './art/measures';
+export {describeDistance, describeEdgePin, describeHindrance, describePin} from './describePin';
+export {default as MapHint} from './MapHint';
+export {FLOATING, GLASS} from './look';
+export type {Fence, PlanOverlay} from './types';

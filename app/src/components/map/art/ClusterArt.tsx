@@ -1,54 +1,82 @@
+import {i18n} from '@lingui/core';
 import type {ReactElement} from 'react';
-import {Circle, G, Text} from 'react-native-svg';
+import {Circle, G, Path, Text} from 'react-native-svg';
 
-import type {ClusterLook} from '@jobsite/core/map';
-import {COLORS, FONTS} from 'src/constants';
+import type {ClusterLook, SiteLook} from '@jobsite/core/map';
+import {COLORS, FONTS, tradeColour} from 'src/constants';
 
+import {summariseTrades} from '../describePin';
 import Label from './Label';
 import Mark from './Mark';
 
-/** A deeper tint and a wider disc for a denser crowd, so that the map reads as a whole. */
-const TIERS = [
-  {from: 100, radius: 24, ground: '#8E9FF2'},
-  {from: 30, radius: 22, ground: '#A5B3F7'},
-  {from: 8, radius: 20, ground: '#BAC5FB'},
-  {from: 0, radius: 19, ground: '#CDD5FE'},
-];
+const RING = {radius: 19.5, width: 6, gap: 1.2};
+const RING_LENGTH = 2 * Math.PI * RING.radius;
+const FLAG = 'M-5 8V-8M-5-7H7l-3 4 3 4H-5';
 
-export default function ClusterArt({look}: {look: ClusterLook}): ReactElement {
-  const {count, names, pendingCount, targetedCount, talking} = look;
-  const {radius, ground} = TIERS.find(({from}) => count >= from)!;
-  const whole = targetedCount === count;
+/** Each trade's share of the people, as an arc in its colour. */
+function TradeRing({trades, count}: Pick<ClusterLook, 'trades' | 'count'>): ReactElement {
+  let start = 0;
+  const arcs = trades.map(({trade, count: share}) => {
+    const arc = {trade, start, length: (RING_LENGTH * share) / count};
+    start += arc.length;
+    return arc;
+  });
+  const gap = arcs.length > 1 ? RING.gap : 0;
+  return (
+    <G transform="rotate(-90)">
+      {arcs.map(({trade, start, length}) => (
+        <Circle
+          key={trade}
+          r={RING.radius}
+          fill="none"
+          stroke={tradeColour(trade)}
+          strokeWidth={RING.width}
+          strokeDasharray={[Math.max(length - gap, length / 2), RING_LENGTH]}
+          transform={`rotate(${(360 * start) / RING_LENGTH})`}
+        />
+      ))}
+    </G>
+  );
+}
+
+export default function ClusterArt({look}: {look: ClusterLook | SiteLook}): ReactElement {
+  const {count, hindered, targetedCount} = look;
+  const whole = count > 0 && targetedCount === count;
   const part = targetedCount > 0 && !whole;
+  const ink = whole ? COLORS.white : COLORS.black;
+  const caption = look.kind === 'site' ? look.name : summariseTrades(look);
   return (
     <G>
-      {talking && <Circle r={32} fill={COLORS.green} opacity={0.25} />}
-      <Circle cy={1.5} r={radius + 3.5} fill={COLORS.black} opacity={0.14} />
-      {(talking || targetedCount > 0) && (
-        <Circle r={radius + 5} fill={talking ? COLORS.green : COLORS.black} />
-      )}
-      <Circle r={radius + 2.5} fill={COLORS.white} />
-      <Circle r={radius} fill={whole ? COLORS.black : ground} />
-      <Text
-        y={part ? 1 : 5.5}
-        fill={whole ? COLORS.white : COLORS.black}
-        fontFamily={FONTS.semibold}
-        fontSize={15}
-        textAnchor="middle">
-        {part ? targetedCount : count}
-      </Text>
-      {part && (
+      <Circle cy={1.5} r={25.5} fill={COLORS.black} opacity={0.14} />
+      {targetedCount > 0 && <Circle r={27} fill={COLORS.black} />}
+      <Circle r={24.5} fill={COLORS.white} />
+      <TradeRing {...look} />
+      {whole && <Circle r={15.5} fill={COLORS.black} />}
+      {count === 0 ? (
+        <Path d={FLAG} fill={ink} stroke={ink} strokeWidth={2} strokeLinejoin="round" />
+      ) : (
         <Text
-          y={11.5}
-          fill={COLORS.black}
-          fontFamily={FONTS.medium}
-          fontSize={9.5}
-          textAnchor="middle">{`of ${count}`}</Text>
+          y={count > 999 ? 4 : 5}
+          fill={ink}
+          fontFamily={FONTS.semibold}
+          fontSize={count > 999 ? 11 : count > 99 ? 13.5 : 15}
+          textAnchor="middle">
+          {count}
+        </Text>
       )}
-      {names && <Label text={names} y={30} ground={whole ? COLORS.black : COLORS.white} />}
-      {targetedCount > 0 && <Mark name="selected" x={19} y={-18} />}
-      {pendingCount > 0 && <Label text={`! ${pendingCount}`} x={-17} y={-20} ground={COLORS.red} />}
-      {talking && <Mark name="talking" x={23} y={8} />}
+      {part ? (
+        <Label
+          text={`${i18n.number(targetedCount)}/${i18n.number(count)}`}
+          y={30}
+          ground={COLORS.black}
+        />
+      ) : (
+        caption && <Label text={caption} y={30} ground={whole ? COLORS.black : COLORS.white} />
+      )}
+      {targetedCount > 0 && <Mark name="selected" x={21} y={-18} />}
+      {hindered.pending > 0 && <Mark name="pending" x={-21} y={-18} />}
+      {hindered.muted > 0 && <Mark name="muted" x={-25} y={8} />}
+      {hindered.unreachable > 0 && <Mark name="unreachable" x={25} y={8} />}
     </G>
   );
 }

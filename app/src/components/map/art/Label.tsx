@@ -15,14 +15,14 @@ interface Props {
 }
 
 const HEIGHT = 18;
-const PADDING = 6;
+const PADDING = 5;
 
 /** Words on a pill, centred on a point. */
 export default function Label({
   text,
   x = 0,
   y,
-  maxWidth = 86,
+  maxWidth = 72,
   ground = COLORS.white,
   ink = ground === COLORS.white ? COLORS.black : COLORS.white,
 }: Props): ReactElement {

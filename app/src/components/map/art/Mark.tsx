@@ -12,6 +12,7 @@ const MARKS = {
   off_channel: {ground: COLORS.slate, path: 'M-4 0h8'},
   unreachable: {ground: COLORS.amber, path: 'M-3-3l6 6M3-3l-6 6'},
   stale: {ground: COLORS.slate, path: 'M0-4.5V0l3.5 2'},
+  foreman: {ground: COLORS.black, path: 'M-4 0l4-3.5L4 0M-4 4l4-3.5L4 4'},
 } as const;
 
 interface Props {

@@ -1,28 +1,27 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useId} from 'react';
 import {Circle, ClipPath, Defs, G, Image, Text} from 'react-native-svg';
 
-import {type PersonLook, firstName} from '@jobsite/core/map';
-import {photoUri} from 'src/apis';
+import type {PersonLook} from '@jobsite/core/map';
 import {COLORS, FONTS, tradeColour} from 'src/constants';
 import {initialsOf} from 'src/helpers/text';
 
+import type {PinPhoto} from '../types';
 import Label from './Label';
 import Mark from './Mark';
-import {usePinPhoto} from './usePinPhoto';
 
 interface Props {
   look: PersonLook;
-  onPhotoLoad?: () => void;
+  photo?: PinPhoto;
 }
 
 const FACE = 19;
 const PHOTO = FACE - 2.5;
 const STALE_GREY = '#6F747E';
 
-export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
+export default function PersonArt({look, photo}: Props): ReactElement {
   const {displayName, hindrance, stale, selected, included, talking} = look;
   const clipId = `face${useId().replace(/\W/g, '')}`;
-  const photo = usePinPhoto(photoUri(look.photoUrl));
   const pending = hindrance === 'pending';
   const targeted = selected || included;
   const corner = talking ? 'talking' : hindrance;
@@ -46,7 +45,7 @@ export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
           textAnchor="middle">
           {initialsOf(displayName)}
         </Text>
-        {photo && (
+        {photo?.uri && (
           <>
             <Defs>
               <ClipPath id={clipId}>
@@ -54,14 +53,14 @@ export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
               </ClipPath>
             </Defs>
             <Image
-              href={{uri: photo}}
+              href={{uri: photo.uri}}
               x={-PHOTO}
               y={-PHOTO}
               width={2 * PHOTO}
               height={2 * PHOTO}
               preserveAspectRatio="xMidYMid slice"
               clipPath={`url(#${clipId})`}
-              onLoad={onPhotoLoad}
+              onLoad={photo.onLoad}
             />
             {stale && <Circle r={FACE} fill={STALE_GREY} opacity={0.65} />}
           </>
@@ -69,12 +68,13 @@ export default function PersonArt({look, onPhotoLoad}: Props): ReactElement {
       </G>
 
       <Label
-        text={firstName(displayName) || 'No name'}
+        text={look.shortName || t`No name`}
         y={30}
         ground={talking ? COLORS.green : targeted ? COLORS.black : COLORS.white}
       />
       {corner && <Mark name={corner} x={-19} y={-17} />}
       {selected && <Mark name="selected" x={19} y={-17} />}
+      {look.foreman && <Mark name="foreman" x={-22} y={9} />}
       {stale && <Mark name="stale" x={21} y={9} />}
     </G>
   );

@@ -4,28 +4,31 @@ import Svg, {Circle, G, Path} from 'react-native-svg';
 import type {PinLook} from '@jobsite/core/map';
 import {COLORS, PALETTE} from 'src/constants';
 
+import type {PinPhoto} from '../types';
 import ClusterArt from './ClusterArt';
 import Label from './Label';
 import PersonArt from './PersonArt';
+import SpotArt from './SpotArt';
 import {frameOf} from './measures';
 
 interface Props {
   look: PinLook;
   ref?: Ref<Svg>;
-  onPhotoLoad?: () => void;
+  photo?: PinPhoto;
 }
 
 const TEARDROP = 'M0 0C-4-8-15-16-15-26a15 15 0 0 1 30 0C15-16 4-8 0 0z';
 
 /** Every pin's picture. The web shows it live, and a phone makes a marker image of it. */
-function PinArt({look, ref, onPhotoLoad}: Props): ReactElement {
+function PinArt({look, ref, photo}: Props): ReactElement {
   const {width, height, x, y} = frameOf(look);
   return (
     <Svg ref={ref} aria-hidden width={width} height={height}>
       <G transform={`translate(${x} ${y})`}>
-        {look.kind === 'person' && <PersonArt look={look} onPhotoLoad={onPhotoLoad} />}
-        {look.kind === 'cluster' && <ClusterArt look={look} />}
-        {look.kind === 'place' && (
+        {look.kind === 'person' && <PersonArt look={look} photo={photo} />}
+        {(look.kind === 'cluster' || look.kind === 'site') && <ClusterArt look={look} />}
+        {look.kind === 'spot' && <SpotArt name={look.name} width={width} />}
+        {look.kind === 'fence' && (
           <Label text={look.name} y={0} maxWidth={width - 2} ground={COLORS.slate} />
         )}
         {look.kind === 'own' && (

@@ -1,25 +1,23 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {PinLook} from '@jobsite/core/map';
+import {type Pin, lookKey} from '@jobsite/core/map';
 
 import PinSnapshot from './PinSnapshot';
-import {pictureKeyOf, pinPictures} from './pinPictures';
+import {pinPictures} from './pinPictures';
 
 /**
  * Draws each look that has no marker image yet. It lies behind the map rather than off screen,
  * because Android takes no picture of an SVG that it has not drawn.
  */
-export default function PinStudio({looks}: {looks: PinLook[]}): ReactElement {
-  const wanted = new Map<string, PinLook>();
-  for (const look of looks) {
-    const key = pictureKeyOf(look);
-    // A look with a photo stays, to be taken again whenever the photo arrives.
-    if (!pinPictures.get(key) || (look.kind === 'person' && look.photoUrl)) wanted.set(key, look);
-  }
+export default function PinStudio({pins}: {pins: readonly Pin[]}): ReactElement {
+  // A pin with a photo stays, so that its next look has the photo from the first frame.
+  const wanted = pins.filter(
+    ({look}) => !pinPictures.get(lookKey(look)) || (look.kind === 'person' && look.photoUrl),
+  );
   return (
     <View aria-hidden pointerEvents="none" style={StyleSheet.absoluteFill}>
-      {[...wanted].map(([key, look]) => (
+      {wanted.map(({key, look}) => (
         <PinSnapshot key={key} look={look} />
       ))}
     </View>

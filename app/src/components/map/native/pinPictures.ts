@@ -1,7 +1,5 @@
 import {useSyncExternalStore} from 'react';
 
-import type {PinLook} from '@jobsite/core/map';
-
 /** Several screens' worth, at about 15 kB each. */
 const MOST_PICTURES = 600;
 
@@ -9,12 +7,11 @@ const pictures = new Map<string, string>();
 const listeners = new Set<() => void>();
 let version = 0;
 
-export const pictureKeyOf = (look: PinLook): string => JSON.stringify(look);
-
 /** Marker images as data URIs, by look. They stay in memory, so no face is left on disk. */
 export const pinPictures = {
   get: (key: string): string | undefined => pictures.get(key),
   put(key: string, uri: string): void {
+    pictures.delete(key);
     pictures.set(key, uri);
     if (pictures.size > MOST_PICTURES) pictures.delete(pictures.keys().next().value!);
     version += 1;

@@ -4,7 +4,7 @@ import {createPortal} from 'react-dom';
 
 import type {Pin} from '@jobsite/core/map';
 
-import PinArt from '../art/PinArt';
+import LivePinArt from '../art/LivePinArt';
 import {frameOf} from '../art/measures';
 import {describePin} from '../describePin';
 import {GLIDE_MS, isContact, layerOf} from '../look';
@@ -32,7 +32,7 @@ function LeafletPin({map, pin}: {map: L.Map; pin: Pin}): ReactElement {
     };
   }, [map, marker]);
 
-  const glides = look.kind !== 'dropped' && look.kind !== 'place';
+  const glides = isContact(look) || look.kind === 'own';
   useLayoutEffect(() => {
     if (marker.getLatLng().equals([lat, lng])) return;
     if (glides) marker.getElement()?.style.setProperty('transition', `transform ${GLIDE_MS}ms`);
@@ -46,7 +46,7 @@ function LeafletPin({map, pin}: {map: L.Map; pin: Pin}): ReactElement {
   return createPortal(
     <>
       <div className="map-art" style={{left: -x, top: -y}}>
-        <PinArt look={look} />
+        <LivePinArt look={look} />
       </div>
       {isContact(look) ? (
         <button

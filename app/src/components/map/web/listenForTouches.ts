@@ -2,7 +2,7 @@ import type L from 'leaflet';
 
 import type {AdapterProps} from '../types';
 
-type Handlers = Pick<AdapterProps, 'onPress' | 'onPinPress' | 'onLongPress'>;
+type Handlers = Pick<AdapterProps, 'onPress' | 'onPinPress' | 'onLongPress' | 'onPinLongPress'>;
 
 const LONG_PRESS_MS = 500;
 const SLOP_PX = 10;
@@ -24,7 +24,9 @@ export function listenForTouches(map: L.Map, handlers: () => Handlers): () => vo
   };
   const longPress = (event: MouseEvent): void => {
     cancel();
-    handlers().onLongPress(map.mouseEventToLatLng(event).wrap());
+    const key = pinKeyOf(event);
+    if (key) handlers().onPinLongPress(key);
+    else handlers().onLongPress(map.mouseEventToLatLng(event).wrap());
   };
 
   container.addEventListener(
@@ -59,8 +61,9 @@ export function listenForTouches(map: L.Map, handlers: () => Handlers): () => vo
     event => {
       // A click with no pointer comes from a keyboard or a screen reader.
       if (!down && event.detail > 0) return;
+      // The pin that the finger landed on, though it may have glided on since.
+      const key = pinKeyOf(down ?? event);
       cancel();
-      const key = pinKeyOf(event);
       if (key) handlers().onPinPress(key);
       else {
         const {lat, lng} = map.mouseEventToLatLng(event).wrap();

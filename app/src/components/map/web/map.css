@@ -9,6 +9,18 @@
   -webkit-touch-callout: none;
 }
 
+/* Google's logo and its link to the terms stay in sight, and take their own clicks. */
+.map-google + .map-layer {
+  clip-path: polygon(
+    0 0,
+    100% 0,
+    100% calc(100% - 16px),
+    76px calc(100% - 16px),
+    76px calc(100% - 28px),
+    0 calc(100% - 28px)
+  );
+}
+
 .map-art {
   position: absolute;
   line-height: 0;

@@ -1,6 +1,7 @@
 import type L from 'leaflet';
 
 import {BASE_MAP_STYLE} from '../look';
+import type {Ground} from './BaseMap';
 
 interface GoogleCamera {
   center: L.LatLngLiteral;
@@ -14,6 +15,7 @@ interface GoogleMaps {
     options: GoogleCamera & Record<string, unknown>,
   ) => {
     moveCamera(camera: GoogleCamera): void;
+    setMapTypeId(id: string): void;
   };
 }
 
@@ -31,13 +33,14 @@ function load(key: string): Promise<GoogleMaps> {
   });
 }
 
-/** Google's map as a picture that follows Leaflet's camera. Returns how to stop following. */
-export function showGoogleMap(map: L.Map, ground: HTMLElement, key: string): () => void {
+/** Google's map as a picture that follows Leaflet's camera. */
+export function showGoogleMap(map: L.Map, ground: HTMLElement, key: string): Ground {
   const camera = (): GoogleCamera => {
     const {lat, lng} = map.getCenter();
     return {center: {lat, lng}, zoom: map.getZoom()};
   };
   let base: InstanceType<GoogleMaps['Map']> | undefined;
+  let mapTypeId = 'roadmap';
   const follow = (): void => base?.moveCamera(camera());
   map.on('move', follow);
 
@@ -46,6 +49,8 @@ export function showGoogleMap(map: L.Map, ground: HTMLElement, key: string): () 
       if (!ground.isConnected) return;
       base = new google.Map(ground, {
         ...camera(),
+        mapTypeId,
+        tilt: 0,
         styles: BASE_MAP_STYLE,
         disableDefaultUI: true,
         keyboardShortcuts: false,
@@ -56,5 +61,11 @@ export function showGoogleMap(map: L.Map, ground: HTMLElement, key: string): () 
     // The fences and pins work without it, and the next map tries again.
     () => (loading = undefined),
   );
-  return () => void map.off('move', follow);
+  return {
+    showSatellite(shown) {
+      mapTypeId = shown ? 'hybrid' : 'roadmap';
+      base?.setMapTypeId(mapTypeId);
+    },
+    remove: () => void map.off('move', follow),
+  };
 }

@@ -2,6 +2,8 @@ import L from 'leaflet';
 
 import {metresPerPixel} from '@jobsite/core/map';
 
+import type {Ground} from './BaseMap';
+
 const SMALLEST_SQUARE_PX = 18;
 const SQUARES_PER_BLOCK = 5;
 const REANCHOR_M = 20_000;
@@ -14,8 +16,8 @@ function roundUp(metres: number): number {
   return [1, 2, 5, 10].find(step => step * decade >= metres)! * decade;
 }
 
-/** Squared paper in round metres, with a scale bar. Returns how to remove it. */
-export function showMetreGrid(map: L.Map, ground: HTMLElement): () => void {
+/** Squared paper in round metres, with a scale bar. */
+export function showMetreGrid(map: L.Map, ground: HTMLElement): Ground {
   let anchor = map.getCenter();
   const draw = (): void => {
     if (anchor.distanceTo(map.getCenter()) > REANCHOR_M) anchor = map.getCenter();
@@ -32,8 +34,10 @@ export function showMetreGrid(map: L.Map, ground: HTMLElement): () => void {
   const scaleBar = L.control.scale({imperial: false, maxWidth: 80}).addTo(map);
   map.on('move resize', draw);
   draw();
-  return () => {
-    map.off('move resize', draw);
-    scaleBar.remove();
+  return {
+    remove() {
+      map.off('move resize', draw);
+      scaleBar.remove();
+    },
   };
 }

@@ -6,11 +6,4 @@ export interface Scene {
   map: SiteMap;
 }
 
-export type MapSheet =
-  {kind: 'menu' | 'places' | 'calls' | 'crew'} | {kind: 'cluster' | 'actions'; userIds: string[]};
-
-/** Null closes the sheet. */
-export type OpenSheet = (sheet: MapSheet | null) => void;
-export type ShowOnMap = (circles: Circle[]) => void;
-
 export type MapFocus = {circles: Circle[]} | {userIds: string[]};

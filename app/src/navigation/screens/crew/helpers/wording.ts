@@ -2,7 +2,7 @@ import {t} from '@lingui/core/macro';
 
 import {hindranceOf, searchPeople} from '@jobsite/core/map';
 import type {Member} from '@jobsite/core/protocol';
-import {HINDRANCES} from 'src/components/map/describePin';
+import {describeHindrance} from 'src/components/map/describePin';
 import {tradeName} from 'src/constants';
 import {shortTime} from 'src/helpers/time';
 
@@ -22,7 +22,7 @@ export function describeState(member: Member): string | null {
   if (member.state === 'rejected') return time ? t`Rejected ${time}` : t`Rejected today`;
   if (member.state === 'left') return time ? t`Left ${time}` : t`Not on site`;
   const hindrance = hindranceOf(member);
-  return hindrance && HINDRANCES[hindrance];
+  return hindrance && describeHindrance(hindrance);
 }
 
 export function describeArrival({joinedAt}: Member): string {

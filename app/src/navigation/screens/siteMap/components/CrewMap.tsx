@@ -1,122 +1,128 @@
-import {type ReactElement, useState} from 'react';
+import {t} from '@lingui/core/macro';
+import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {type Person, type Viewport, type XY, markersWithin} from '@jobsite/core/map';
-import type {Circle} from '@jobsite/core/protocol';
+import {type Person, type XY, markersWithin} from '@jobsite/core/map';
 import {showToast} from 'src/components';
-import {MapCanvas} from 'src/components/map';
+import {MapButton, MapCanvas, buttonsRect} from 'src/components/map';
 import {SPACING} from 'src/constants';
-import {useAppDispatch, useAppSelector} from 'src/redux';
+import {useSheetHost} from 'src/contexts/SheetHost';
+import {usePlanOverlay} from 'src/plans';
+import {useAppDispatch} from 'src/redux';
 import {peopleAdded, peopleToggled} from 'src/redux/targetSlice';
-import {radio} from 'src/socket/radio';
 
-import {fencesOf} from '../helpers/sites';
+import {useScene} from '../contexts';
+import {useCamera} from '../hooks/useCamera';
+import {useHold} from '../hooks/useHold';
 import {useLandmarks} from '../hooks/useLandmarks';
 import {usePins} from '../hooks/usePins';
-import type {OpenSheet, Scene, ShowOnMap} from '../types';
 import Dock from './Dock';
+import EdgePins from './EdgePins';
 import Lasso from './Lasso';
-import MapButton from './MapButton';
+import SayAgainButton from './SayAgainButton';
 import TalkNotice from './TalkNotice';
+import ActionsSheet from './sheets/ActionsSheet';
+import CrewSheet from './sheets/CrewSheet';
+import PlacesSheet from './sheets/PlacesSheet';
 
-interface Props extends Scene {
-  frame: Circle[];
-  onShow: ShowOnMap;
-  onOpen: OpenSheet;
-}
+const idsOf = (people: Person[]): string[] => people.map(({userId}) => userId);
 
 /** The map as the contact list. */
-export default function CrewMap({site, map, frame, onShow, onOpen}: Props): ReactElement {
+export default function CrewMap(): ReactElement {
   const dispatch = useAppDispatch();
-  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const {site, map} = useScene();
+  const {present} = useSheetHost();
   const [drawing, setDrawing] = useState(false);
-  const {pins, peopleAt, unplaced} = usePins(viewport);
-  const {circles, landmarks} = useLandmarks({site, map});
-  const canSayAgain = useAppSelector(state => state.radio.recentCalls.length > 0);
-  const others = fencesOf({site, map}).filter(({id}) => id !== site.id);
+  const {held, hold} = useHold();
+  const {frame, viewport, onViewportChange, showCrewOf} = useCamera(held || drawing);
+  const {fences, landmarks} = useLandmarks({site, map}, viewport);
+  const plan = usePlanOverlay(map);
 
-  const open = (kind: 'cluster' | 'actions', people: Person[]): void =>
-    onOpen({kind, userIds: people.map(({userId}) => userId)});
+  const hasPlaces = fences.length + map.layout.spots.length > 1;
+  const [cornerWidth, setCornerWidth] = useState(0);
+  const mapWidth = viewport?.width ?? 0;
+  const covered = useMemo(() => {
+    const buttons = buttonsRect(hasPlaces ? 3 : 2, mapWidth);
+    return cornerWidth > 0 ? [buttons, {...buttons, x: 0, width: cornerWidth}] : [buttons];
+  }, [hasPlaces, mapWidth, cornerWidth]);
+  const setting = {covered, held, landmarks, sites: fences};
+  const {pins, edgePins, subjects, unplaced} = usePins(viewport, setting);
+
+  const peopleAt = (key: string): Person[] => subjects.get(key)?.people ?? [];
   const tap = (people: Person[]): void => {
-    if (people.length > 1) open('cluster', people);
+    if (people.length > 1) present(<CrewSheet userIds={idsOf(people)} />);
     else dispatch(peopleToggled(people));
   };
-  const hold = (people: Person[]): void => {
-    if (people.length === 1 && site.role === 'foreman') open('actions', people);
-    else dispatch(peopleToggled(people));
+  const longPress = (people: Person[]): void => {
+    if (people.length === 1 && site.role === 'foreman') {
+      present(<ActionsSheet userIds={idsOf(people)} />);
+    } else dispatch(peopleToggled(people));
   };
   const enclose = (loop: XY[]): void => {
     const people = viewport
       ? markersWithin(pins, loop, viewport).flatMap(pin => peopleAt(pin.key))
       : [];
-    if (people.length === 0) return showToast('Nobody is inside that loop');
+    if (people.length === 0) return showToast(t`Nobody is inside that loop`);
     dispatch(peopleAdded(people));
     setDrawing(false);
   };
 
+  const siteName = site.name;
   return (
     <>
-      <View style={styles.fill}>
+      <View style={styles.fill} onTouchStart={hold} onTouchMove={hold} onPointerMove={hold}>
         <MapCanvas
-          label={`Map of ${site.name}`}
+          label={t`Map of ${siteName}`}
           style={styles.fill}
-          circles={circles}
+          circles={fences}
           frame={frame}
+          plan={plan}
           pins={[...landmarks, ...pins]}
           onPinPress={key => tap(peopleAt(key))}
-          onPinLongPress={key => hold(peopleAt(key))}
-          onViewportChange={setViewport}
-        />
-        {drawing && <Lasso onDrawn={enclose} />}
-        {!drawing && (
-          <View pointerEvents="box-none" style={styles.top}>
-            {canSayAgain && (
+          onPinLongPress={key => longPress(peopleAt(key))}
+          onViewportChange={onViewportChange}
+          buttons={
+            <>
+              {hasPlaces && (
+                <MapButton
+                  icon="flag"
+                  label={t`Go to a place`}
+                  onPress={() => present(<PlacesSheet />)}
+                />
+              )}
               <MapButton
-                icon="rotate-ccw"
-                label="Say again"
-                titled
-                onPress={() => radio.sayAgain()}
-                onLongPress={() => onOpen({kind: 'calls'})}
+                icon="maximize"
+                label={t`Show the crew`}
+                onPress={() => showCrewOf(site.id)}
               />
-            )}
-            <View pointerEvents="none" style={styles.fill} />
-            {others.length > 0 && (
               <MapButton
-                icon="flag"
-                label={others.length === 1 ? `Go to ${others[0]!.name}` : 'Go to another site'}
-                onPress={() =>
-                  others.length === 1 ? onShow([...others]) : onOpen({kind: 'places'})
-                }
+                icon={drawing ? 'x' : 'edit-3'}
+                label={drawing ? t`Stop drawing` : t`Draw round people`}
+                active={drawing}
+                onPress={() => setDrawing(!drawing)}
               />
-            )}
-            <MapButton icon="maximize" label="Fit the site" onPress={() => onShow([site])} />
-          </View>
-        )}
-        <View pointerEvents="box-none" style={styles.bottom}>
-          <MapButton
-            icon={drawing ? 'x' : 'edit-3'}
-            label={drawing ? 'Stop drawing' : 'Draw round people'}
-            active={drawing}
-            onPress={() => setDrawing(!drawing)}
+            </>
+          }>
+          <EdgePins
+            pins={edgePins}
+            onPress={key => (subjects.get(key)?.site ? showCrewOf(key) : tap(peopleAt(key)))}
+            onLongPress={key => longPress(peopleAt(key))}
           />
-        </View>
+          {drawing && <Lasso onDrawn={enclose} />}
+          <View
+            style={[styles.corner, {maxWidth: covered[0]!.x}]}
+            onLayout={({nativeEvent}) => setCornerWidth(nativeEvent.layout.width)}>
+            <SayAgainButton />
+          </View>
+        </MapCanvas>
         <TalkNotice />
       </View>
-      <Dock people={unplaced} onPress={one => tap([one])} onLongPress={one => hold([one])} />
+      <Dock people={unplaced} onPress={one => tap([one])} onLongPress={one => longPress([one])} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-
-  top: {
-    position: 'absolute',
-    top: SPACING.xs,
-    left: SPACING.xs,
-    right: SPACING.xs,
-    flexDirection: 'row',
-  },
-  // Clear of the link to Google's terms.
-  bottom: {position: 'absolute', bottom: SPACING.md, right: SPACING.xs},
+  corner: {position: 'absolute', top: 2, left: SPACING.xs, flexDirection: 'row'},
 });

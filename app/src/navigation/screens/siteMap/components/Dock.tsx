@@ -1,3 +1,5 @@
+import {i18n} from '@lingui/core';
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 
@@ -22,8 +24,8 @@ export default function Dock({people, onPress, onLongPress}: Props): ReactElemen
     <View testID="dock" style={styles.dock}>
       <View style={styles.column}>
         <View style={styles.title}>
-          <AppText variant="caption">No position</AppText>
-          <AppText variant="label">{people.length.toLocaleString()}</AppText>
+          <AppText variant="caption">{t`No position`}</AppText>
+          <AppText variant="label">{i18n.number(people.length)}</AppText>
         </View>
         <FlatList
           horizontal

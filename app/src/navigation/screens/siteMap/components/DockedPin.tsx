@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {PersonLook} from '@jobsite/core/map';
 import {Touchable} from 'src/components';
-import {PinArt, describePin} from 'src/components/map';
+import {LivePinArt, describePin} from 'src/components/map';
 
 interface Props {
   look: PersonLook;
@@ -23,7 +23,7 @@ export default function DockedPin({look, ...touch}: Props): ReactElement {
       style={styles.pin}
       {...touch}>
       <View style={styles.art}>
-        <PinArt look={look} />
+        <LivePinArt look={look} />
       </View>
     </Touchable>
   );

@@ -1,10 +1,11 @@
+import {t} from '@lingui/core/macro';
 import {type ReactElement, useRef, useState} from 'react';
 import {type GestureResponderEvent, StyleSheet, View} from 'react-native';
 import Svg, {Polygon} from 'react-native-svg';
 
 import type {XY} from '@jobsite/core/map';
-import {AppText} from 'src/components';
-import {COLORS, RADII, SPACING} from 'src/constants';
+import {GLASS, MapHint} from 'src/components/map';
+import {COLORS} from 'src/constants';
 
 /** A sheet of glass over the map, for drawing round people with one finger. */
 export default function Lasso({onDrawn}: {onDrawn: (loop: XY[]) => void}): ReactElement {
@@ -21,7 +22,7 @@ export default function Lasso({onDrawn}: {onDrawn: (loop: XY[]) => void}): React
   return (
     <View
       testID="lasso"
-      style={styles.glass}
+      style={GLASS}
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={event => {
@@ -35,7 +36,7 @@ export default function Lasso({onDrawn}: {onDrawn: (loop: XY[]) => void}): React
         setLoop([]);
         onDrawn(stroke.current.points);
       }}>
-      <View pointerEvents="none" style={styles.ink}>
+      <View pointerEvents="none" style={StyleSheet.absoluteFill}>
         <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
           {loop.length > 1 && (
             <Polygon
@@ -47,24 +48,8 @@ export default function Lasso({onDrawn}: {onDrawn: (loop: XY[]) => void}): React
             />
           )}
         </Svg>
-        <View style={styles.hint}>
-          <AppText variant="label" color={COLORS.white}>
-            Draw round the people to talk to
-          </AppText>
-        </View>
+        <MapHint text={t`Draw round the people to talk to`} />
       </View>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  glass: {...StyleSheet.absoluteFill, userSelect: 'none', touchAction: 'none'} as object,
-  ink: {flex: 1, alignItems: 'center'},
-  hint: {
-    marginTop: SPACING.sm,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.sm,
-    borderRadius: RADII.round,
-    backgroundColor: COLORS.black,
-  },
-});

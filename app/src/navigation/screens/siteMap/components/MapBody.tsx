@@ -3,8 +3,6 @@ import {StyleSheet, View} from 'react-native';
 
 import {COLORS} from 'src/constants';
 
-import {useScene} from '../contexts';
-import {useMapScreen} from '../hooks/useMapScreen';
 import {usePanelWidth} from '../hooks/usePanelWidth';
 import CrewMap from './CrewMap';
 import StatusStrip from './StatusStrip';
@@ -15,15 +13,13 @@ import CrewColumn from './panels/CrewColumn';
 
 /** The map and the talk button, with the lists beside them where there is room. */
 export default function MapBody({error}: {error: string | null}): ReactElement {
-  const scene = useScene();
-  const controls = useMapScreen();
   const panelWidth = usePanelWidth();
   return (
     <View style={[styles.columns, panelWidth !== null && styles.ruled]}>
       {panelWidth !== null && <CrewColumn width={panelWidth} />}
       <View style={styles.radio}>
         <StatusStrip error={error} />
-        <CrewMap {...scene} {...controls} />
+        <CrewMap />
         <TargetRow withSearch={panelWidth === null} />
         <TalkBar />
       </View>

@@ -1,10 +1,11 @@
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {useMemo} from 'react';
 
-import {type Highlights, type Person, shortNames} from '@jobsite/core/map';
+import {type Highlights, type Person, shortNames, targetOf} from '@jobsite/core/map';
+import {belongsTo} from '@jobsite/core/rules';
 import {type RootState, useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';
-import {selectAim, selectSelection, selectTarget} from 'src/redux/targetSlice';
+import {selectAim, selectSelection} from 'src/redux/targetSlice';
 
 const selectCrew = createSelector(
   selectPeople,
@@ -12,20 +13,34 @@ const selectCrew = createSelector(
   (people, ownId) => [...people.values()].filter(person => person.userId !== ownId),
 );
 
+/** Rosters change every second on a large site, and names seldom. */
+const selectNamed = createSelector(selectPeople, people => [...people.values()], {
+  memoize: lruMemoize,
+  memoizeOptions: {
+    resultEqualityCheck: (a: Person[], b: Person[]) =>
+      a.length === b.length &&
+      a.every(
+        (each, at) => each.userId === b[at]!.userId && each.displayName === b[at]!.displayName,
+      ),
+  },
+});
+
 /** By user id, for everyone on the map, so that a person has one short name on every screen. */
-export const selectShortNames = createSelector(selectPeople, people => shortNames(people.values()));
+export const selectShortNames = createSelector(selectNamed, shortNames);
+
+const NOBODY = new Set<string>();
 
 const selectIncludedIds = createSelector(
   selectAim,
-  selectTarget,
   selectCrew,
   (state: RootState) => state.map.current?.groups,
-  (aim, target, crew, groups) => {
-    if (Object.keys(aim.selection).length > 0) return new Set<string>();
+  (aim, crew, groups) => {
+    if (!aim.chosen || Object.keys(aim.selection).length > 0) return NOBODY;
+    const target = targetOf(aim);
     const group = groups?.find(({id}) => id === target.groupId);
-    const named = new Set(group?.memberIds);
+    const isInGroup = group && belongsTo(group);
     const hearing = crew
-      .filter(each => named.has(each.userId) || each.siteId === target.targetSiteId)
+      .filter(each => isInGroup?.(each) || each.siteId === target.targetSiteId)
       .filter(each => each.onChannel && !each.mutedByForeman);
     return new Set(hearing.map(each => each.userId));
   },
@@ -35,7 +50,13 @@ const selectHighlights = createSelector(
   selectSelection,
   selectIncludedIds,
   (state: RootState) => state.radio.talker?.speaker.id ?? null,
-  (selection, includedIds, talkerId): Highlights => ({selection, includedIds, talkerId}),
+  selectShortNames,
+  (selection, includedIds, talkerId, names): Highlights => ({
+    selection,
+    includedIds,
+    talkerId,
+    shortNames: names,
+  }),
 );
 
 /** Everyone on the map but the user. */

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 
-import type {Pin} from '@jobsite/core/map';
+import {type NamedFence, type Pin, type Viewport, spotPins} from '@jobsite/core/map';
 import {offsetM} from '@jobsite/core/rules';
 import type {Fence} from 'src/components/map';
 import {useAppSelector} from 'src/redux';
@@ -11,8 +11,13 @@ import type {Scene} from '../types';
 
 const OWN = {kind: 'own'} as const;
 
-/** The fences, the other sites' names, and the user's own dot. */
-export function useLandmarks({site, map}: Scene): {circles: Fence[]; landmarks: Pin[]} {
+interface Landmarks {
+  fences: (Fence & NamedFence)[];
+  landmarks: Pin[];
+}
+
+/** The fences, the Off Sites' names, the named spots, and the user's own dot. */
+export function useLandmarks({site, map}: Scene, viewport: Viewport | null): Landmarks {
   const fix = useAppSelector(selectOwnFix);
   // Sites change with every token spent, and their fences hardly ever.
   const outlines = JSON.stringify(
@@ -20,22 +25,25 @@ export function useLandmarks({site, map}: Scene): {circles: Fence[]; landmarks: 
       return {id, name, lat, lng, radiusM, dashed: type === 'off'};
     }),
   );
-  const circles = useMemo(() => JSON.parse(outlines) as (Fence & {name: string})[], [outlines]);
+  const fences = useMemo(() => JSON.parse(outlines) as Landmarks['fences'], [outlines]);
 
+  const {spots} = map.layout;
   const names = useMemo(
-    () =>
-      circles
+    () => [
+      ...fences
         .filter(({dashed}) => dashed)
-        .map((circle): Pin => ({
-          key: `place-${circle.id}`,
-          ...offsetM(circle, circle.radiusM),
-          look: {kind: 'place', name: circle.name},
+        .map((fence): Pin => ({
+          key: `fence-${fence.id}`,
+          ...offsetM(fence, fence.radiusM),
+          look: {kind: 'fence', name: fence.name},
         })),
-    [circles],
+      ...(viewport ? spotPins(spots, viewport) : []),
+    ],
+    [fences, spots, viewport],
   );
   const landmarks = useMemo(
     () => (fix ? [...names, {key: 'own', lat: fix.lat, lng: fix.lng, look: OWN}] : names),
     [names, fix],
   );
-  return {circles, landmarks};
+  return {fences, landmarks};
 }

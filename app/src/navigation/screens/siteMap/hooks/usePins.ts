@@ -1,25 +1,35 @@
 import {useEffect, useMemo, useState, useSyncExternalStore} from 'react';
 
-import {type Person, type Pin, PinBoard, type Viewport} from '@jobsite/core/map';
+import {
+  type Person,
+  PinBoard,
+  type PinLayout,
+  type PinScene,
+  type Viewport,
+} from '@jobsite/core/map';
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {mapFeed} from 'src/hooks/map/mapFeed';
+import {useAppSelector} from 'src/redux';
+import {selectLastCallerId} from 'src/redux/radioSlice';
 import {radio} from 'src/socket/radio';
 
+import {useMapFocus} from '../contexts';
 import {useCrew, useHighlights} from './useCrew';
 
 const AGE_CHECK_MS = 10 * SECOND_MS;
+const NO_PINS: PinLayout = {pins: [], edgePins: [], subjects: new Map()};
 
-interface Pins {
-  pins: Pin[];
-  peopleAt: (key: string) => Person[];
-  /** Those with no position to show, the waiting first. */
-  unplaced: Person[];
-}
+type Setting = Pick<PinScene, 'covered' | 'held' | 'landmarks' | 'sites'>;
 
-/** The crew as pins. A tap only redraws: people are clustered again when they or the view move. */
-export function usePins(viewport: Viewport | null): Pins {
-  const crew = useCrew();
+/** The crew as pins, and those with no position to show, the waiting first. */
+export function usePins(
+  viewport: Viewport | null,
+  {covered, held, landmarks, sites}: Setting,
+): PinLayout & {unplaced: Person[]} {
+  const people = useCrew();
   const highlights = useHighlights();
+  const lastCallerId = useAppSelector(selectLastCallerId);
+  const focus = useMapFocus();
   const {positions, subscribe, getVersion} = mapFeed;
   const version = useSyncExternalStore(subscribe, getVersion);
   const [board] = useState(() => new PinBoard());
@@ -31,13 +41,31 @@ export function usePins(viewport: Viewport | null): Pins {
     return () => clearInterval(timer);
   }, []);
 
-  const arranged = useMemo(() => {
-    if (viewport) board.arrange(crew, positions, viewport);
-    const unplaced = crew.filter(person => !positions.get(person.slot));
+  // Positions change in place, so their version is what says that they did.
+  const crew = useMemo(() => {
+    const unplaced = people.filter(person => !positions.get(person.slot));
     unplaced.sort((a, b) => Number(b.state === 'pending') - Number(a.state === 'pending'));
-    return {version, board, unplaced};
-  }, [board, crew, positions, version, viewport]);
+    return {people, positions, version, unplaced};
+  }, [people, positions, version]);
 
-  const pins = useMemo(() => arranged.board.draw(highlights, now), [arranged, highlights, now]);
-  return {pins, peopleAt: key => board.peopleAt(key), unplaced: arranged.unplaced};
+  const layout = useMemo(() => {
+    if (!viewport) return NO_PINS;
+    const sought = focus && 'userIds' in focus && focus.userIds.length === 1 ? focus.userIds : [];
+    const wantedIds = lastCallerId ? [lastCallerId, ...sought] : sought;
+    const setting = {viewport, covered, held, landmarks, sites};
+    return board.layOut({...crew, ...setting, highlights, wantedIds, now});
+  }, [
+    board,
+    crew,
+    viewport,
+    covered,
+    held,
+    landmarks,
+    sites,
+    highlights,
+    lastCallerId,
+    focus,
+    now,
+  ]);
+  return {...layout, unplaced: crew.unplaced};
 }

@@ -2,11 +2,17 @@ import {NavigationContainer, createNavigationContainerRef} from '@react-navigati
 import {createStackNavigator} from '@react-navigation/stack';
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState, type AppStateStatus} from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, {Image as SvgImage} from 'react-native-svg';
 import {Provider} from 'react-redux';
 
 import {aMember} from '@jobsite/core/map/testing';
-import type {Member, SiteMap} from '@jobsite/core/protocol';
+import {
+  EMPTY_LAYOUT,
+  type Member,
+  type SiteMap,
+  encodePositionFrame,
+  encodeRosterFrame,
+} from '@jobsite/core/protocol';
 import {type FakeAudio, type ScriptStep, ScriptedSockets} from '@jobsite/core/radio/testing';
 import {offsetM} from '@jobsite/core/rules';
 import {answerHttp} from 'src/apis/testing/fakeHttp';
@@ -47,8 +53,8 @@ const layout = (width: number, height: number) => ({nativeEvent: {layout: {width
 /** Lets every pin be drawn, as the phone's layout pass would. */
 export async function develop() {
   await act(async () => {
-    for (const sitting of screen.queryAllByTestId('pin-sitting', {includeHiddenElements: true})) {
-      sitting.props.onLayout();
+    for (const snapshot of screen.queryAllByTestId('pin-snapshot', {includeHiddenElements: true})) {
+      snapshot.props.onLayout();
     }
     await new Promise(requestAnimationFrame);
   });
@@ -64,11 +70,41 @@ export const setAppState = (state: AppStateStatus) =>
     for (const listener of [...appStateListeners]) listener(state);
   });
 
+/** What the server sends for a change to these members. */
+export function rosterOf(members: Member[]): ScriptStep[] {
+  if (members.length === 0) return [];
+  const entries = members.map(({position, ...rest}) => ({...rest, hasPosition: !!position}));
+  const moves = members.flatMap(({slot, position}) =>
+    position ? {...position, slot, at: Date.parse(position.at)} : [],
+  );
+  return [
+    encodeRosterFrame(entries),
+    ...(moves.length > 0 ? [encodePositionFrame(moves, Date.now())] : []),
+  ];
+}
+
+/** What the server sends a phone that starts to watch. */
+export const wholeMapOf = (members: Member[], fields: Partial<SiteMap> = {}): ScriptStep[] => [
+  {type: 'watching', siteId: SITE.id},
+  ...rosterOf(members),
+  {type: 'map', map: {mapId: SITE.id, sites: [SITE], groups: [], layout: EMPTY_LAYOUT, ...fields}},
+];
+
 /** Opens the screen for a foreman on the channel, with a scripted socket in place of the server. */
-export async function openMap(members: Member[]) {
+export async function openMap(
+  members: Member[],
+  fields: Partial<SiteMap> = {},
+  answer: Parameters<typeof answerHttp>[0] = () => [200, {}],
+) {
   const draw = Svg.prototype.render;
   jest.spyOn(Svg.prototype, 'render').mockImplementation(function (this: Svg) {
-    this.toDataURL = done => done(`picture-${pictures++}`);
+    // As on Android for a cached photo, it is drawn without a word to `onLoad`.
+    this.toDataURL = done => {
+      const art = screen.UNSAFE_queryAllByType(Svg).find(({instance}) => instance === this);
+      done(
+        `picture-${pictures++}:${art?.findAllByType(SvgImage)[0]?.props.href.uri ?? 'initials'}`,
+      );
+    };
     return draw.call(this);
   });
   AppState.currentState = 'active';
@@ -79,13 +115,7 @@ export async function openMap(members: Member[]) {
 
   const sockets = new ScriptedSockets();
   jest.mocked(openSocket).mockImplementation(sockets.openSocket);
-  const server = {
-    map: {mapId: SITE.id, sites: [SITE], members, groups: []} as SiteMap | Promise<SiteMap>,
-  };
-  const requests = answerHttp(async ({call}) => [
-    200,
-    call.endsWith('/map') ? await server.map : {},
-  ]);
+  const requests = answerHttp(answer);
   const replay = (...steps: ScriptStep[]) => act(async () => sockets.latest.replay(...steps));
 
   stopRadio = await startRadio();
@@ -107,12 +137,12 @@ export async function openMap(members: Member[]) {
   await act(async () => sockets.latest.greet(ME));
   await replay(
     {type: 'standing', standing: aStanding({activeSiteId: SITE.id, sites: []})},
-    {type: 'watching', siteId: SITE.id},
+    ...wholeMapOf(members, fields),
   );
   fireEvent(await screen.findByTestId('map', {}, {timeout: 30_000}), 'layout', layout(432, 432));
   fireEvent(screen.getByTestId('google-map'), 'mapReady');
   await develop();
-  return {sockets, server, requests, replay};
+  return {sockets, requests, replay};
 }
 
 export function closeMap() {
