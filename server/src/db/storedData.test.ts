@@ -4,7 +4,13 @@ import {expect, test} from 'vitest';
 import {scratchFolder} from '../cli/testing/commands';
 import {testServer} from '../testing/testServer';
 import {openStorage, sqliteFile} from './storage';
-import {FIXTURE_TIME, expectFixtureData, fixtureStore} from './testing/storedData';
+import {
+  FIXTURE_TIME,
+  FORMAT_2_TIME,
+  expectFixtureData,
+  expectFormat2Data,
+  fixtureStore,
+} from './testing/storedData';
 
 async function migratedSchema(dataDir: string) {
   await (await openStorage({dataDir, databaseUrl: null})).close();
@@ -19,6 +25,14 @@ test("the first release's store opens with all of its data", async () => {
   await expectFixtureData(url, () => clock.now());
 });
 
-test('a released migration has not been edited', async () => {
-  expect(await migratedSchema(fixtureStore())).toEqual(await migratedSchema(scratchFolder()));
+test('a store of format 2 opens whole, with its decisions covering the job', async () => {
+  const {url, clock} = await testServer(
+    {dataDir: fixtureStore(2), databaseUrl: null},
+    FORMAT_2_TIME,
+  );
+  await expectFormat2Data(url, () => clock.now());
+});
+
+test.each([1, 2])('the migrations up to format %d have not been edited', async format => {
+  expect(await migratedSchema(fixtureStore(format))).toEqual(await migratedSchema(scratchFolder()));
 });

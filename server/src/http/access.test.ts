@@ -3,24 +3,38 @@ import {expect, test} from 'vitest';
 
 import {addressOf, clientEvent, routes} from '@jobsite/core/protocol';
 
-import {EVERYONE, speech} from '../testing/phone';
+import {EVERYONE, only, speech} from '../testing/phone';
 import {testServer} from '../testing/testServer';
 
-const STANDINGS = ['stranger', 'pending', 'rejected', 'departed', 'worker', 'rival', 'owner'];
+const STANDINGS = [
+  'stranger',
+  'pending',
+  'rejected',
+  'departed',
+  'worker',
+  'rival',
+  'deputy',
+  'owner',
+];
 const OK = 'ok';
 
 // Each row gives the outcome for each standing, in the order above.
-const ANYONE = [OK, OK, OK, OK, OK, OK, OK];
-const HAS_A_PART = [404, OK, OK, OK, OK, 404, OK];
-const WORKERS = [404, OK, OK, OK, OK, 404, 409];
-const OWNER = [404, 403, 403, 403, 403, 404, OK];
-const GROUP_OWNER = [404, 404, 404, 404, 403, 404, OK];
+const ANYONE = [OK, OK, OK, OK, OK, OK, OK, OK];
+const HAS_A_PART = [404, OK, OK, OK, OK, 404, OK, OK];
+const WORKERS = [404, OK, OK, OK, OK, 404, OK, 409];
+const INSIDERS = [404, 404, 404, 404, OK, 404, OK, OK];
+const FOREMEN = [404, 403, 403, 403, 403, 404, OK, OK];
+const OWNER = [404, 403, 403, 403, 403, 404, 403, OK];
+const GROUP_OWNER = [404, 404, 404, 404, 403, 404, 403, OK];
+const CALL_FOREMEN = [404, 404, 404, 404, 403, 404, OK, OK];
+const isInsider = standing => INSIDERS[STANDINGS.indexOf(standing)] === OK;
 const refused = status => STANDINGS.map(() => status);
 
 /** A 1 x 1 PNG. */
 const PIXEL =
   'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
 const groupBody = {name: 'Group', colour: '#000000', memberIds: []};
+const placement = {lat: 38, lng: -99, widthM: 100, bearing: 0};
 const onSite =
   body =>
   ({site}) => ({id: site.id, body});
@@ -58,15 +72,30 @@ const TABLE = {
   updateSite: [OWNER, onSite({approvalRequired: false})],
   getMap: [HAS_A_PART, onSite()],
   listMembers: [HAS_A_PART, onSite()],
-  approveMembers: [OWNER, onColleague],
-  rejectMembers: [OWNER, onColleague],
-  muteMembers: [OWNER, onColleague],
-  unmuteMembers: [OWNER, onColleague],
+  approveMembers: [FOREMEN, onColleague],
+  rejectMembers: [FOREMEN, onColleague],
+  muteMembers: [FOREMEN, onColleague],
+  unmuteMembers: [FOREMEN, onColleague],
+  promoteMembers: [OWNER, onColleague],
+  demoteMembers: [OWNER, onColleague],
   listGroups: [HAS_A_PART, onSite()],
-  createGroup: [OWNER, onSite(groupBody)],
+  createGroup: [FOREMEN, onSite(groupBody)],
+  copyGroups: [FOREMEN, ({site}) => ({id: site.id, body: {fromSiteId: site.id}})],
+  patchGroup: [GROUP_OWNER, ({group}) => ({id: group.id, body: {name: 'Renamed'}})],
   updateGroup: [GROUP_OWNER, ({group}) => ({id: group.id, body: groupBody})],
   deleteGroup: [GROUP_OWNER, ({group}) => ({id: group.id})],
   listTransmissions: [HAS_A_PART, onSite()],
+  getTransmission: [CALL_FOREMEN, ({transmissionId: id}) => ({id})],
+  endTransmission: [CALL_FOREMEN, ({transmissionId: id}) => ({id})],
+  listMissedCalls: [ANYONE],
+  previewPlan: [FOREMEN, onSite({base64: PIXEL})],
+  setPlan: [FOREMEN, onSite({base64: PIXEL, placement})],
+  movePlan: [FOREMEN, ({site, planId}) => ({id: site.id, body: {planId, placement}})],
+  getPlan: [INSIDERS, ({site, planId}) => ({id: site.id, query: `?planId=${planId}`})],
+  removePlan: [FOREMEN, onSite()],
+  setSpot: [FOREMEN, onSite({id: randomUUID(), name: 'Gate 2', lat: 38, lng: -99})],
+  removeSpot: [FOREMEN, ({site}) => ({id: site.id, query: `?spotId=${randomUUID()}`})],
+  listHistory: [ANYONE],
   getWallet: [ANYONE],
   listLedger: [ANYONE],
   verifyReceipt: [ANYONE, () => ({body: {store: 'local', receipt: `tokens_10:${randomUUID()}`}})],
@@ -85,35 +114,29 @@ const SOCKET_TABLE = {
     () => ({lat: 1, lng: 1, accuracyM: 9000, at: '2020-01-01T00:00:00Z'}),
   ],
   key_down: [STANDINGS.map(() => undefined), () => ({pressId: 1})],
-  watch: [
-    ['error', 'watching', 'watching', 'watching', 'watching', 'error', 'watching'],
-    ({site}) => ({siteId: site.id}),
-  ],
+  heard: [STANDINGS.map(() => undefined), ({transmissionId}) => ({transmissionId})],
+  replay: [refused('replay_refused'), ({privateId}) => ({transmissionId: privateId})],
+  watch: [HAS_A_PART.map(may => (may === OK ? 'map' : 'error')), ({site}) => ({siteId: site.id})],
   key_up: [
-    [
-      'floor_denied',
-      'floor_denied',
-      'floor_denied',
-      'floor_denied',
-      'floor_busy',
-      'floor_denied',
-      'floor_busy',
-    ],
+    INSIDERS.map(may => (may === OK ? 'floor_busy' : 'floor_denied')),
     ({site}) => ({siteId: site.id, pressId: 1, ...EVERYONE}),
   ],
 };
 
 /** A site with one person of each standing, and a colleague whom outsiders must never learn of. */
 async function arrange(jobsite) {
-  const {foreman: owner, site, workers} = await jobsite.open({crew: 5, approvalRequired: true});
-  const [pending, rejected, departed, worker, colleague] = workers;
-  await owner.decide(site, 'approve', rejected, departed, worker, colleague);
+  const {foreman: owner, site, workers} = await jobsite.open({crew: 7, approvalRequired: true});
+  const [pending, rejected, departed, worker, deputy, speaker, colleague] = workers;
+  await owner.decide(site, 'approve', ...workers.slice(1));
+  await owner.decide(site, 'promote', deputy);
   await colleague.api('registerDevice', {
     body: {id: randomUUID(), platform: 'ios', pttToken: 'secret-ptt'},
   });
   const body = {...groupBody, memberIds: workers.map(({id}) => id)};
   const group = await owner.api('createGroup', {id: site.id, body});
-  await colleague.phone.say(site);
+  await speaker.phone.say(site, only(colleague));
+  const privateId = speaker.phone.lastCallId;
+  await speaker.phone.say(site);
   await owner.decide(site, 'reject', rejected);
   await departed.leave(site);
   const {foreman: rival} = await jobsite.open({metresNorth: 5000});
@@ -124,15 +147,16 @@ async function arrange(jobsite) {
     departed,
     worker,
     rival,
+    deputy,
     owner,
   };
-  return {site, group, colleague, people};
+  return {site, group, colleague, people, privateId, transmissionId: speaker.phone.lastCallId};
 }
 
 function expectNoLeak(text, standing, {colleague}) {
   expect(text).not.toContain(colleague.contact);
   expect(text).not.toContain('secret-ptt');
-  if (standing !== 'worker' && standing !== 'owner') expect(text).not.toContain(colleague.id);
+  if (!isInsider(standing)) expect(text).not.toContain(colleague.id);
 }
 
 test('the tables name every route and every socket event', () => {
@@ -145,6 +169,9 @@ test.each(Object.keys(TABLE))('%s answers each standing as the table says', asyn
   const {url, jobsite} = await testServer();
   const scene = await arrange(jobsite);
   const [expected, makeRequest = () => ({})] = TABLE[name];
+  if (name === 'movePlan' || name === 'getPlan') {
+    scene.planId = (await scene.people.owner.api('setPlan', TABLE.setPlan[1](scene))).plan.id;
+  }
   const call = token => {
     const {id, body, query = ''} = makeRequest(scene);
     const {method, path} = addressOf(name, id);
@@ -196,8 +223,8 @@ test.each(Object.keys(SOCKET_TABLE))(
     for (const standing of STANDINGS) {
       const {phone} = people[standing];
       await phone.drain();
-      expect(phone.heard).toEqual(standing === 'worker' || standing === 'owner' ? packets : []);
-      expectNoLeak(JSON.stringify(phone.events), standing, scene);
+      expect(phone.heard).toEqual(isInsider(standing) ? packets : []);
+      expectNoLeak(JSON.stringify([phone.events, phone.roster]), standing, scene);
     }
   },
 );

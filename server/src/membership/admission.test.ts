@@ -137,8 +137,9 @@ describe('tokens', () => {
     expect(await Promise.all([workers[0], foreman, newcomer].map(statusOf))).toEqual([
       'paused',
       'paused',
-      'outside',
+      'paused',
     ]);
+    expect(await foreman.member(site, newcomer)).toBeUndefined();
     await setStatus('live');
     expect(await statusOf(workers[0])).toBe('on_channel');
 

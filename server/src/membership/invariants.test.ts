@@ -4,7 +4,6 @@ import {expect, test} from 'vitest';
 import {HOUR_MS, MINUTE_MS} from '@jobsite/core/protocol';
 import {siteDay} from '@jobsite/core/rules';
 
-import {LIVE_TABLES} from '../live/state';
 import {HttpError} from '../nodeClient';
 import {testServer} from '../testing/testServer';
 
@@ -70,6 +69,20 @@ const round = fc.oneof(
   {weight: 1, arbitrary: fc.constant('restart')},
 );
 
+const TABLES = ['ledger', 'dayPasses', 'sites', 'users', 'memberships', 'crewPlaces', 'presences'];
+
+/** The tables as of one moment. */
+function snapshot({reader, engine}) {
+  const reading = reader.transaction();
+  return (engine === 'postgres' ? reading.setIsolationLevel('repeatable read') : reading).execute(
+    async tx => {
+      const tables = {};
+      for (const name of TABLES) tables[name] = await tx.selectFrom(name).selectAll().execute();
+      return tables;
+    },
+  );
+}
+
 test.each([1, 2, 3, 4])(
   'random days never mischarge or misadmit (seed %d)',
   async seed => {
@@ -106,42 +119,41 @@ test.each([1, 2, 3, 4])(
           steps.map(async step => perform(step)).map(done => done.catch(allowRefusal)),
         );
 
-      // Inside a change, nothing else can write between the reads.
-      await server.services.live.change(async () => {
-        const all = table => server.services.storage.reader.selectFrom(table).selectAll().execute();
-        const [ledger, passes] = [await all('ledger'), await all('dayPasses')];
-        const sum = test => ledger.filter(test).reduce((total, row) => total + row.delta, 0);
-        const committed = server.services.live.state;
-        for (const {id, tokenBalance} of committed.sites.all()) {
-          expect(tokenBalance).toBeGreaterThanOrEqual(0);
-          expect(tokenBalance).toBe(sum(row => row.siteId === id));
-        }
-        for (const {id, pool} of committed.users.all()) {
-          expect(pool).toBe(sum(row => row.ownerId === id && row.siteId === null));
-        }
-        expect(new Set(passes.map(pass => pass.userId + pass.siteId + pass.day)).size).toBe(
-          passes.length,
-        );
-        expect(ledger.filter(row => row.kind === 'dayPass')).toHaveLength(passes.length);
-        passCount = passes.length;
+      const {ledger, dayPasses: passes, ...stored} = await snapshot(server.services.storage);
+      const sum = test => ledger.filter(test).reduce((total, row) => total + row.delta, 0);
+      for (const {id, tokenBalance} of stored.sites) {
+        expect(tokenBalance).toBeGreaterThanOrEqual(0);
+        expect(tokenBalance).toBe(sum(row => row.siteId === id));
+      }
+      for (const {id, pool} of stored.users) {
+        expect(pool).toBe(sum(row => row.ownerId === id && row.siteId === null));
+      }
+      expect(new Set(passes.map(pass => pass.userId + pass.siteId + pass.day)).size).toBe(
+        passes.length,
+      );
+      expect(ledger.filter(row => row.kind === 'dayPass')).toHaveLength(passes.length);
+      passCount = passes.length;
 
-        const onChannel = [...committed.memberships.all()].filter(row => row.onChannel);
-        expect(new Set(onChannel.map(row => row.userId)).size).toBe(onChannel.length);
-        for (const {userId, siteId, state: standing, hidden, lastWorkedAt} of onChannel) {
-          const place = committed.sites.get(siteId);
-          expect([standing, hidden, place.status]).toEqual(['approved', false, 'live']);
-          expect(committed.presences.get(userId)).toMatchObject({
-            activeSiteId: siteId,
-            shiftStartedAt: expect.any(Number),
-          });
-          expect(passes).toContainEqual(
-            expect.objectContaining({userId, siteId, day: siteDay(place, lastWorkedAt)}),
-          );
-        }
-        for (const table of LIVE_TABLES) {
-          expect(new Set(await all(table))).toEqual(new Set(committed.table(table).all()));
-        }
-      });
+      const onChannel = stored.memberships.filter(row => row.onChannel);
+      expect(new Set(onChannel.map(row => row.userId)).size).toBe(onChannel.length);
+      for (const {userId, siteId, jobId, state, lastWorkedAt} of onChannel) {
+        const place = stored.sites.find(({id}) => id === siteId);
+        const {hidden} = stored.crewPlaces.find(
+          row => row.userId === userId && row.jobId === jobId,
+        );
+        expect([state, hidden, place.status]).toEqual(['approved', false, 'live']);
+        expect(stored.presences.find(({id}) => id === userId)).toMatchObject({
+          activeSiteId: siteId,
+          shiftStartedAt: expect.any(Number),
+        });
+        expect(passes).toContainEqual(
+          expect.objectContaining({userId, siteId, day: siteDay(place, lastWorkedAt)}),
+        );
+      }
+      // Each room holds what is stored: reading it again would change nothing.
+      for (const room of server.services.rooms.all()) {
+        await expect.poll(async () => (await room.read()).events()).toEqual([]);
+      }
     }
     expect(passCount).toBeGreaterThan(2);
   },

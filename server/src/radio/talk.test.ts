@@ -146,8 +146,10 @@ describe('the floor', () => {
       type: 'floor_busy',
       speakerName: first.name,
     });
+    const packets = speech(2);
+    first.phone.audio(pressId, packets);
     await first.phone.release(pressId);
-    expect(await foreman.heard()).toEqual([]);
+    expect(await foreman.heard()).toEqual(packets);
     expect(await foreman.log(site)).toHaveLength(1);
   });
 
@@ -205,7 +207,7 @@ describe('the floor', () => {
     expect((await rejected.phone.ended(pressId)).reason).toBe('removed');
     await dropped.phone.takeFloor(site);
     dropped.phone.socket.terminate();
-    await until(async () => (await foreman.log(site)).length === 2);
+    await foreman.phone.event('talker', event => event.endReason === 'disconnected');
     await foreman.phone.takeFloor(site);
     expect(await foreman.heard()).toEqual([]);
   });

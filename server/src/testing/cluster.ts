@@ -19,6 +19,10 @@ export async function startBroker() {
     url,
     stop: () => running.stop(),
     flush: () => client.flushall(),
+    async subscriberCounts(pattern: string) {
+      const channels = (await client.pubsub('CHANNELS', pattern)) as string[];
+      return (await client.pubsub('NUMSUB', ...channels)).filter(Number.isInteger);
+    },
     async start() {
       running = launch([program, '--bind', '127.0.0.1', '--port', `${port}`, '--save', '']);
       await client.ping();
@@ -33,13 +37,20 @@ export async function startBroker() {
 }
 
 /** Two node processes on a new PostgreSQL database. */
-export async function startCluster(args = ['local', '--no-crew'], settings = {}) {
+export async function startCluster(
+  args = ['local', '--no-crew'],
+  settings = {},
+  routeTo = async (databaseUrl: string, _node: number) => databaseUrl,
+) {
   const {databaseUrl} = await scratchStore();
   const broker = await startBroker();
-  const env = {DATABASE_URL: databaseUrl!, VALKEY_URL: broker.url, ...settings};
+  const env = {VALKEY_URL: broker.url, ...settings};
   const nodes = await Promise.all(
-    [1, 2].map(async () => {
-      const node = await launchServer(args, env);
+    [0, 1].map(async index => {
+      const node = await launchServer(args, {
+        ...env,
+        DATABASE_URL: await routeTo(databaseUrl!, index),
+      });
       onTestFinished(async () => void (await node.stop()));
       return node;
     }),

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import type {Api, PackId, Site, SiteInput} from '@jobsite/core/protocol';
+import type {Api, PackId, Site, SiteInput, SitePatch} from '@jobsite/core/protocol';
 import {type Decision, type Point, offsetM} from '@jobsite/core/rules';
 
 import {nodeApi, signInLocally} from '../nodeClient';
@@ -78,6 +78,10 @@ export class Person {
     return this.api('moveTokens', {body: {id: randomUUID(), siteId, amount, to}});
   }
 
+  edit({id}: Site, body: SitePatch) {
+    return this.api('updateSite', {id, body});
+  }
+
   async balance({id}: Site) {
     return (await this.api('getSite', {id})).tokenBalance;
   }
@@ -92,6 +96,10 @@ export class Person {
 
   decide({id}: Site, decision: Decision, ...people: Person[]) {
     return this.api(`${decision}Members`, {id, body: {userIds: people.map(person => person.id)}});
+  }
+
+  async missedCalls() {
+    return (await this.api('listMissedCalls')).items;
   }
 
   async log({id}: Site) {

@@ -10,14 +10,18 @@ import {listen} from '../../webhooks/testing/listen';
 /** A real SMTP server and a text hook on loopback. Mail to `nobody@` bounces. */
 export async function startPostOffice() {
   const mail: {to: string[]; message: string}[] = [];
+  const logins: unknown[] = [];
   const codes: string[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     allowInsecureAuth: true,
     closeTimeout: 1,
-    onAuth: ({username, password}, _, done) =>
-      password === 'p@ss' ? done(null, {user: username}) : done(new Error('Wrong password')),
+    onAuth({username, password}, _, done) {
+      logins.push(username);
+      if (password === 'p@ss') done(null, {user: username});
+      else done(new Error('Wrong password'));
+    },
     onRcptTo: ({address}, _, done) =>
       done(address.startsWith('nobody@') ? new Error(`No mailbox ${address}`) : undefined),
     async onData(stream, {envelope}, done) {
@@ -44,6 +48,7 @@ export async function startPostOffice() {
   };
   return {
     mail,
+    logins,
     texts: hook.received,
     settings: {
       mode: 'serve' as const,

@@ -1,0 +1,39 @@
+import {expect, test} from 'vitest';
+
+import {offsetM} from '@jobsite/core/rules';
+
+import {until} from '../testing/phone';
+import {testServer} from '../testing/testServer';
+import {FixQueue} from './fixQueue';
+
+test("a backlog sheds each person's oldest fixes, and nobody else's", async () => {
+  const taken = {};
+  const queue = new FixQueue((sender, {fixes}) => (taken[sender] = fixes.map(({at}) => at)));
+  queue.add('slow', {fixes: [{at: 1}]});
+  for (let at = 1; at <= 100; at++) queue.add('quick', {fixes: [{at}]});
+  await until(() => taken.quick);
+  expect([taken.slow, taken.quick[0], taken.quick.at(-1)]).toEqual([[1], 85, 100]);
+});
+
+test('a fix that changes nothing takes no transaction, and outlasts a restart', async () => {
+  const server = await testServer();
+  const {
+    foreman,
+    site,
+    workers: [worker],
+  } = await server.jobsite.open({crew: 1});
+  const revisions = () =>
+    server.services.storage.reader
+      .selectFrom(['users', 'jobs'])
+      .select(['users.revision as ofUser', 'jobs.revision'])
+      .orderBy('users.id')
+      .execute();
+  const before = await revisions();
+  const {lat} = offsetM(site, 40);
+  server.clock.skip(1000);
+  worker.phone.ping({...site, lat}, server.clock.now());
+  await until(async () => (await foreman.member(site, worker)).position.lat === lat);
+  await server.restart();
+  expect((await foreman.member(site, worker)).position.lat).toBe(lat);
+  expect(await revisions()).toEqual(before);
+});
