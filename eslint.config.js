@@ -11,6 +11,36 @@ const forbidImports = (message, group) => ({
   'no-restricted-imports': ['error', {patterns: [{group, message}]}],
 });
 
+const CORE_ONLY = {
+  group: ['app', 'e2e', 'bench'].flatMap(workspace),
+  message: 'The server may use core only.',
+};
+
+/** The folders and files of server/src, from the top. Whatever is not named is on the ground. */
+const SERVER_FLOORS = [
+  'cli|demo|nodeClient|server|metrics',
+  'accounts|sites|membership|location|groups|tokens|places|plans|radio',
+  'rooms',
+];
+
+const filesOn = floor =>
+  floor.split('|').flatMap(name => [`server/src/${name}/**`, `server/src/${name}.ts`]);
+
+/** Each entry covers what stands below one more floor, and overrides the entry before it. */
+const downwardImports = SERVER_FLOORS.map((_, index) => {
+  const above = SERVER_FLOORS.slice(0, index + 1).join('|');
+  const upward = prefix => ({
+    regex: `^${prefix}(${above})(/|$)`,
+    message: "The server's folders import only downward: see docs/architecture.md.",
+  });
+  const restricted = (files, prefix) => ({
+    files: [files],
+    ignores: [...TESTS, ...filesOn(above)],
+    rules: {'no-restricted-imports': ['error', {patterns: [CORE_ONLY, upward(prefix)]}]},
+  });
+  return [restricted('server/src/*.ts', '\\./'), restricted('server/src/*/**', '(\\.\\./)+')];
+});
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.data', '.cache', 'app/ios', 'app/android']),
   js.configs.recommended,
@@ -43,13 +73,8 @@ export default defineConfig(
       'expo*',
     ]),
   },
-  {
-    files: ['server/**'],
-    rules: forbidImports(
-      'The server may use core only.',
-      ['app', 'e2e', 'bench'].flatMap(workspace),
-    ),
-  },
+  {files: ['server/**'], rules: {'no-restricted-imports': ['error', {patterns: [CORE_ONLY]}]}},
+  downwardImports,
   {
     files: ['app/**'],
     plugins: {'react-hooks': reactHooks},

@@ -4,8 +4,8 @@ import {changeProfile} from '@jobsite/core/rules';
 
 import type {UserRow} from '../db/tables';
 import {applyRules} from '../membership/applyRules';
-import type {Profile} from '../rooms/accounts';
 import type {Change} from '../rooms/change';
+import type {Profile} from '../rooms/readAccounts';
 import {openJobIdsOf} from '../sites/editing';
 
 export async function updateProfile(

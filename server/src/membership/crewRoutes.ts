@@ -3,8 +3,8 @@ import {DECISION_EVENTS, type Decision, applyDecision, isOpen} from '@jobsite/co
 import {forIds} from '../db/bulk';
 import type {Handler, Handlers} from '../http/handlers';
 import {wholeList} from '../http/paging';
-import {type CrewMember, crewMemberOf, readAccounts} from '../rooms/accounts';
 import type {Context} from '../rooms/context';
+import {type CrewMember, crewMemberOf, readAccounts} from '../rooms/readAccounts';
 import type {Room} from '../rooms/room';
 import {membersOf, ownMembersOf} from '../rooms/views';
 import {checkStillForeman, knownSite, ownedSite, runSite} from '../sites/access';

@@ -1,8 +1,8 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {settle} from '@jobsite/core/rules';
 
-import {readAccounts} from '../rooms/accounts';
 import type {Context} from '../rooms/context';
+import {readAccounts} from '../rooms/readAccounts';
 import type {ChangePerson} from './applyRules';
 
 const PEOPLE_PER_ROUND = 2000;

@@ -4,8 +4,8 @@ import {type Person, nextDeadline, placeIn} from '@jobsite/core/rules';
 
 import {upsert} from '../db/bulk';
 import type {CrewPlaceRow, MembershipRow, PresenceRow} from '../db/tables';
-import {type Account, crewMemberOf} from '../rooms/accounts';
 import type {Change} from '../rooms/change';
+import {type Account, crewMemberOf} from '../rooms/readAccounts';
 
 function takeSlot(change: Change, jobId: string): number {
   const main = change.site(jobId);

@@ -1,7 +1,7 @@
 import {channelOf} from '@jobsite/core/rules';
 
-import {ownSlotsIn} from '../rooms/accounts';
 import type {OnlineUser} from '../rooms/onlineUsers';
+import {ownSlotsIn} from '../rooms/readAccounts';
 import type {Connection} from '../socket/connection';
 import type {HeldAudio} from './heldAudio';
 import {unpackAudio} from './messages';

@@ -5,9 +5,9 @@ import type {Db, Engine} from '../db/storage';
 import type {SiteRow, UserRow} from '../db/tables';
 import {getOrSet} from '../getOrSet';
 import {unauthorized} from '../http/apiError';
-import {type Account, readAccounts} from './accounts';
 import type {Committed, JobEvent, SiteEventType, UserEvent} from './events';
 import {type Fences, type RevisedFence, fenceOf} from './fences';
+import {type Account, readAccounts} from './readAccounts';
 
 /** What a node knows, that a change starts from. */
 export interface NodeKnowledge {

@@ -3,8 +3,8 @@ import type {Fix, MemberEvent, Presence} from '@jobsite/core/rules';
 
 import type {GroupRow, SiteRow} from '../db/tables';
 import type {Channel, QuestionChannel} from '../pubsub/pubSub';
-import type {Account, CrewMember} from './accounts';
 import type {RevisedFence} from './fences';
+import type {Account, CrewMember} from './readAccounts';
 
 export type SiteEventType = 'SiteEdited' | 'BalanceChanged' | 'ShortageBegan' | 'ShortageEnded';
 

@@ -9,10 +9,10 @@ import {unauthorized} from '../http/apiError';
 import type {PubSub} from '../pubsub/pubSub';
 import type {Connection} from '../socket/connection';
 import type {ConnectionRegistry} from '../socket/connectionRegistry';
-import {type Account, readAccounts} from './accounts';
 import {type UserEvent, userChannel} from './events';
 import {Follower} from './follower';
 import {OnDemand} from './onDemand';
+import {type Account, readAccounts} from './readAccounts';
 import type {Room} from './room';
 
 /** Outlasts catch-up, so that a phone which drops and returns finds its rooms as they were. */

@@ -2,8 +2,8 @@ import {isDeepStrictEqual} from 'node:util';
 
 import type {Db} from '../db/storage';
 import type {GroupRow, JobRow, SiteRow} from '../db/tables';
-import {type CrewMember, crewMemberOf, readAccounts} from './accounts';
 import type {JobEvent} from './events';
+import {type CrewMember, crewMemberOf, readAccounts} from './readAccounts';
 import type {Room} from './room';
 
 export interface StoredJob extends JobRow {

@@ -6,7 +6,6 @@ import {type Fix, type Listener, type MemberEvent, isOpen} from '@jobsite/core/r
 import type {GroupRow, SiteRow} from '../db/tables';
 import type {PubSub} from '../pubsub/pubSub';
 import type {Connection} from '../socket/connection';
-import type {CrewMember} from './accounts';
 import {
   type JobEvent,
   type RoomMessage,
@@ -17,6 +16,7 @@ import {
 import {Follower} from './follower';
 import type {OnlineUser} from './onlineUsers';
 import {Reach} from './reach';
+import type {CrewMember} from './readAccounts';
 import {type StoredJob, eventsToMatch} from './readJobs';
 
 /** Someone on one of the job's channels. */

@@ -11,14 +11,14 @@ import {type Access, isCurrent, isOpen, seesPositions, usersOf} from '@jobsite/c
 
 import type {GroupRow, SiteRow} from '../db/tables';
 import {iso} from '../http/paging';
+import {headCountOf} from './headCounts';
 import {
   type Account,
   type CrewMember,
   type Profile,
   type SiteMembership,
   ownRecordOf,
-} from './accounts';
-import {headCountOf} from './headCounts';
+} from './readAccounts';
 import type {Room} from './room';
 
 /** A job as someone with this access sees it now. An outsider is only ever shown themselves. */

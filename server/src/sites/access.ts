@@ -2,9 +2,9 @@ import {accessTo} from '@jobsite/core/rules';
 
 import type {SiteRow} from '../db/tables';
 import {ApiError, notFound} from '../http/apiError';
-import type {Account} from '../rooms/accounts';
 import type {Change} from '../rooms/change';
 import type {Context} from '../rooms/context';
+import type {Account} from '../rooms/readAccounts';
 import type {Viewpoint} from '../rooms/views';
 
 export interface KnownSite extends Viewpoint {

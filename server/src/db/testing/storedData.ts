@@ -64,7 +64,7 @@ export async function expectFixtureData(url: string, now: () => number) {
   expect(await worker.heard()).toEqual(said);
 }
 
-export const FORMAT_2_TIME = Date.parse('');
+export const FORMAT_2_TIME = Date.parse('2027-01-09T21:54:20.697Z');
 
 /** In format 2, a worker who was rejected or muted on the Main Site walked to its open gate. */
 export async function expectFormat2Data(url: string, now: () => number) {

@@ -5,7 +5,7 @@ import {chunksOf} from '../../db/storage';
 import {getOrSet} from '../../getOrSet';
 import {type Frame, eventFrame} from '../../socket/frames';
 import {throttled} from '../../throttled';
-import type {CrewMember} from '../accounts';
+import type {CrewMember} from '../readAccounts';
 import {type MemberChange, type Room, isPresent} from '../room';
 import {type Viewpoint, membersOf, rosterEntry} from '../views';
 import {type Feed, pauseMsOf, phonesIn} from './feed';
