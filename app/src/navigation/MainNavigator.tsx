@@ -16,6 +16,7 @@ import RadioCheckScreen from './screens/radioCheck/RadioCheckScreen';
 import BlockedSitesScreen from './screens/settings/BlockedSitesScreen';
 import SiteFormScreen from './screens/siteForm/SiteFormScreen';
 import SiteMapScreen from './screens/siteMap';
+import SitePlanScreen from './screens/sitePlan/SitePlanScreen';
 import type {StackParams} from './types';
 
 const Stack = createStackNavigator<StackParams>();
@@ -30,6 +31,7 @@ export default function MainNavigator(): ReactElement {
       <Stack.Screen name={SCREENS.TABS} component={TabNavigator} />
       <Stack.Screen name={SCREENS.SITE_MAP} component={SiteMapScreen} options={WITH_MAP} />
       <Stack.Screen name={SCREENS.SITE_FORM} component={SiteFormScreen} options={WITH_MAP} />
+      <Stack.Screen name={SCREENS.SITE_PLAN} component={SitePlanScreen} options={WITH_MAP} />
       <Stack.Screen name={SCREENS.PENDING} component={PendingScreen} />
       <Stack.Screen name={SCREENS.GROUPS} component={GroupsScreen} />
       <Stack.Screen name={SCREENS.GROUP_FORM} component={GroupFormScreen} />

@@ -86,6 +86,13 @@ export default function MenuSheet(): ReactElement {
       )}
       {foreman && !archived && (
         <MenuRow
+          icon="layers"
+          title={t`Site plan and spots`}
+          onPress={leaving(() => navigate(SCREENS.SITE_PLAN, {siteId}))}
+        />
+      )}
+      {foreman && !archived && (
+        <MenuRow
           icon="crosshair"
           title={t`Move the site to where I stand`}
           onPress={() => present(<MoveSiteSheet siteId={siteId} onClose={dismiss} />)}
