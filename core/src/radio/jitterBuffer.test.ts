@@ -115,6 +115,20 @@ describe('the jitter buffer', () => {
     expect((await receive(rig, 3, 300, lossy, 3)).gapCount).toBe(0);
   });
 
+  test('plays a replay at its own pace, however fast it arrives', async () => {
+    const {sockets, clock, audio} = onlineRig();
+    const call = callScript(1);
+    sockets.latest.replay({...call.missed, replayed: true});
+    for (const index of [0, 50, 100, 150]) {
+      await clock.advance(50);
+      sockets.latest.replay(call.audio(index, 50));
+    }
+    await clock.advance(5000);
+    expect(audio.playbacks[0]!.heard.map(({from, to}) => to - from)).toEqual(
+      Array(200).fill(PACKET_MS),
+    );
+  });
+
   test('keeps the first words, and catches up, when the speaker is slow to open', async () => {
     const rig = onlineRig();
     const {open} = rig.audio.speaker;

@@ -1,10 +1,9 @@
 import {PACKET_MS} from '../protocol';
 import type {Cushion} from './cushion';
 import type {Clock, Playback} from './ports';
+import type {Talker} from './state';
 import {HURRIED_PACKET_MS} from './timeStretcher';
 import {Timer} from './timer';
-
-export {Cushions} from './cushion';
 
 /** Lateness this early in a call teaches nothing: both ends are starting codecs and redrawing. */
 const WARM_UP_MS = 300;
@@ -16,6 +15,7 @@ const FEED_AHEAD_MS = 200;
 
 /** A call's audio, which grows as it arrives. */
 export interface Tape {
+  readonly talker: Pick<Talker, 'source'>;
   readonly packets: readonly Uint8Array[];
   /** The next packet to play. */
   position: number;
@@ -127,7 +127,7 @@ export class JitterBuffer {
       this.dryAt = null;
       this.excessMs = 0;
       this.review = {audioMs: 0, inHandMs: []};
-    } else {
+    } else if (this.tape.talker.source !== 'replay') {
       this.reviewDelay(arrivedMs, this.aheadMs(now) + unfedMs);
     }
   }
