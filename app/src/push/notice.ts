@@ -13,7 +13,7 @@ export interface Notice {
   silent?: boolean;
   /** Where a tap leads. Without it, a tap only opens the app. */
   opens?: Destination;
-  /** A tap starts a shift on this site. */
+  /** A tap starts a shift, if the user is still at this site. */
   startsShiftAt?: string;
 }
 

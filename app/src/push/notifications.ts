@@ -51,7 +51,7 @@ export async function showNotification(notice: Notice): Promise<void> {
 export const dismissNotification = (id: string): Promise<void> =>
   Notifications.dismissNotificationAsync(id);
 
-export function startNotifications(startShift: (siteId: string) => Promise<void>): void {
+export function startNotifications(startShift: () => Promise<void>): void {
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
       shouldShowBanner: true,
@@ -70,7 +70,8 @@ export function startNotifications(startShift: (siteId: string) => Promise<void>
     // A shift costs a token, so yesterday's notification starts none.
     const site = selectStanding(state)?.sites.find(near => near.siteId === startsShiftAt);
     if (!site || selectWorking(state)) return;
-    startShift(site.siteId).catch(error => showToast(errorMessage(error)));
+    // It names no site: if they have walked into a second fence since, they are asked which.
+    startShift().catch(error => showToast(errorMessage(error)));
   };
   Notifications.addNotificationResponseReceivedListener(onTap);
   onTap(Notifications.getLastNotificationResponse());

@@ -3,6 +3,7 @@ import {msg, t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 
 import {Banner, Button, FieldError, Sheet} from 'src/components';
+import {openPermissions} from 'src/helpers/openPermissions';
 import {useAction} from 'src/hooks/ui/useAction';
 import {requestLocationPermission} from 'src/location';
 import {type RootState, useAppSelector} from 'src/redux';
@@ -11,7 +12,6 @@ import {selectOwnsSite} from 'src/redux/sitesSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import LocationReasons from './LocationReasons';
-import {openLocationSettings} from './openLocationSettings';
 
 const WARNINGS = {
   refused: msg`Location is off, so you cannot auto-join sites.`,
@@ -66,7 +66,7 @@ export default function LocationBanner(): ReactElement | null {
           <Button
             kind={asks ? 'plain' : 'primary'}
             title={t`Open Settings`}
-            onPress={() => allow.run(openLocationSettings)}
+            onPress={() => allow.run(openPermissions)}
           />
         </Sheet>
       )}

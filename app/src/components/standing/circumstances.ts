@@ -30,7 +30,7 @@ export interface Circumstances {
 
 function selectSubject(state: RootState): NearbySite | undefined {
   const {status, sites = []} = selectStanding(state) ?? {};
-  if (status === 'paused') return sites.find(site => site.paused);
+  if (status === 'paused') return sites.find(site => site.paused && site.state !== 'blocked');
   if (status === 'blocked' || status === 'rejected')
     return sites.find(site => site.state === status);
   if (status === 'outside') return sites.find(site => site.state === 'offered');

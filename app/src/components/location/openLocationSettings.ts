@@ -1,3 +1,0 @@
-import {Linking} from 'react-native';
-
-export const openLocationSettings = (): Promise<void> => Linking.openSettings();
