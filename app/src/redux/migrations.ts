@@ -31,6 +31,7 @@ export const MIGRATIONS: Record<string, MigrationManifest> = {
   sites: {
     1: step<SitesState>(({byId}) => ({
       byId: Object.fromEntries(Object.values(byId).map(site => [site.id, toSite1(site)])),
+      listedIds: Object.keys(byId),
     })),
   },
   standing: {

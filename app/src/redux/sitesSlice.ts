@@ -3,12 +3,16 @@ import {type PayloadAction, createAsyncThunk, createSelector, createSlice} from 
 import type {Site} from '@jobsite/core/protocol';
 import {api, errorMessage} from 'src/apis';
 
+import {mapReceived} from './mapSlice';
 import {serverEventReceived} from './serverEvents';
 import {selectUser} from './sessionSlice';
 import type {RootState} from './store';
 
 export interface SitesState {
+  /** The user's own sites, and the others on the map that was open last. */
   byId: Record<string, Site>;
+  /** Those where the user is a foreman or a member. */
+  listedIds: string[];
   /** Whether the list has ever been fetched, which tells "no sites" from "not known yet". */
   loaded: boolean;
   error: string | null;
@@ -16,31 +20,53 @@ export interface SitesState {
   fetching: {requestId: string; changedIds: string[]} | null;
 }
 
-const initialState: SitesState = {byId: {}, loaded: false, error: null, fetching: null};
+const initialState: SitesState = {
+  byId: {},
+  listedIds: [],
+  loaded: false,
+  error: null,
+  fetching: null,
+};
 
 export const loadSites = createAsyncThunk('sites/load', async () => (await api('listSites')).items);
 
-function keep(state: SitesState, site: Site): void {
+/** A worker also hears of the other sites on their map, so only the list says which are theirs. */
+function keep(state: SitesState, site: Site, listed = site.role === 'foreman'): void {
   state.byId[site.id] = site;
+  if (listed && !state.listedIds.includes(site.id)) state.listedIds.push(site.id);
   state.fetching?.changedIds.push(site.id);
+}
+
+/** Its map may still be open, but nobody runs a site that is off their list. */
+function unlist(state: SitesState, siteId: string): void {
+  state.listedIds = state.listedIds.filter(id => id !== siteId);
+  const site = state.byId[siteId];
+  if (site) site.role = 'worker';
 }
 
 const sitesSlice = createSlice({
   name: 'sites',
   initialState,
   reducers: {
-    siteReceived: (state, {payload}: PayloadAction<Site>) => keep(state, payload),
+    siteReceived: (state, {payload}: PayloadAction<Site>) => keep(state, payload, true),
   },
   extraReducers: builder =>
     builder
       .addCase(serverEventReceived, (state, {payload: event}) => {
         if (event.type === 'site_update') keep(state, event.site);
-        if (event.type === 'site_removed') delete state.byId[event.siteId];
+        if (event.type === 'site_removed') unlist(state, event.siteId);
         if (event.type === 'site_counts') {
           const {type: _type, siteId, ...counts} = event;
           const site = state.byId[siteId];
           if (site) keep(state, {...site, ...counts});
         }
+        if (event.type === 'map') for (const site of event.map.sites) keep(state, site);
+      })
+      .addCase(mapReceived, (state, {payload: {sites}}) => {
+        // The map may be a saved one, so its sites only fill gaps.
+        const shown = sites.map(site => state.byId[site.id] ?? site);
+        const listed = state.listedIds.flatMap(id => state.byId[id] ?? []);
+        state.byId = Object.fromEntries([...shown, ...listed].map(site => [site.id, site]));
       })
       .addCase(loadSites.pending, (state, {meta}) => {
         state.fetching = {requestId: meta.requestId, changedIds: []};
@@ -48,10 +74,13 @@ const sitesSlice = createSlice({
       })
       .addCase(loadSites.fulfilled, (state, {meta, payload}) => {
         if (state.fetching?.requestId !== meta.requestId) return;
-        const newer = state.fetching.changedIds.flatMap(id => state.byId[id] ?? []);
-        state.byId = Object.fromEntries([...payload, ...newer].map(site => [site.id, site]));
+        const newer = new Set(state.fetching.changedIds);
+        const fetched = new Set(payload.map(site => site.id));
         state.loaded = true;
         state.fetching = null;
+        for (const id of state.listedIds) if (!fetched.has(id) && !newer.has(id)) unlist(state, id);
+        for (const site of payload)
+          keep(state, (newer.has(site.id) && state.byId[site.id]) || site, true);
       })
       .addCase(loadSites.rejected, (state, {meta, error}) => {
         if (state.fetching?.requestId !== meta.requestId) return;
@@ -71,16 +100,19 @@ export const selectSite = (
 /** Newest Main Site first, each followed by its Off Sites, and archived sites last. */
 export const selectSites = createSelector(
   (state: RootState) => state.sites.byId,
-  byId => {
+  (state: RootState) => state.sites.listedIds,
+  (byId, listedIds) => {
     const mainOf = (site: Site): Site => byId[site.parentSiteId ?? site.id] ?? site;
-    return Object.values(byId).sort(
-      (a, b) =>
-        Number(a.status === 'archived') - Number(b.status === 'archived') ||
-        mainOf(b).createdAt.localeCompare(mainOf(a).createdAt) ||
-        mainOf(a).id.localeCompare(mainOf(b).id) ||
-        Number(a.type === 'off') - Number(b.type === 'off') ||
-        a.name.localeCompare(b.name),
-    );
+    return listedIds
+      .flatMap(id => byId[id] ?? [])
+      .sort(
+        (a, b) =>
+          Number(a.status === 'archived') - Number(b.status === 'archived') ||
+          mainOf(b).createdAt.localeCompare(mainOf(a).createdAt) ||
+          mainOf(a).id.localeCompare(mainOf(b).id) ||
+          Number(a.type === 'off') - Number(b.type === 'off') ||
+          a.name.localeCompare(b.name),
+      );
   },
 );
 

@@ -3,11 +3,18 @@ import * as SecureStore from 'expo-secure-store';
 
 import {api} from 'src/apis';
 import {answerHttp} from 'src/apis/testing/fakeHttp';
-import {aSite, aStanding, aUser} from 'src/testing/records';
+import {aMap, aMember, aSite, aStanding, aUser} from 'src/testing/records';
 
+import {mapReceived, mapRemembered, selectMap} from './mapSlice';
 import {serverEventReceived} from './serverEvents';
 import {signedIn, signedOut} from './sessionSlice';
-import {loadSites, selectSites, siteReceived} from './sitesSlice';
+import {
+  loadSites,
+  selectForemanSites,
+  selectOwnSites,
+  selectSites,
+  siteReceived,
+} from './sitesSlice';
 import {persistor, store, whenRehydrated} from './store';
 
 jest.mock('expo-image', () => ({Image: {clearDiskCache: jest.fn(), clearMemoryCache: jest.fn()}}));
@@ -91,4 +98,46 @@ test('a slow site list does not undo a newer live update', async () => {
   send([200, {items: [aSite({tokenBalance: 20})], next: null}]);
   await loading;
   expect(selectSites(store.getState())).toEqual([aSite({tokenBalance: 19})]);
+});
+
+test("a named foreman's site is run by them, and is not their own", () => {
+  store.dispatch(siteReceived(aSite({id: 'mine'})));
+  store.dispatch(siteReceived(aSite({id: 'named', ownerId: 'user-9'})));
+  expect(selectOwnSites(store.getState()).map(site => site.id)).toEqual(['mine']);
+  expect(selectForemanSites(store.getState())).toHaveLength(2);
+});
+
+describe("a worker's map", () => {
+  const main = aSite({role: 'worker', ownerId: 'user-9'});
+  const gate = {...main, id: 'gate', parentSiteId: main.id};
+  const shown = () => selectMap(store.getState(), main.id);
+
+  beforeEach(() => {
+    const map = aMap({sites: [main], members: [aMember()]});
+    for (const action of [siteReceived(main), mapReceived(map), mapRemembered(map)])
+      store.dispatch(action);
+  });
+
+  test('shows the same site as the list, and a new gate that the list does not', () => {
+    store.dispatch(siteReceived({...main, radiusM: 350}));
+    store.dispatch(serverEventReceived({type: 'site_update', site: gate}));
+    expect(shown()?.sites).toEqual([{...main, radiusM: 350}, gate]);
+    expect(selectSites(store.getState())).toEqual([{...main, radiusM: 350}]);
+
+    const before = shown();
+    store.dispatch(siteReceived(aSite({id: 'another-job'})));
+    expect(shown()).toBe(before);
+  });
+
+  test('keeps its fence and loses its crew when they leave', () => {
+    store.dispatch(serverEventReceived({type: 'standing', standing: aStanding()}));
+    expect(shown()?.members).toHaveLength(1);
+    store.dispatch(serverEventReceived({type: 'standing', standing: aStanding({sites: []})}));
+    store.dispatch(serverEventReceived({type: 'site_removed', siteId: main.id}));
+    expect(shown()).toMatchObject({sites: [main], members: []});
+    expect([selectSites(store.getState()), store.getState().map.lastKnown?.members]).toEqual([
+      [],
+      [],
+    ]);
+  });
 });

@@ -8,13 +8,14 @@ import {queries} from 'src/apis/queries';
 import groupReview from './groupReviewSlice';
 import {keychain} from './keychain';
 import location from './locationSlice';
-import map from './mapSlice';
+import map, {crewForgotten, selectMaySeeCrew} from './mapSlice';
 import moves from './movesSlice';
 import {lasting, saved, transient} from './persistence';
 import phone from './phoneSlice';
 import push from './pushSlice';
 import radio from './radioSlice';
 import {savedMap} from './savedMap';
+import {serverEventReceived} from './serverEvents';
 import session, {signedOut} from './sessionSlice';
 import settings from './settingsSlice';
 import signOuts from './signOutsSlice';
@@ -26,7 +27,7 @@ export const rootReducer = combineReducers({
   session: saved('session', session, {storage: keychain}),
   signOuts: lasting('signOuts', signOuts, {storage: keychain}),
   settings: saved('settings', settings),
-  sites: saved('sites', sites, {whitelist: ['byId', 'loaded']}),
+  sites: saved('sites', sites, {whitelist: ['byId', 'listedIds', 'loaded']}),
   standing: saved('standing', standing, {whitelist: ['current']}),
   map: saved('map', map, {whitelist: ['lastKnown'], transforms: [savedMap]}),
   target: saved('target', target, {blacklist: ['reply']}),
@@ -72,5 +73,14 @@ listeners.startListening({
   effect: async (_action, {dispatch}) => {
     dispatch(queries.util.resetApiState());
     await Promise.all([persistor.flush(), Image.clearDiskCache(), Image.clearMemoryCache()]);
+  },
+});
+
+listeners.startListening({
+  actionCreator: serverEventReceived,
+  effect({payload: event}, {dispatch}) {
+    if (event.type === 'standing' && !selectMaySeeCrew(store.getState(), event.standing)) {
+      dispatch(crewForgotten());
+    }
   },
 });

@@ -6,16 +6,19 @@ export interface Person extends Member {
   memberships: Member[];
 }
 
+/** A map that names its sites, whose details are kept elsewhere. */
+export type Roster = Omit<SiteMap, 'sites'> & {sites: Pick<Site, 'id'>[]};
+
 export const firstName = (name: string): string => name.split(' ')[0]!;
 
-function upsert<Item extends Site | Group>(items: Item[], item: Item): Item[] {
+function upsert(items: Group[], item: Group): Group[] {
   return items.some(({id}) => id === item.id)
     ? items.map(other => (other.id === item.id ? item : other))
     : [...items, item];
 }
 
 /** The map with these members as they now are. Those who have gone are dropped. */
-export function withMembers(map: SiteMap, changed: Member[], removedIds: string[] = []): SiteMap {
+export function withMembers(map: Roster, changed: Member[], removedIds: string[] = []): Roster {
   const removed = new Set(removedIds);
   const bySlot = new Map(map.members.map(member => [member.slot, member]));
   for (const member of changed) bySlot.set(member.slot, member);
@@ -26,7 +29,7 @@ export function withMembers(map: SiteMap, changed: Member[], removedIds: string[
 }
 
 /** The map after an event. An event about anything else returns the same object. */
-export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
+export function applyEvent(map: Roster, event: ServerEvent): Roster {
   switch (event.type) {
     case 'member_update': {
       if (event.siteId !== map.mapId && !map.sites.some(({id}) => id === event.siteId)) return map;
@@ -42,14 +45,10 @@ export function applyEvent(map: SiteMap, event: ServerEvent): SiteMap {
       );
       return {...map, members};
     }
-    case 'site_update':
-      return mapIdOf(event.site) === map.mapId
-        ? {...map, sites: upsert(map.sites, event.site)}
-        : map;
-    case 'site_counts': {
-      const {type: _type, siteId, ...counts} = event;
-      const site = map.sites.find(({id}) => id === siteId);
-      return site ? {...map, sites: upsert(map.sites, {...site, ...counts})} : map;
+    case 'site_update': {
+      const {id} = event.site;
+      const isNew = mapIdOf(event.site) === map.mapId && !map.sites.some(site => site.id === id);
+      return isNew ? {...map, sites: [...map.sites, {id}]} : map;
     }
     case 'layout_update':
       return event.mapId === map.mapId ? {...map, layout: event.layout} : map;
