@@ -5,6 +5,7 @@ import {startCalls} from 'src/calls';
 import {followSignOuts} from 'src/helpers/account';
 import {warn} from 'src/helpers/warn';
 import {startLocation} from 'src/location/service';
+import {startPlanCleanup} from 'src/plans';
 import {pocket} from 'src/pocket';
 import {startPush} from 'src/push';
 import {store, whenRehydrated} from 'src/redux';
@@ -24,6 +25,7 @@ export async function startServices(): Promise<void> {
   startLocation();
   startPush();
   startCalls();
+  startPlanCleanup();
   startBilling();
   pocket.start(() => void endShift().catch(warn));
 }
