@@ -20,7 +20,6 @@ export const CLOSE = {
   tooSlow: 4408,
   tooManySockets: 4409,
   flooding: 4429,
-  unavailable: 4503,
 } as const;
 
 export const clientEvent = z.discriminatedUnion('type', [
