@@ -88,11 +88,13 @@ export function ownRecordOf({person, profile, slots}: Account, jobId: string): C
     userId: person.id,
     profile,
     place: placeIn(person, jobId),
-    memberships: siteIdsIn(person, jobId).map(siteId => ({
-      ...person.memberships[siteId]!,
-      siteId,
-      slot: slots[siteId]!,
-    })),
+    memberships: siteIdsIn(person, jobId)
+      .map(siteId => ({
+        ...person.memberships[siteId]!,
+        siteId,
+        slot: slots[siteId]!,
+      }))
+      .sort((a, b) => a.slot - b.slot),
     workingSiteId: isWorking ? active.id : null,
     position: isWorking ? person.presence.position : null,
   };

@@ -63,7 +63,10 @@ export function eventsToMatch(room: Room, {sites, groups, layout, crew}: StoredJ
   const unless = (held: unknown, stored: unknown, event: JobEvent): unknown =>
     isDeepStrictEqual(held, stored) || events.push(event);
 
-  for (const site of sites) unless(room.sites.get(site.id), site, {type: 'SiteEdited', site});
+  for (const site of sites) {
+    // Handing out a slot is no news.
+    unless({...room.sites.get(site.id), nextSlot: site.nextSlot}, site, {type: 'SiteEdited', site});
+  }
   for (const [userId, member] of [...crew].sort(
     ([, a], [, b]) => firstSlotOf(a) - firstSlotOf(b),
   )) {

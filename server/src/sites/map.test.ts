@@ -1,5 +1,7 @@
 import {expect, test} from 'vitest';
 
+import {testServer} from '../testing/testServer';
+
 test('people who ask for a map together each get what they would alone', async () => {
   const {jobsite} = await testServer();
   const {foreman, site, workers} = await jobsite.open({crew: 4, approvalRequired: true});
