@@ -17,8 +17,9 @@ export class Peers extends EventEmitter<{
   private readonly silentPulses = new Map<string, number>();
 
   async open({pubsub, broker, onClose}: Services): Promise<this> {
+    const pulse = (): void => void pubsub.tellOthers(PULSE, {nodeId: pubsub.nodeId});
     const timer = setInterval(() => {
-      void pubsub.tellOthers(PULSE, {nodeId: pubsub.nodeId});
+      pulse();
       for (const [nodeId, silent] of this.silentPulses) {
         if (silent <= MISSED_PULSES) this.silentPulses.set(nodeId, silent + 1);
         else if (this.silentPulses.delete(nodeId)) this.emit('lost', nodeId);
@@ -33,6 +34,8 @@ export class Peers extends EventEmitter<{
       isInDoubt = false;
       this.silentPulses.set(nodeId, 0);
     });
-    return this;
+    // Nodes meet at once, since one that died unknown would never be missed.
+    pulse();
+    return this.on('found', pulse);
   }
 }
