@@ -32,7 +32,7 @@ export function describeAudience(audience: Audience, shortNames: ShortNames): st
   const first = shortNameOf(people[0]!, shortNames);
   const second = shortNameOf(people[1]!, shortNames);
   const more = people.length - 2;
-  return more === 0 ? t`${first} and ${second}` : listFacts(`${first}, ${second} +${more}`, total);
+  return more === 0 ? t`${first} and ${second}` : `${first}, ${second} +${more}`;
 }
 
 /** Who is in the target and will not hear, or null when all will. */

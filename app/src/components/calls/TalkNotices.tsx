@@ -12,7 +12,7 @@ import {showToast} from 'src/components/indicators/toast';
 import {SIZES, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
 import {type RootState, useAppSelector} from 'src/redux';
-import {selectDeliveries, selectTalk} from 'src/redux/radioSlice';
+import {selectDeliveries, selectTalk, selectTalker} from 'src/redux/radioSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import DeliveryNotice from './DeliveryNotice';
@@ -68,10 +68,12 @@ export default function TalkNotices({
   const deliveries = useAppSelector(selectDeliveries);
   const speechHeld = useAppSelector(state => state.radio.speechHeld);
   const isForeman = useAppSelector(selectIsForeman);
+  const someoneIsTalking = useAppSelector(state => selectTalker(state) !== null);
   // A warning about the one before is not hidden by the next one's tick.
   const delivery = deliveries.find(needsAttention) ?? deliveries.at(-1);
 
-  let notice = noticeOf(talk, isForeman);
+  const isFreeNoLonger = someoneIsTalking && talk.phase === 'idle' && talk.outcome?.kind === 'free';
+  let notice = isFreeNoLonger ? null : noticeOf(talk, isForeman);
   if (speechHeld) {
     notice = (
       <Notice

@@ -41,7 +41,7 @@ export default function TalkerLine(props: Props): ReactElement {
           ring={isHeard ? COLORS.white : undefined}
         />
         <View style={styles.text}>
-          <AppText variant="strong" color={ink} numberOfLines={1}>
+          <AppText variant="strong" color={ink} numberOfLines={children ? 2 : 1}>
             {describeTalker(name, source)}
           </AppText>
           <AppText variant="caption" color={ink} numberOfLines={1}>

@@ -11,6 +11,7 @@ import {listFacts, nameOrUnknown} from 'src/calls/wording/incoming';
 import {AppText, Button, ErrorState, IconTile, LoadingState, Row, Sheet} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
 import {shortTime} from 'src/helpers/time';
+import {useAppSelector} from 'src/redux';
 
 import {useLogUpdates} from './useLogUpdates';
 import {describeResult, describeTarget} from './wording';
@@ -26,14 +27,15 @@ interface Props {
 type ListProps = Pick<Props, 'onCallAgain'>;
 
 function Recipients({detail, onCallAgain}: ListProps & {detail: TransmissionDetail}): ReactElement {
+  const ownId = useAppSelector(state => state.session.user?.id);
   const {unheard, rows} = useMemo(() => {
     const heardIds = new Set(detail.heardIds);
     const rows = detail.recipients.map(each => ({...each, heard: heardIds.has(each.userId)}));
     rows.sort(
       (a, b) => Number(a.heard) - Number(b.heard) || a.displayName.localeCompare(b.displayName),
     );
-    return {unheard: unheardOf(detail), rows};
-  }, [detail]);
+    return {unheard: unheardOf(detail).filter(({userId}) => userId !== ownId), rows};
+  }, [detail, ownId]);
   // A transmission from before receipts were kept has no count, which is not the same as none.
   const isKnown = detail.heardCount !== null;
   const count = unheard.length;
