@@ -17,12 +17,9 @@ import type {RootState} from './store';
 /** A mirror of the radio client's state, for screens. The client is the one that decides. */
 const radioSlice = createSlice({
   name: 'radio',
-  initialState: {...STOPPED_RADIO, recentCalls: STOPPED_RADIO.recent},
+  initialState: STOPPED_RADIO,
   reducers: {
-    radioChanged: (_state, {payload}: PayloadAction<RadioState>) => ({
-      ...payload,
-      recentCalls: payload.recent,
-    }),
+    radioChanged: (_state, {payload}: PayloadAction<RadioState>) => payload,
   },
 });
 

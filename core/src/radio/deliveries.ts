@@ -50,8 +50,7 @@ export class Deliveries {
     };
     this.tracked.push(entry);
 
-    // A failed microphone has had its tone.
-    if (sent.cutOff && sent.cutOff !== 'microphone') this.owedWarning = 'cut_off';
+    if (sent.cutOff) this.owedWarning = 'cut_off';
     this.endedWell = !sent.cutOff && anyReached;
     if (anyReached) entry.timer.set(RECEIPT_WAIT_MS + backlogMs, () => this.settle(entry));
     else this.settle(entry);

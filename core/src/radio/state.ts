@@ -50,8 +50,6 @@ export interface TransmissionInfo {
   targetKind: TargetKind;
 }
 
-export type CallInfo = TransmissionInfo;
-
 export interface Talker extends TransmissionInfo {
   /** `others` holds the floor for a transmission that this phone is not playing. */
   source: 'live' | 'catch_up' | 'replay' | 'others';

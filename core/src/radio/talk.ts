@@ -8,8 +8,8 @@ import {Timer} from './timer';
 
 /** People let go as they say their last syllable, so the microphone stays open a moment. */
 export const RELEASE_TAIL_MS = 150;
-/** A microphone that never finishes closing must not hold the floor. */
-const FLUSH_LIMIT_MS = 500;
+/** A busy phone's encoder can be seconds behind, but one that hangs must not hold the floor. */
+const FLUSH_LIMIT_MS = 3 * SECOND_MS;
 const OUTCOME_SHOWN_MS = 4 * SECOND_MS;
 const COUNTDOWN_SECONDS = 10;
 const COUNTDOWN_TONES = 3;
@@ -160,7 +160,9 @@ export class Talk {
     recording.transmission.microphoneFailed = true;
     recording.transmission.close();
     void this.closeMicrophone(recording);
-    this.refuse({kind: 'microphone', fault});
+    // One that had begun gets the tone of a cut-off, with its delivery.
+    if (recording.transmission.packetCount > 0) this.showOutcome({kind: 'microphone', fault});
+    else this.refuse({kind: 'microphone', fault});
   }
 
   private showProgress(): void {
@@ -204,7 +206,10 @@ export class Talk {
   private flush(recording: Recording): void {
     if (recording.stage === 'flushing') return;
     recording.stage = 'flushing';
-    this.timer.set(FLUSH_LIMIT_MS, () => this.handOver(recording));
+    this.timer.set(FLUSH_LIMIT_MS, () => {
+      recording.transmission.microphoneFailed = true;
+      this.handOver(recording);
+    });
     void this.closeMicrophone(recording).then(() => this.handOver(recording));
   }
 

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {listFacts} from 'src/calls/wording/incoming';
 import {AppText, Icon, Touchable} from 'src/components';
+import {FLOATING} from 'src/components/map';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {describeAge} from 'src/helpers/time';
@@ -12,7 +13,6 @@ import {useAppSelector} from 'src/redux';
 import {selectRecent} from 'src/redux/radioSlice';
 import {radio} from 'src/socket/radio';
 
-import {FLOATING} from '../helpers/floating';
 import CallsSheet from './sheets/CallsSheet';
 
 const INSET = 6;

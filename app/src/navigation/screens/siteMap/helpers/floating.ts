@@ -1,1 +1,0 @@
-export {FLOATING} from 'src/components/map';
