@@ -4,9 +4,10 @@ import type {Site} from '@jobsite/core/protocol';
 import {offsetM} from '@jobsite/core/rules';
 
 import type {Jobsite, Person} from '../../server/src/testing/jobsite';
-import {holdButton, talkButton} from './talking';
+import {CALL_OVER, holdButton, talkButton} from './talking';
 
 export const targetOf = (page: Page) => page.getByTestId('talk-target');
+export const leftOutOf = (page: Page) => page.getByTestId('talk-left-out');
 export const noticeOf = (page: Page) => page.getByTestId('talk-notice');
 export const chipOf = (page: Page, name: string) => page.getByRole('radio', {name, exact: true});
 
@@ -16,6 +17,18 @@ export async function middleOf(locator: Locator) {
   await locator.hover({trial: true});
   const {x, y, width, height} = (await locator.boundingBox())!;
   return {x: x + width / 2, y: y + height / 2};
+}
+
+export type Finger = {x: number; y: number};
+
+/** Puts fingers down at the first step's places, moves them through the rest, and lifts them. */
+export async function swipe(page: Page, ...steps: Finger[][]) {
+  const screen = await page.context().newCDPSession(page);
+  for (const [index, fingers] of [...steps, []].entries()) {
+    const type = index === 0 ? 'touchStart' : fingers.length > 0 ? 'touchMove' : 'touchEnd';
+    const touchPoints = fingers.map((finger, id) => ({...finger, id}));
+    await screen.send('Input.dispatchTouchEvent', {type, touchPoints});
+  }
 }
 
 /** Workers who stand well apart, two to a row from the north-west. */
@@ -51,6 +64,6 @@ export async function whoHears(page: Page, people: Person[], hold = () => holdBu
   await expect(noticeOf(page)).toHaveText(/Talking to/);
   await expect.poll(hearers).not.toEqual([]);
   await page.mouse.up();
-  await expect(noticeOf(page)).toHaveText(/Reached/);
+  await expect(noticeOf(page)).toHaveText(CALL_OVER);
   return hearers();
 }

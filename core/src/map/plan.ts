@@ -1,4 +1,4 @@
-import {type Circle, PLAN_LIMITS, type PlanPlacement} from '../protocol';
+import {type Circle, PLAN_LIMITS, type PlanPlacement, type SitePlan} from '../protocol';
 import {type Point, offsetM} from '../rules';
 import {
   type Viewport,
@@ -16,6 +16,16 @@ export const placementOver = ({lat, lng, radiusM}: Circle, aspect: number): Plan
   lng,
   widthM: allowedWidth((2 * radiusM) / Math.max(1, aspect)),
   bearing: 0,
+});
+
+/** The circle to frame, to see all of a plan. */
+export const circleAround = ({
+  placement,
+  aspect,
+}: Pick<SitePlan, 'placement' | 'aspect'>): Circle => ({
+  lat: placement.lat,
+  lng: placement.lng,
+  radiusM: (placement.widthM * Math.max(1, aspect)) / 2,
 });
 
 export const allowedWidth = (widthM: number): number =>

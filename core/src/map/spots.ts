@@ -19,17 +19,20 @@ export function spotNear(point: Point, spots: readonly Spot[]): Spot | undefined
   return nearest;
 }
 
-const LABEL = {width: 96, height: 28};
+/** A sign's size in pixels, near enough. */
+const SIGN = {letter: 7, margins: 14, height: 24};
 
 /** The spots whose names can be read at this zoom. Of two that would overlap, the older shows. */
 export function spotPins(spots: readonly Spot[], camera: Camera): Pin[] {
-  const shown: XY[] = [];
+  const shown: (XY & {width: number})[] = [];
   const legible = spots.filter(spot => {
     const {x, y} = toScreen(spot, {...camera, width: 0, height: 0});
+    const width = spot.name.length * SIGN.letter + SIGN.margins;
     const isClear = shown.every(
-      other => Math.abs(other.x - x) >= LABEL.width || Math.abs(other.y - y) >= LABEL.height,
+      other =>
+        Math.abs(other.x - x) >= (other.width + width) / 2 || Math.abs(other.y - y) >= SIGN.height,
     );
-    if (isClear) shown.push({x, y});
+    if (isClear) shown.push({x, y, width});
     return isClear;
   });
   return legible.map(({id, name, lat, lng}) => ({key: id, lat, lng, look: {kind: 'spot', name}}));

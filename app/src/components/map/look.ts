@@ -32,7 +32,8 @@ export const fenceFill = ({plan, satellite}: Pick<AdapterProps, 'plan' | 'satell
 export const isTethered = (pin: Pin): pin is Required<Pin> => pin.truePlace !== undefined;
 
 export function tetherColours(look: PinLook, satellite: boolean): {line: string; dot: string} {
-  const dot = tradeColour(look.kind === 'person' ? look.trade : null);
+  const person = look.kind === 'person' ? look : null;
+  const dot = person?.talking ? COLORS.green : tradeColour(person?.trade);
   return {line: satellite ? COLORS.white : dot, dot};
 }
 

@@ -1,6 +1,6 @@
 import {i18n} from '@lingui/core';
 import type {ReactElement} from 'react';
-import {Circle, G, Path, Text} from 'react-native-svg';
+import {Circle, G, Path, Rect, Text} from 'react-native-svg';
 
 import type {ClusterLook, SiteLook} from '@jobsite/core/map';
 import {COLORS, FONTS, tradeColour} from 'src/constants';
@@ -8,6 +8,7 @@ import {COLORS, FONTS, tradeColour} from 'src/constants';
 import {summariseTrades} from '../describePin';
 import Label from './Label';
 import Mark from './Mark';
+import {shortenName} from './measures';
 
 const RING = {radius: 19.5, width: 6, gap: 1.2};
 const RING_LENGTH = 2 * Math.PI * RING.radius;
@@ -39,12 +40,38 @@ function TradeRing({trades, count}: Pick<ClusterLook, 'trades' | 'count'>): Reac
   );
 }
 
+function BareSite({name}: SiteLook): ReactElement {
+  return (
+    <G>
+      <Rect
+        x={-19}
+        y={-19}
+        width={38}
+        height={38}
+        rx={10}
+        fill={COLORS.slate}
+        stroke={COLORS.white}
+        strokeWidth={3}
+      />
+      <Path
+        d={FLAG}
+        fill={COLORS.white}
+        stroke={COLORS.white}
+        strokeWidth={2}
+        strokeLinejoin="round"
+      />
+      <Label text={name} y={30} />
+    </G>
+  );
+}
+
 export default function ClusterArt({look}: {look: ClusterLook | SiteLook}): ReactElement {
   const {count, hindered, targetedCount} = look;
-  const whole = count > 0 && targetedCount === count;
+  if (look.kind === 'site' && count === 0) return <BareSite {...look} />;
+  const whole = targetedCount === count;
   const part = targetedCount > 0 && !whole;
   const ink = whole ? COLORS.white : COLORS.black;
-  const caption = look.kind === 'site' ? look.name : summariseTrades(look);
+  const caption = look.kind === 'site' ? look.name : shortenName(summariseTrades(look) ?? '');
   return (
     <G>
       <Circle cy={1.5} r={25.5} fill={COLORS.black} opacity={0.14} />
@@ -52,18 +79,15 @@ export default function ClusterArt({look}: {look: ClusterLook | SiteLook}): Reac
       <Circle r={24.5} fill={COLORS.white} />
       <TradeRing {...look} />
       {whole && <Circle r={15.5} fill={COLORS.black} />}
-      {count === 0 ? (
-        <Path d={FLAG} fill={ink} stroke={ink} strokeWidth={2} strokeLinejoin="round" />
-      ) : (
-        <Text
-          y={count > 999 ? 4 : 5}
-          fill={ink}
-          fontFamily={FONTS.semibold}
-          fontSize={count > 999 ? 11 : count > 99 ? 13.5 : 15}
-          textAnchor="middle">
-          {count}
-        </Text>
-      )}
+
+      <Text
+        y={count > 999 ? 4 : 5}
+        fill={ink}
+        fontFamily={FONTS.semibold}
+        fontSize={count > 999 ? 11 : count > 99 ? 13.5 : 15}
+        textAnchor="middle">
+        {count}
+      </Text>
       {part ? (
         <Label
           text={`${i18n.number(targetedCount)}/${i18n.number(count)}`}

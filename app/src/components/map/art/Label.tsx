@@ -9,24 +9,25 @@ interface Props {
   text: string;
   x?: number;
   y: number;
+  /** Of the text. */
   maxWidth?: number;
   ground?: string;
   ink?: string;
 }
 
 const HEIGHT = 18;
-const PADDING = 5;
+const PADDING = 4;
 
 /** Words on a pill, centred on a point. */
 export default function Label({
   text,
   x = 0,
   y,
-  maxWidth = 72,
+  maxWidth,
   ground = COLORS.white,
   ink = ground === COLORS.white ? COLORS.black : COLORS.white,
 }: Props): ReactElement {
-  const shown = shorten(text, maxWidth - 2 * PADDING);
+  const shown = shorten(text, maxWidth);
   const width = Math.max(HEIGHT, textWidth(shown, LABEL_SIZE) + 2 * PADDING);
   return (
     <G>

@@ -9,6 +9,7 @@ import {initialsOf} from 'src/helpers/text';
 import type {PinPhoto} from '../types';
 import Label from './Label';
 import Mark from './Mark';
+import {shortenName} from './measures';
 
 interface Props {
   look: PersonLook;
@@ -68,7 +69,7 @@ export default function PersonArt({look, photo}: Props): ReactElement {
       </G>
 
       <Label
-        text={look.shortName || t`No name`}
+        text={shortenName(look.shortName) || t`No name`}
         y={30}
         ground={talking ? COLORS.green : targeted ? COLORS.black : COLORS.white}
       />

@@ -29,7 +29,7 @@ function PinArt({look, ref, photo}: Props): ReactElement {
         {(look.kind === 'cluster' || look.kind === 'site') && <ClusterArt look={look} />}
         {look.kind === 'spot' && <SpotArt name={look.name} width={width} />}
         {look.kind === 'fence' && (
-          <Label text={look.name} y={0} maxWidth={width - 2} ground={COLORS.slate} />
+          <Label text={look.name} y={0} maxWidth={width - 12} ground={COLORS.slate} />
         )}
         {look.kind === 'own' && (
           <>

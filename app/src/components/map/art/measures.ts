@@ -4,6 +4,8 @@ import type {PinLook, Size, XY} from '@jobsite/core/map';
 export type Frame = Size & XY;
 
 export const LABEL_SIZE = 11;
+/** With its pill, a name is about as wide as the gap between two pins. */
+const NAME_WIDTH = 66;
 const CONTACT: Frame = {width: 76, height: 76, x: 38, y: 34};
 
 /** Inter's widths, near enough to size a label without measuring it. */
@@ -18,21 +20,22 @@ export function textWidth(text: string, fontSize: number): number {
   return Math.ceil(ems * fontSize);
 }
 
+const fits = (text: string, maxWidth: number): boolean => textWidth(text, LABEL_SIZE) <= maxWidth;
+
+/** Cuts the text short, so that it fits with `ending` whole after it. */
+export function shorten(text: string, maxWidth = NAME_WIDTH, ending = ''): string {
+  if (fits(text + ending, maxWidth)) return text + ending;
+  const chars = [...text];
+  while (chars.length > 1 && !fits(`${chars.join('')}…${ending}`, maxWidth)) chars.pop();
+  return `${chars.join('').trimEnd()}…${ending}`;
+}
+
 /** The last word tells namesakes apart, so the first gives way before it does. */
-export function shorten(text: string, maxWidth: number): string {
-  const fits = (candidate: string): boolean => textWidth(candidate, LABEL_SIZE) <= maxWidth;
-  const cut = (word: string, before: string, after: string): string => {
-    const chars = [...word];
-    while (chars.length > 1 && !fits(`${before}${chars.join('')}…${after}`)) chars.pop();
-    return `${before}${chars.join('').trimEnd()}…${after}`;
-  };
-  if (fits(text)) return text;
-  const space = text.lastIndexOf(' ');
-  if (space < 0) return cut(text, '', '');
-  const [head, tail] = [text.slice(0, space), text.slice(space + 1)];
-  if (tail.length <= 3) return cut(head, '', ` ${tail}`);
-  const initial = `${[...head][0]}. `;
-  return fits(initial + tail) ? initial + tail : cut(tail, initial, '');
+export function shortenName(name: string): string {
+  const space = name.lastIndexOf(' ');
+  if (space < 0 || fits(name, NAME_WIDTH)) return shorten(name);
+  const [given, last] = [name.slice(0, space), name.slice(space)];
+  return last.length <= 4 ? shorten(given, NAME_WIDTH, last) : shorten(`${[...given][0]}.${last}`);
 }
 
 export function frameOf(look: PinLook): Frame {

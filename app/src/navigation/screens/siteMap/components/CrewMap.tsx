@@ -85,7 +85,7 @@ export default function CrewMap(): ReactElement {
             <>
               {hasPlaces && (
                 <MapButton
-                  icon="flag"
+                  icon="map-pin"
                   label={t`Go to a place`}
                   onPress={() => present(<PlacesSheet />)}
                 />

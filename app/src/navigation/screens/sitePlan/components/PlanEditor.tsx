@@ -3,7 +3,7 @@ import {type ReactElement, useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {v4 as uuid} from 'uuid';
 
-import {MAX_ZOOM, MIN_ZOOM, type Viewport, clamp, markerAt} from '@jobsite/core/map';
+import {MAX_ZOOM, MIN_ZOOM, type Viewport, circleAround, clamp, markerAt} from '@jobsite/core/map';
 import type {Spot} from '@jobsite/core/protocol';
 import type {Point} from '@jobsite/core/rules';
 import {api} from 'src/apis';
@@ -27,7 +27,7 @@ import SpotSheet from './SpotSheet';
 export default function PlanEditor({site, map}: Scene): ReactElement {
   const {present, dismiss} = useSheetHost();
   const {plan, spots} = map.layout;
-  const [frame, setFrame] = useState<{to: Frame}>({to: [site]});
+  const [frame, setFrame] = useState<{to: Frame}>({to: [plan ? circleAround(plan) : site]});
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const {fences, landmarks} = useLandmarks({site, map}, viewport);
   const saved = usePlanOverlay(map);
