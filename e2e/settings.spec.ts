@@ -1,5 +1,6 @@
 import {expect, expectAccessible, test} from './support';
 import {openTab, press} from './support/controls';
+import {standingOf} from './support/standing';
 
 test('a photo is shrunk and saved, and a file that is no picture is refused', async ({
   jobsite,
@@ -44,11 +45,12 @@ test('a worker goes on shift, blocks the site and unblocks it', async ({jobsite,
   const {site} = await jobsite.open({name: 'Mill Road'});
   const worker = await jobsite.person('Sam');
   const page = await openApp({as: worker, at: site});
-  await expect(page.getByTestId('standing')).toContainText('Off shift at Mill Road');
+  await expect(standingOf(page)).toContainText('Off shift at Mill Road');
 
   await openTab(page, 'Settings');
   await expect(page.getByText('not an emergency or crane-signal radio')).toBeVisible();
   await page.getByRole('switch', {name: 'On shift'}).click();
+  await press(page, 'Back');
   await expect(page.getByRole('switch', {name: 'On shift'})).toBeChecked();
   await expectAccessible(page);
 
@@ -57,7 +59,7 @@ test('a worker goes on shift, blocks the site and unblocks it', async ({jobsite,
   await expectAccessible(page);
   await press(page, 'Block Mill Road');
   await press(page, 'Block site');
-  await expect(page.getByTestId('standing')).toContainText('outside every site');
+  await expect(standingOf(page)).toContainText('outside every site');
 
   await openTab(page, 'Settings');
   await press(page, 'Blocked sites');
@@ -72,9 +74,10 @@ test('a worker inside two sites is offered the switch', async ({jobsite, openApp
   const worker = await jobsite.person('Sam');
   const page = await openApp({as: worker, at: site});
   await press(page, 'Start shift');
-  await press(page, /On the channel at Mill Road.*tap to switch/);
-  await press(page, 'Switch to Quay');
-  await expect(page.getByTestId('standing')).toContainText('On the channel at Quay');
+  await press(page, /^On the channel Foreman.*tap to switch/);
+  await press(page, 'Work here: Quay');
+  await expect(page.getByRole('heading', {name: 'Quay'})).toBeVisible();
+  await expect(standingOf(page)).toContainText('On the channel');
   expect((await worker.standing()).activeSiteId).toBe(quay.id);
 });
 

@@ -2,6 +2,7 @@ import type {Page} from '@playwright/test';
 
 import {expect, expectAccessible, test} from './support';
 import {openTab, press} from './support/controls';
+import {standingOf} from './support/standing';
 
 test('check 2: a pack of 50 fills the pool and writes a purchase row', async ({
   jobsite,
@@ -92,9 +93,9 @@ test('check 12: with no tokens the worker is kept off and the foreman is told', 
   const foremanPage = await openApp({as: foreman});
   const workerPage = await openApp({as: worker, at: site});
 
-  await expect(workerPage.getByTestId('standing')).toContainText('Off shift at Mill Road');
+  await expect(standingOf(workerPage)).toContainText('Off shift at Mill Road');
   await press(workerPage, 'Start shift');
-  await expect(workerPage.getByTestId('standing')).toContainText('Mill Road is out of tokens');
+  await expect(standingOf(workerPage)).toContainText('is out of tokens');
   await expect(foremanPage.getByText('Out of tokens at Mill Road')).toBeVisible();
   expect(await foreman.member(site, worker)).toMatchObject({onShift: true, onChannel: false});
 
@@ -102,7 +103,7 @@ test('check 12: with no tokens the worker is kept off and the foreman is told', 
   await press(foremanPage, /^Buy 10 tokens/);
   await foremanPage.getByLabel('Tokens to move').fill('10');
   await press(foremanPage, 'Move tokens');
-  await expect(workerPage.getByTestId('standing')).toContainText('On the channel at Mill Road');
+  await expect(standingOf(workerPage)).toContainText('On the channel');
   await expect(foremanPage.getByText('1 day pass at Mill Road')).toBeVisible();
 });
 

@@ -1,8 +1,3 @@
-/** "1 token", "2,000 tokens". */
-export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString()} ${count === 1 ? one : many}`;
-}
-
 /** A note in brackets after a name, such as a firm, gives no initial. */
 export function initialsOf(name: string): string {
   const letters = name

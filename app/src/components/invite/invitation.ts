@@ -9,14 +9,15 @@ const STEPS = [
   msg`Walk on site and start your shift.`,
 ];
 
-/** Fits both Letter and A4. */
+/** Fits both Letter and A4. The code takes whatever height the words leave. */
 const STYLE = `
   @page {margin: 14mm}
+  body {display: flex; flex-direction: column; height: 245mm}
   body {max-width: 180mm; margin: auto; font: 15pt/1.35 system-ui, sans-serif; color: #000}
   h1, .address {text-align: center; overflow-wrap: anywhere}
   h1 {margin: 0; font-size: 32pt; line-height: 1.15}
   h2 {margin: 0; font-size: 20pt; line-height: 1.2}
-  svg {display: block; width: 105mm; margin: auto}
+  svg {flex: 1; min-height: 0}
   .address {margin: 0 0 8mm; font-size: 18pt; font-weight: 600}
   main {display: flex; gap: 10mm; padding-top: 6mm; border-top: 2pt solid}
   section {flex: 1}
