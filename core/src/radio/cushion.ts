@@ -1,7 +1,8 @@
 import {MINUTE_MS, SECOND_MS} from '../protocol';
 
 export const SHORTEST_CUSHION_MS = 20;
-const LONGEST_CUSHION_MS = 1000;
+/** With the path and a long message, a second. A longer wait is worse than a rare gap. */
+const LONGEST_CUSHION_MS = 760;
 
 /** A message this far behind the one before it was lost, and sent again. */
 const STALL_MS = 150;
@@ -17,9 +18,9 @@ const STALL_MEMORY_MS = MINUTE_MS;
  * some are lost twice or three times over.
  */
 const LIGHT_LOSS = {share: 0.04, stalls: 1.2};
-const HEAVY_LOSS = {share: 0.06, stalls: 3};
+const HEAVY_LOSS = {share: 0.06, stalls: 3.2};
 /** Counted as on time, so that the first stall or two do not pass for heavy loss. */
-const PRESUMED_MESSAGES = 60;
+const PRESUMED_MESSAGES = 30;
 
 /** Jitter is the worst lateness in each spell. What recurs is cushioned, and a hiccup is not. */
 const JITTER = {spellMs: 500, spells: 20, recurrences: 4, margin: 1.5};

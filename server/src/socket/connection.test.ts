@@ -8,6 +8,8 @@ import {binaryFrame, eventFrame} from './frames';
 import {Pacer} from './pacer';
 
 vi.mock('node:perf_hooks', () => ({performance: {now: () => Date.now()}}));
+const node = vi.hoisted(() => ({stalledMs: 0}));
+vi.mock('./nodeStalls', () => ({nodeStalledMs: () => node.stalledMs}));
 beforeEach(() => void vi.useFakeTimers({now: 0}));
 afterEach(() => void vi.useRealTimers());
 
@@ -190,6 +192,18 @@ describe('speech', () => {
     expect(phone.signals().at(-1)).toMatchObject({quality: 'good', packetsPerMessage: 1});
     for (let count = 0; count < 4; count++) hiccup();
     expect(phone.signals().at(-1)).toMatchObject({quality: 'weak', packetsPerMessage: 4});
+  });
+
+  test("the node's own stalls are not held against a link", () => {
+    const phone = phoneOn({roundTripMs: 150});
+    for (let count = 0; count < 4; count++) {
+      phone.link.freeAt = Date.now() + 1500;
+      const stall = setInterval(() => (node.stalledMs += 20), 20);
+      phone.listen(1500);
+      clearInterval(stall);
+      phone.listen(1000);
+    }
+    expect(phone.signals()).toEqual([]);
   });
 
   test.each([

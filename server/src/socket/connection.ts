@@ -15,7 +15,8 @@ import {
 import type {Caller} from '../http/handlers';
 import {BulkLane, type Burst} from './bulkLane';
 import {type Frame, eventFrame} from './frames';
-import {LinkMeter} from './linkMeter';
+import {LinkMeter, type RoundTrip} from './linkMeter';
+import {nodeStalledMs} from './nodeStalls';
 import type {Pacer, TurnResult} from './pacer';
 
 /** What `send` returns when the socket is closed, or too far behind to take more. */
@@ -41,6 +42,12 @@ const RESTING_SPELLS = Math.floor((RESTING_HEARTBEAT_MS + LINK_DEAD_MS) / SPELL_
 /** Tells the answer to our ping from a pong that was sent unasked. */
 const PING_PAYLOAD = '?';
 
+interface Ping extends Burst {
+  isExcused: boolean;
+  /** The node's total as the ping was sent. */
+  stalledMs: number;
+}
+
 /**
  * One phone's socket, with two lanes. Voice and floor events are written at once. The roster and
  * positions queue as bulk, in order, and go out with voice or when the pacer gives it a turn.
@@ -59,7 +66,7 @@ export class Connection implements Caller {
   private silentSpells = 0;
   private isOnLastSpell = false;
   /** The one ping that may be unanswered. */
-  private ping: (Burst & {isExcused: boolean}) | null = null;
+  private ping: Ping | null = null;
   private pingedAt = 0;
   private messagesPerPing = MESSAGES_PER_PING.least;
   private messagesToPing = randomInt(MESSAGES_PER_PING.least, 3 * MESSAGES_PER_PING.least);
@@ -109,7 +116,7 @@ export class Connection implements Caller {
     const {ping, meter, bulk} = this;
     if (!ping || payload.length !== PING_PAYLOAD.length) return;
     this.ping = null;
-    bulk.confirm(ping, meter.add(performance.now() - this.pingedAt, ping.isExcused));
+    bulk.confirm(ping, meter.add(this.roundTripOf(ping)));
     if (meter.isInDoubt) this.messagesToPing = this.messagesPerPing = MESSAGES_PER_PING.least;
     if (bulk.queuedBytes > 0) this.pacer.request(this);
     this.tellChangeOfSignal();
@@ -210,7 +217,7 @@ export class Connection implements Caller {
   /** Counts a message of speech, in either direction. Returns whether a ping is due. */
   private countMessage(): boolean {
     const {ping} = this;
-    if (ping) this.meter.noteUnanswered(performance.now() - this.pingedAt, ping.isExcused);
+    if (ping) this.meter.noteUnanswered(this.roundTripOf(ping));
     if (--this.messagesToPing > 0 || ping) return false;
     const {growth, most} = MESSAGES_PER_PING;
     this.messagesPerPing = Math.min(growth * this.messagesPerPing, most);
@@ -224,9 +231,15 @@ export class Connection implements Caller {
     const {isQuiet} = this;
     // A sleeping modem takes a second or so to wake.
     const isExcused = burstBytes > LONG_BURST_BYTES || (this.isResting && isQuiet);
-    this.ping = {bytes: this.bulk.unconfirmedBytes, burstBytes, isQuiet, isExcused};
+    const bytes = this.bulk.unconfirmedBytes;
+    this.ping = {bytes, burstBytes, isQuiet, isExcused, stalledMs: nodeStalledMs()};
     this.pingedAt = performance.now();
     this.socket.ping(PING_PAYLOAD);
+  }
+
+  private roundTripOf({isExcused, stalledMs}: Ping): RoundTrip {
+    const ms = performance.now() - this.pingedAt;
+    return {ms, isExcused, stalledMs: nodeStalledMs() - stalledMs};
   }
 
   private tellChangeOfSignal(): void {

@@ -4,7 +4,7 @@ import type {LinkQuality} from '@jobsite/core/protocol';
 const LATE_MS = 100;
 /** The quickest round trip is forgotten in time, since a phone may fall back to a slower network. */
 const SAMPLES_PER_BASELINE = 100;
-/** One late round trip may be a hiccup of ours. Two this close together are the link's. */
+/** One late round trip may be a hiccup. Two this close together are the link's. */
 const SUSPECT_SAMPLES = 30;
 /** On a narrow link, even a prompt round trip waits longer than this for the speech ahead of it. */
 const ROOMY_MS = 15;
@@ -15,6 +15,14 @@ const WEAK = {afterLate: 4, untilPrompt: 25};
 const CONGESTED = {afterLateInARow: 4, fromMs: 600, untilMs: 250};
 /** Headers are two thirds of a one-packet message, a third of four packets and a fifth of eight. */
 const PACKETS = {good: 1, troubled: 4, congested: 8};
+
+export interface RoundTrip {
+  ms: number;
+  /** How long this node was itself held up meanwhile, which is no fault of the link. */
+  stalledMs: number;
+  /** It may be late on any link. */
+  isExcused: boolean;
+}
 
 /** Judges one phone's link by its round trips, which wait behind the traffic of both directions. */
 export class LinkMeter {
@@ -36,16 +44,16 @@ export class LinkMeter {
     return this.isTroubled || this.promptInARow < SUSPECT_SAMPLES;
   }
 
-  /** Returns how much of the round trip was spent waiting. An excused one may be late on any link. */
-  add(roundTripMs: number, isExcused: boolean): number {
-    const waitMs = this.waitIn(roundTripMs);
-    this.quickestMs = Math.min(this.quickestMs, roundTripMs);
-    this.nextQuickestMs = Math.min(this.nextQuickestMs, roundTripMs);
+  /** Returns how much of the round trip was spent waiting. */
+  add(roundTrip: RoundTrip): number {
+    const waitMs = this.waitIn(roundTrip);
+    this.quickestMs = Math.min(this.quickestMs, roundTrip.ms);
+    this.nextQuickestMs = Math.min(this.nextQuickestMs, roundTrip.ms);
     if (++this.sampleCount % SAMPLES_PER_BASELINE === 0) {
       this.quickestMs = this.nextQuickestMs;
       this.nextQuickestMs = Infinity;
     }
-    if (isExcused && waitMs > LATE_MS) return waitMs;
+    if (roundTrip.isExcused && waitMs > LATE_MS) return waitMs;
     if (waitMs > LATE_MS) this.noteLate();
     else this.notePrompt(waitMs);
     this.isCongested = this.isCongested
@@ -61,13 +69,13 @@ export class LinkMeter {
   }
 
   /** A queue grows while its round trip is awaited, so messages lengthen before that ends. */
-  noteUnanswered(ageMs: number, isExcused: boolean): void {
-    if (isExcused || this.waitIn(ageMs) <= LATE_MS) return;
+  noteUnanswered(soFar: RoundTrip): void {
+    if (soFar.isExcused || this.waitIn(soFar) <= LATE_MS) return;
     this.packetsPerMessage = Math.max(this.packetsPerMessage, PACKETS.troubled);
   }
 
-  private waitIn(roundTripMs: number): number {
-    return Math.max(0, roundTripMs - this.quickestMs);
+  private waitIn({ms, stalledMs}: RoundTrip): number {
+    return Math.max(0, ms - stalledMs - this.quickestMs);
   }
 
   private noteLate(): void {
