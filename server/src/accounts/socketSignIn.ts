@@ -1,12 +1,13 @@
 import {CLOSE} from '@jobsite/core/protocol';
 
 import {DatabaseAway} from '../db/faults';
-import {authenticate, sessionIdOf} from '../http/authenticate';
+import {authenticator, sessionIdOf} from '../http/authenticate';
 import type {Caller} from '../http/handlers';
 import type {Context} from '../rooms/context';
 import type {SocketSignIn} from '../socket/gateway';
 
 export function socketSignIn({storage, users}: Context): SocketSignIn {
+  const authenticate = authenticator(storage.reader);
   users.events.on('SessionsChanged', ({connections, sessionIds}) => {
     for (const connection of connections) {
       if (!sessionIds.includes(connection.sessionId))
@@ -26,9 +27,7 @@ export function socketSignIn({storage, users}: Context): SocketSignIn {
 
   return {
     async admit(token = '') {
-      const caller = await authenticate(storage.reader, token).catch(error =>
-        recentCaller(token, error),
-      );
+      const caller = await authenticate(token).catch(error => recentCaller(token, error));
       const user = await users.open(caller.userId);
       await user.follower.catchUpTo(caller.revision);
       await user.entered;

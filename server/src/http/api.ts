@@ -6,7 +6,7 @@ import {LIMITS, type Route, type RouteName, addressOf, id, routes} from '@jobsit
 import type {Services} from '../services';
 import {ApiError, notFound} from './apiError';
 import {type App, type Exchange, sendJson} from './app';
-import {authenticate, bearerToken} from './authenticate';
+import {authenticator, bearerToken} from './authenticate';
 import type {Call, Caller, Handlers} from './handlers';
 import {parse} from './parse';
 import {Uploads} from './uploads';
@@ -42,14 +42,12 @@ async function readJson(exchange: Exchange, maxSize: number): Promise<unknown> {
 /** Serves core's route table. Sign-in is checked before the body is read, and schemas after. */
 export function serveApi(app: App, services: Services, handlers: Handlers): void {
   const {storage, broker, settings} = services;
+  const authenticate = authenticator(storage.reader);
   const uploads = new Uploads();
   const limit = broker.limiter({name: 'requests', points: REQUESTS_PER_MINUTE, seconds: 60});
 
   async function signIn(exchange: Exchange): Promise<Caller> {
-    const caller = await authenticate(
-      storage.reader,
-      bearerToken(exchange.req.header('authorization')),
-    );
+    const caller = await authenticate(bearerToken(exchange.req.header('authorization')));
     const waitSeconds = settings.mode === 'serve' ? await limit(caller.userId) : 0;
     if (waitSeconds > 0) {
       exchange.header('Retry-After', `${waitSeconds}`);

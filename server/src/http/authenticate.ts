@@ -1,5 +1,6 @@
 import {createHash} from 'node:crypto';
 
+import {batched} from '../batched';
 import type {Db} from '../db/storage';
 import {unauthorized} from './apiError';
 import type {Caller} from './handlers';
@@ -11,14 +12,21 @@ export const sessionIdOf = (token: string): string =>
 export const bearerToken = (header: string | undefined): string | undefined =>
   header?.match(/^Bearer +(\S+)$/i)?.[1];
 
-/** The token's holder, with the revision of their account at which it was good. */
-export async function authenticate(db: Db, token = ''): Promise<Caller & {revision: number}> {
-  const caller = await db
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['userId', 'sessions.id as sessionId', 'revision'])
-    .where('sessions.id', '=', sessionIdOf(token))
-    .executeTakeFirst();
-  if (!caller) throw unauthorized();
-  return caller;
+const SESSIONS_PER_READ = 200;
+
+/** Resolves to the token's holder, with the revision of their account at which it was good. */
+type Authenticate = (token: string | undefined) => Promise<Caller & {revision: number}>;
+
+export function authenticator(db: Db): Authenticate {
+  const read = batched(SESSIONS_PER_READ, async (sessionIds: string[]) => {
+    const rows = await db
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select(['userId', 'sessions.id as sessionId', 'revision'])
+      .where('sessions.id', 'in', sessionIds)
+      .execute();
+    const callers = new Map(rows.map(row => [row.sessionId, row]));
+    return sessionIds.map(id => callers.get(id));
+  });
+  return async (token = '') => (await read(sessionIdOf(token))) ?? Promise.reject(unauthorized());
 }

@@ -39,6 +39,13 @@ export interface CrewMember {
   position: Fix | null;
 }
 
+export const isPresent = (member: CrewMember | null | undefined): boolean =>
+  member?.memberships.some(isOpen) ?? false;
+
+/** A foreman is, wherever they are. */
+export const isInCrew = (member: CrewMember | null): boolean =>
+  isPresent(member) || member?.place.role === 'foreman';
+
 /** Rows are read before those that they name, so even with no lock, none names a missing one. */
 export async function readAccounts(
   db: Db,
@@ -108,5 +115,6 @@ export function crewMemberOf(account: Account, jobId: string): CrewMember | null
   const memberships = own.memberships
     .map(each => (hidden ? {...each, state: 'left' as const} : each))
     .filter(each => isOpen(each) || each.leftAt !== null);
-  return {...own, memberships, ...(hidden && {workingSiteId: null})};
+  const place = {...own.place, ownAt: null};
+  return {...own, place, memberships, ...(hidden && {workingSiteId: null})};
 }

@@ -3,7 +3,7 @@ import {isDeepStrictEqual} from 'node:util';
 import type {Db} from '../db/storage';
 import type {GroupRow, JobRow, SiteRow} from '../db/tables';
 import type {JobEvent} from './events';
-import {type CrewMember, crewMemberOf, readAccounts} from './readAccounts';
+import {type CrewMember, crewMemberOf, isInCrew, readAccounts} from './readAccounts';
 import type {Room} from './room';
 
 export interface StoredJob extends JobRow {
@@ -71,6 +71,7 @@ export function eventsToMatch(room: Room, {sites, groups, layout, crew}: StoredJ
     ([, a], [, b]) => firstSlotOf(a) - firstSlotOf(b),
   )) {
     const held = room.crew.get(userId);
+    if (!held && !isInCrew(member)) continue;
     // Moves arrive by a channel of their own.
     const stored =
       member?.position && held?.position ? {...member, position: held.position} : member;

@@ -1,7 +1,7 @@
 import {EventEmitter} from 'node:events';
 
 import {EMPTY_LAYOUT} from '@jobsite/core/protocol';
-import {type Fix, type Listener, type MemberEvent, isOpen} from '@jobsite/core/rules';
+import type {Fix, Listener, MemberEvent} from '@jobsite/core/rules';
 
 import type {GroupRow, SiteRow} from '../db/tables';
 import type {PubSub} from '../pubsub/pubSub';
@@ -16,7 +16,7 @@ import {
 import {Follower} from './follower';
 import type {OnlineUser} from './onlineUsers';
 import {Reach} from './reach';
-import type {CrewMember} from './readAccounts';
+import {type CrewMember, isInCrew} from './readAccounts';
 import {type StoredJob, eventsToMatch} from './readJobs';
 
 /** Someone on one of the job's channels. */
@@ -29,9 +29,6 @@ export interface MemberChange {
   before: CrewMember | undefined;
   events: MemberEvent[];
 }
-
-export const isPresent = (member: CrewMember | null | undefined): boolean =>
-  member?.memberships.some(isOpen) ?? false;
 
 /** One job's state, on a node that has one of its phones or was asked about it. */
 export class Room extends EventEmitter<{
@@ -167,8 +164,7 @@ export class Room extends EventEmitter<{
 
   private changeMember(change: MemberChange): void {
     const {userId, member} = change;
-    if (member && (isPresent(member) || member.place.role === 'foreman'))
-      this.crew.set(userId, member);
+    if (member && isInCrew(member)) this.crew.set(userId, member);
     else this.crew.delete(userId);
 
     const working = member?.memberships.find(({siteId}) => siteId === member.workingSiteId);

@@ -3,7 +3,8 @@ import {isOpen, siteDay} from '@jobsite/core/rules';
 
 import {chunksOf} from '../../db/storage';
 import {type Frame, binaryFrame} from '../../socket/frames';
-import {type Room, isPresent} from '../room';
+import {isPresent} from '../readAccounts';
+import type {Room} from '../room';
 import {rosterEntry} from '../views';
 
 const PEOPLE_PER_PAGE = 100;
