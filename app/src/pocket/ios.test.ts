@@ -135,8 +135,10 @@ test('a reply that a late push cuts off is reported as cut off, never as sent', 
   await phone.pass(100);
   expect(phone.radio.state.talk).toMatchObject({outcome: {fault: 'interrupted'}});
   expect(phone.notices()).toContain('Your call was cut off');
-  expect(phone.ios.lockScreen).not.toContain('Dana');
+  expect(phone.ios.lockScreen).toBeNull();
+  phone.endFloor();
   await phone.pass(2000);
+  expect(phone.radio.state.deliveries).toMatchObject([{cutOff: 'microphone'}]);
   expect(phone.audio).toMatchObject({recording: false, tones: 1});
 });
 

@@ -131,6 +131,17 @@ export function install(platform: 'ios' | 'android', saved: Standing = OFF_SHIFT
         recipientCount: 2,
       });
     },
+    endFloor() {
+      const {pressId} = sockets.latest.sentOf('key_down').at(-1)!;
+      sockets.latest.replay({
+        type: 'floor_ended',
+        pressId,
+        transmissionId: idOf(9),
+        reason: 'released',
+        packetCount: sockets.latest.sentAudio.flatMap(({packets}) => packets).length,
+        reachedCount: 2,
+      });
+    },
     refuseFloor() {
       const {pressId} = sockets.latest.sentOf('key_up').at(-1)!;
       sockets.latest.replay({
