@@ -31,11 +31,23 @@ export function onAttentionLost(listener: () => void): Cancel {
   return () => window.removeEventListener('blur', listener);
 }
 
+/** The click that follows a touch would land on a sheet that the press opened, and close it. */
+function swallowTrailingClick(): void {
+  const swallow = (event: UIEvent): void => void (event.detail > 0 && event.stopPropagation());
+  const options = {capture: true, once: true};
+  window.addEventListener('click', swallow, options);
+  // A long touch is followed by no click.
+  window.addEventListener(
+    'pointerdown',
+    () => window.removeEventListener('click', swallow, options),
+    options,
+  );
+}
+
 export const talkButtonProps = (onActivate: () => void): ViewProps =>
   ({
     onContextMenu: (event: MouseEvent) => event.preventDefault(),
-    // The click that follows a touch would land on a sheet that the press opened, and close it.
-    onTouchEnd: event => event.preventDefault(),
+    onTouchEnd: swallowTrailingClick,
     // A click with no pointer comes from the Enter key or a screen reader.
     onClick: (event: MouseEvent) => event.detail === 0 && onActivate(),
     style: {touchAction: 'none', userSelect: 'none', cursor: 'pointer'},
