@@ -11,7 +11,7 @@ export interface Stage {
   niceness: number;
 }
 
-export interface Outcome {
+interface Outcome {
   name: string;
   hasPassed: boolean;
   seconds: number;
