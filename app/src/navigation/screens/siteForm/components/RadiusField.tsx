@@ -26,7 +26,7 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
   return (
     <View>
       <View style={styles.row}>
-        <AppText variant="label">Radius</AppText>
+        <AppText variant="label">{t`Radius`}</AppText>
         <AppText testID="radius" variant="strong">
           {formatDistance(radiusM)}
         </AppText>
