@@ -2,6 +2,7 @@ import {offsetM} from '@jobsite/core/rules';
 
 import {expect, expectAccessible, moveTo, test} from './support';
 import {openTab, press} from './support/controls';
+import {leftOutOf} from './support/mapPage';
 import {standingOf} from './support/standing';
 import {pinOf, talkButton} from './support/talking';
 
@@ -23,6 +24,7 @@ test('check 5: leaving and coming back the same day costs no second token', asyn
   await moveTo(walker, site, 600);
   await expect(pinOf(page, 'Ana')).toHaveCount(0);
   await expect(summary).toHaveText('19 tokens · 1 on shift');
+  await expect(leftOutOf(page)).toContainText('Nobody');
 
   await moveTo(walker, site, 50);
   await expect(pinOf(page, 'Ana')).toBeVisible();

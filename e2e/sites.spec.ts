@@ -250,7 +250,7 @@ test('a named foreman resizes the fence and moves the job, told first who is lef
   await openFromMap(page, 'Move the site to where I stand');
   await expect(page.getByText('The fence moves 150 m.')).toBeVisible();
   await page.getByRole('switch', {name: 'Move its Off Sites as far'}).click();
-  await expect(page.getByTestId('left-outside')).toHaveText(/^2 people.*Ana, Flo$/);
+  await expect(page.getByTestId('left-outside')).toHaveText(/^2 people.*Ana · Flo$/);
   await expectAccessible(page);
   await press(page, 'Move site');
   await expect(page.getByText('Mill Road is now where you stand')).toBeVisible();

@@ -57,6 +57,14 @@ describe('a worker', () => {
     ]);
   });
 
+  test('who arrives off shift in two fences is told of both at once', async () => {
+    const sites = [SITE, {...NEIGHBOUR, foremanName: 'Omar', state: 'approved' as const}];
+    const between = standing({status: 'must_pick', onShift: false, activeSiteId: null, sites});
+    expect(await told(await inPocket(), between)).toEqual([
+      expect.stringMatching(/^Which site.* Mill Road \(Dana\) · Quay \(Omar\)$/),
+    ]);
+  });
+
   test('is warned on the first outside fix and on leaving, until they are back', async () => {
     const phone = await inPocket();
     await phone.walkTo(offsetM(SITE, 215));

@@ -31,16 +31,27 @@ export function joinNews(standing: Standing, state: RootState): News {
   );
   const untold = joined.filter(site => state.push.told.joinedAt[site.siteId] !== site.joinedAt);
   if (untold.length === 0) return {};
+  // A gate that overlaps its Main Site is one arrival.
+  const arrivals = untold.filter(site => site === untold.find(({mapId}) => mapId === site.mapId));
   return {
-    // A gate that overlaps its Main Site is one arrival.
-    notices: untold
-      .filter(site => site === untold.find(({mapId}) => mapId === site.mapId))
-      .map(site => joinNotice(site, standing)),
+    notices:
+      standing.status === 'must_pick'
+        ? [overlapNotice(joined)]
+        : arrivals.map(site => joinNotice(site, standing)),
     told: {joinedAt: Object.fromEntries(joined.map(site => [site.siteId, site.joinedAt]))},
   };
 }
 
-function joinNotice(site: NearbySite, {onShift, status}: Standing): Notice {
+/** "You joined" would read as if the choice had been made for them. */
+const overlapNotice = (sites: NearbySite[]): Notice => ({
+  id: WARNING_ID,
+  title: t`Which site are you working at?`,
+  body: sites.map(({name, foremanName}) => `${name} (${foremanName})`).join(' · '),
+  onScreenAlready: true,
+  opens: {screen: 'Sites'},
+});
+
+function joinNotice(site: NearbySite, {onShift}: Standing): Notice {
   const {name, foremanName} = site;
   return {
     id: `joined:${site.mapId}`,
@@ -49,7 +60,7 @@ function joinNotice(site: NearbySite, {onShift, status}: Standing): Notice {
       site.state === 'pending'
         ? t`Its foreman is ${foremanName}. You are waiting for approval.`
         : t`Its foreman is ${foremanName}.`,
-    startsShiftAt: onShift || status === 'must_pick' ? undefined : site.siteId,
+    startsShiftAt: onShift ? undefined : site.siteId,
   };
 }
 

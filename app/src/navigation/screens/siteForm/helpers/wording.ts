@@ -6,7 +6,8 @@ import type {Site} from '@jobsite/core/protocol';
 const NAMES_SHOWN = 12;
 
 export function listNames(all: string[]): string {
-  const names = all.slice(0, NAMES_SHOWN).join(', ');
+  // A name may have a comma of its own.
+  const names = all.slice(0, NAMES_SHOWN).join(' · ');
   const more = all.length - NAMES_SHOWN;
   return more > 0
     ? plural(more, {one: `${names} and # other`, other: `${names} and # others`})
