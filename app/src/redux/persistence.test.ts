@@ -1,5 +1,6 @@
+import {aMember} from '@jobsite/core/map/testing';
 import {site, siteMap, standing, user} from '@jobsite/core/protocol';
-import {aMap, aMember, aSite} from 'src/testing/records';
+import {aMap, aSite} from 'src/testing/records';
 
 import {mapRemembered} from './mapSlice';
 import {selectSites} from './sitesSlice';
@@ -40,11 +41,9 @@ describe('a saved map', () => {
 
   async function saveAndReopen(count: number, displayName: string, trade: string) {
     const members = Array.from({length: count}, (_, slot) =>
-      aMember({
-        userId: idOf(slot),
+      aMember(slot, {
         siteId: slot % 9 ? 'site-1' : 'gate',
         photoUrl: `/photos/${idOf(slot)}`,
-        slot,
         displayName,
         trade,
         onShift: slot >= 100,

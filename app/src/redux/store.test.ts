@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
+import {aMember} from '@jobsite/core/map/testing';
 import {api} from 'src/apis';
 import {answerHttp} from 'src/apis/testing/fakeHttp';
-import {aMap, aMember, aSite, aStanding, aUser} from 'src/testing/records';
+import {aMap, aSite, aStanding, aUser} from 'src/testing/records';
 
 import {mapReceived, mapRemembered, selectMap} from './mapSlice';
 import {serverEventReceived} from './serverEvents';
@@ -113,7 +114,7 @@ describe("a worker's map", () => {
   const shown = () => selectMap(store.getState(), main.id);
 
   beforeEach(() => {
-    const map = aMap({sites: [main], members: [aMember()]});
+    const map = aMap({sites: [main], members: [aMember(1)]});
     for (const action of [siteReceived(main), mapReceived(map), mapRemembered(map)])
       store.dispatch(action);
   });

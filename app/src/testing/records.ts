@@ -1,6 +1,5 @@
 import {
   EMPTY_LAYOUT,
-  type Member,
   type NearbySite,
   type Site,
   type SiteMap,
@@ -67,28 +66,6 @@ export const aStanding = (fields: Partial<Standing> = {}): Standing => ({
   muted: false,
   exitPending: false,
   sites: [aNearbySite()],
-  ...fields,
-});
-
-export const aMember = (fields: Partial<Member> = {}): Member => ({
-  userId: 'user-2',
-  siteId: 'site-1',
-  slot: 1,
-  displayName: 'Ana Reyes',
-  photoUrl: null,
-  trade: 'Electrical',
-  role: 'worker',
-  state: 'approved',
-  onShift: true,
-  onChannel: true,
-  hasDayPass: true,
-  mutedByForeman: false,
-  reachable: true,
-  approvedToday: false,
-  approvedBefore: false,
-  joinedAt: CREATED_AT,
-  leftAt: null,
-  position: {lat: 40, lng: -105, accuracyM: 5, at: CREATED_AT},
   ...fields,
 });
 

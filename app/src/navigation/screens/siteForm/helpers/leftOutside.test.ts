@@ -1,6 +1,7 @@
-import type {Circle} from '@jobsite/core/protocol';
+import {aMember} from '@jobsite/core/map/testing';
+import type {Circle, Member} from '@jobsite/core/protocol';
 import {offsetM} from '@jobsite/core/rules';
-import {aMap, aMember, aSite} from 'src/testing/records';
+import {aMap, aSite} from 'src/testing/records';
 
 import {leftOutside} from './leftOutside';
 
@@ -13,8 +14,8 @@ const at = (metres: number, ageMs = 0) => ({
   accuracyM: 5,
   at: new Date(NOW - ageMs).toISOString(),
 });
-const person = (name: string, fields: Parameters<typeof aMember>[0]) =>
-  aMember({userId: name, displayName: name, ...fields});
+const person = (name: string, fields: Partial<Member>) =>
+  aMember(0, {userId: name, displayName: name, ...fields});
 
 const map = aMap({
   sites: [site, gate],
