@@ -69,6 +69,10 @@ export const bearingBetween = (from: XY, to: XY): number =>
 export const clamp = (value: number, least: number, most: number): number =>
   Math.max(least, Math.min(most, value));
 
+/** How far outside the screen a place lies. */
+export const beyondEdge = (place: XY, {width, height}: Size): number =>
+  gapBetween(place, {x: clamp(place.x, 0, width), y: clamp(place.y, 0, height)});
+
 export function metresPerPixel({centre, zoom}: Camera): number {
   return (360 * METRES_PER_DEGREE * Math.cos(centre.lat * RADIANS)) / worldPx(zoom);
 }

@@ -4,10 +4,12 @@ import {
   type Camera,
   type Size,
   type Viewport,
+  beyondEdge,
   cameraFitting,
   metresPerPixel,
   toScreen,
 } from './camera';
+import {wanderPx} from './clusters';
 import type {Positions} from './positions';
 import type {Person} from './roster';
 import {ALL_FACES, MOST_EDGE_FACES} from './subjects';
@@ -74,9 +76,8 @@ export function cameraOnPeople(places: readonly Point[], size: Size): Camera {
 /** Whether these places have walked out of a view, or shrunk to a small part of it. */
 export function hasLost(places: readonly Point[], viewport: Viewport): boolean {
   if (places.length === 0) return false;
-  const gone = places
-    .map(place => toScreen(place, viewport))
-    .filter(({x, y}) => x < 0 || y < 0 || x > viewport.width || y > viewport.height);
+  const slack = wanderPx(viewport);
+  const gone = places.filter(place => beyondEdge(toScreen(place, viewport), viewport) > slack);
   const closer = cameraOnPeople(places, viewport).zoom - viewport.zoom;
   return gone.length > places.length * LOST.share || closer > LOST.zoomLevels;
 }

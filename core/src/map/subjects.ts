@@ -2,10 +2,8 @@ import type {Circle} from '../protocol';
 import {
   type Size,
   type Viewport,
-  type XY,
-  clamp,
+  beyondEdge,
   eastOf,
-  gapBetween,
   mercatorX,
   mercatorY,
   metresPerPixel,
@@ -94,15 +92,10 @@ export function subjectsInView(
 
 /** The nearest sites with no part in view. */
 function farSites({sites, viewport}: Stage): Subject[] {
-  const beyondEdge = (place: XY): number =>
-    gapBetween(place, {
-      x: clamp(place.x, 0, viewport.width),
-      y: clamp(place.y, 0, viewport.height),
-    });
   return sites
     .map(site => ({key: site.id, site, people: [], atEdge: true, ...toScreen(site, viewport)}))
-    .filter(each => beyondEdge(each) * metresPerPixel(viewport) > each.site.radiusM)
-    .sort((a, b) => beyondEdge(a) - beyondEdge(b))
+    .filter(each => beyondEdge(each, viewport) * metresPerPixel(viewport) > each.site.radiusM)
+    .sort((a, b) => beyondEdge(a, viewport) - beyondEdge(b, viewport))
     .slice(0, MOST_EDGE_SITES);
 }
 
