@@ -55,6 +55,7 @@ test('someone with no position is docked, and is decided on like any pin', async
 
   await longPress(docked.filter({hasText: 'Sam'}));
   await press(page, 'Reject');
+  await press(page, 'Reject for today');
   await expect(docked).toHaveCount(1);
   await docked.click();
   await press(page, 'Approve');

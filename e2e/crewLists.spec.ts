@@ -66,7 +66,6 @@ test('the log lists speaker, target and time, and markup in names stays text', a
   await expect(page.getByText('No calls yet')).toBeVisible();
 
   await worker.phone.say(site, {targetKind: 'user', recipientIds: [foreman.id]});
-  await press(page, 'Refresh');
   await expect(page.getByTestId('log-row')).toContainText(`${MARKUP}To Foreman`);
   await expect(page.getByTestId('log-row')).toContainText(/\d:\d\d/);
   await expectAccessible(page);
@@ -132,7 +131,7 @@ test('among 300, anyone is three taps away, a search opens at its first result, 
   const names = firsts.flatMap(first =>
     [...'ABCDEFGHIJKLMNOPRSTW'].map(letter => `${first} ${letter}ano`),
   );
-  await Promise.all(names.map(name => jobsite.worker(site, name)));
+  for (const name of names) await (await jobsite.worker(site, name)).disconnect();
   const page = await openApp({as: foreman});
   const sheet = page.getByRole('dialog');
   const tapInView = async (target: Locator) => {
@@ -141,6 +140,7 @@ test('among 300, anyone is three taps away, a search opens at its first result, 
   };
 
   await press(page, 'Find people');
+  await expectAccessible(page);
   await tapInView(page.getByTestId('name-index').getByRole('button').last());
   await tapInView(sheet.getByRole('checkbox', {name: /^Zoe Wano/}));
   await expect(sheet).toHaveCount(0);
@@ -152,7 +152,7 @@ test('among 300, anyone is three taps away, a search opens at its first result, 
   await page.mouse.wheel(0, 3000);
   await expect(page.getByTestId('name-index')).not.toBeInViewport();
   await page.getByLabel('Search by name or trade').fill('m');
-  await expect(sheet.getByRole('checkbox', {name: /^Maria Aano/})).toBeInViewport();
+  await expect(sheet.getByRole('checkbox', {name: /^Ana Mano/})).toBeInViewport();
 
   await press(page, 'Select all 92');
   await doubleTap(page.getByRole('button', {name: 'Mute', exact: true}));

@@ -50,9 +50,9 @@ describe('the name index', () => {
       'Łukasz',
     );
     expect(nameRanges(crew).map(({from, to, people}) => [from, to, people.length])).toEqual([
-      ['A', 'B', 17],
-      ['J', 'Jose D', 18],
-      ['Jose M', 'L', 13],
+      ['Ana', 'Ben', 17],
+      ['Jose', 'Jose D', 18],
+      ['Jose M', 'Lukasz', 13],
     ]);
   });
 

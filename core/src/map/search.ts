@@ -38,18 +38,18 @@ export const sortByName = <Who extends Named>(people: readonly Who[]): Who[] =>
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({person}) => person);
 
-/** A run of names, labelled like a dictionary's volume: from "Jo" to "L". */
+/** A run of names, labelled like a dictionary's page: from "Jose M" to "Luis". */
 export interface NameRange<Who> {
   from: string;
   to: string;
   people: Who[];
 }
 
-/** As many faces as a phone shows at once. */
+/** As many faces, and as many ranges, as a phone shows at once. */
 export const RANGE_SIZE = 20;
 export const MOST_RANGES = 20;
-/** A range may end this early to break between two letters, and not among the Joses. */
-const LEAST_FULL = 0.75;
+/** The rest are spare, so that a range can end early between two letters, not among the Joses. */
+const FULL_RANGES = 15;
 
 /** Cuts a list sorted by name into a screenful of ranges. Up to 300, each is a screenful too. */
 export function nameRanges<Who extends Named>(sorted: readonly Who[]): NameRange<Who>[] {
@@ -60,25 +60,29 @@ export function nameRanges<Who extends Named>(sorted: readonly Who[]): NameRange
     const differs = after.findIndex((letter, at) => letter !== before[at]);
     return 1 + (differs < 0 ? after.length : differs);
   };
-  const label = (index: number, letters: number): string =>
-    keys[index]!.slice(0, letters)
-      .join('')
-      .trim()
-      .replace(/(^| )./gu, start => start.toUpperCase());
 
-  const least = Math.max(RANGE_SIZE * LEAST_FULL, Math.ceil(keys.length / MOST_RANGES));
-  const most = Math.floor(least / LEAST_FULL);
+  const size = Math.max(RANGE_SIZE, Math.ceil(keys.length / FULL_RANGES));
   const ranges: NameRange<Who>[] = [];
   for (let start = 0, end; start < keys.length; start = end) {
-    end = Math.min(start + most, keys.length);
-    for (let cut = end - 1; cut >= start + least; cut--) {
+    const roomAfter = (MOST_RANGES - ranges.length - 1) * size;
+    const earliest = Math.max(start + size / 2, keys.length - roomAfter);
+    end = Math.min(start + size, keys.length);
+    for (let cut = end - 1; cut >= earliest; cut--) {
       if (lettersAt(cut) < lettersAt(end)) end = cut;
     }
     ranges.push({
-      from: label(start, lettersAt(start)),
-      to: label(end - 1, lettersAt(end)),
+      from: guideWord(keys[start]!, lettersAt(start)),
+      to: guideWord(keys[end - 1]!, lettersAt(end)),
       people: sorted.slice(start, end),
     });
   }
   return ranges;
 }
+
+/** The whole first name, and more where that does not tell it from the next range's. */
+const guideWord = (key: string[], letters: number): string =>
+  key
+    .slice(0, Math.max(letters, [...key, ' '].indexOf(' ')))
+    .join('')
+    .trim()
+    .replace(/(^| )./gu, start => start.toUpperCase());

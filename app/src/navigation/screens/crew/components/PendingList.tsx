@@ -56,7 +56,9 @@ export default function PendingList({map, waiting, compact = false}: Props): Rea
             mainSite={mainSite}
             returning={returning}
             onApprove={
-              returning.length < waitingCount ? () => request('approve', returning) : undefined
+              returning.length > 1 && returning.length < waitingCount
+                ? () => request('approve', returning)
+                : undefined
             }
           />
         }

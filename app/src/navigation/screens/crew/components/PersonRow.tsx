@@ -6,7 +6,7 @@ import {Avatar, Checkbox, Row} from 'src/components';
 import {COLORS} from 'src/constants';
 import {useNearbySpot} from 'src/navigation/screens/siteMap/hooks/useNearbySpot';
 
-import {describeArrival, describeRole, describeState, lineOf} from '../helpers/wording';
+import {describeArrival, describeRole, describeState, lineOf, nameOf} from '../helpers/wording';
 import {useListName} from '../hooks/useListName';
 
 interface Props {
@@ -21,7 +21,8 @@ interface Props {
 
 /** A person, with enough about them to tell two of one name apart. */
 export default function PersonRow({person, note, tick, ...row}: Props): ReactElement {
-  const {name, namesake} = useListName(person);
+  const name = useListName(person);
+  const namesake = name !== nameOf(person);
   const spot = useNearbySpot(person.userId);
   return (
     <Row

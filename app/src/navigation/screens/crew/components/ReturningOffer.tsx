@@ -13,7 +13,7 @@ import {selectOwnsSite} from 'src/redux/sitesSlice';
 interface Props {
   mainSite: Site;
   returning: Member[];
-  /** Left out when everyone who waits is returning, since Approve all does the same. */
+  /** Left out where one tick, or Approve all, does the same. */
   onApprove?: () => void;
 }
 
@@ -55,7 +55,7 @@ export default function ReturningOffer({
           <Button
             compact
             kind="secondary"
-            title={plural(count, {one: 'Approve this one', other: 'Approve these #'})}
+            title={plural(count, {other: 'Approve these #'})}
             style={styles.button}
             onPress={onApprove}
           />
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
-    backgroundColor: COLORS.banner,
+    backgroundColor: COLORS.fill,
   },
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm},
   button: {borderWidth: 1, borderColor: COLORS.outline, backgroundColor: COLORS.white},

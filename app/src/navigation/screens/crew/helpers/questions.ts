@@ -29,7 +29,6 @@ export function questionBefore(decision: Decision, people: readonly Member[]): Q
         kind: 'primary',
       };
     case 'reject':
-      if (count === 1 && people[0]!.state === 'pending') return null;
       return {
         title:
           count === 1

@@ -13,9 +13,10 @@ import TradeChoice from './TradeChoice';
 interface Props {
   form: UseFormReturn<GroupFields>;
   people: Member[];
+  savedTrade: string | null;
 }
 
-export default function GroupFieldset({form, people}: Props): ReactElement {
+export default function GroupFieldset({form, people, savedTrade}: Props): ReactElement {
   const {control, getValues, setValue} = form;
   const colour = useController({control, name: 'colour'}).field;
   const trade = useController({control, name: 'trade'}).field;
@@ -38,7 +39,12 @@ export default function GroupFieldset({form, people}: Props): ReactElement {
         limit={LIMITS.groupNameLength}
       />
       <ColourChoice value={colour.value} onChange={colour.onChange} />
-      <TradeChoice people={people} value={trade.value ?? null} onChange={chooseTrade} />
+      <TradeChoice
+        people={people}
+        saved={savedTrade}
+        value={trade.value ?? null}
+        onChange={chooseTrade}
+      />
     </Fields>
   );
 }

@@ -54,12 +54,16 @@ export default function GroupForm({map, absent, groupId, firstIds}: Props): Reac
     [here, absent, ownId],
   );
   const stored = useStoredGroup(map, groupId);
-  const {form, picks, tickedIds, toggle, dirty} = useGroupForm(stored.group, people, firstIds);
+  const {form, picks, rows, tickedIds, toggle, dirty} = useGroupForm(
+    stored.group,
+    people,
+    firstIds,
+  );
   const guard = useDiscardGuard(dirty);
   const [search, setSearch] = useState('');
   const [deleting, setDeleting] = useState(false);
   const [first] = useState(map.groups.length === 0 && firstIds.length === 0);
-  const shown = useMemo(() => searchMembers(people, search), [people, search]);
+  const shown = useMemo(() => searchMembers(rows, search), [rows, search]);
   const list = useRef<FlashListRef<Member>>(null);
   const {name} = stored.group;
   const count = tickedIds.size;
@@ -85,7 +89,7 @@ export default function GroupForm({map, absent, groupId, firstIds}: Props): Reac
   const header = (
     <>
       {first && <GroupsElsewhere map={map} most={1} onCopied={navigation.goBack} />}
-      <GroupFieldset form={form} people={people} />
+      <GroupFieldset form={form} people={people} savedTrade={stored.group.trade} />
       <Section title={plural(count, {one: 'Members · # chosen', other: 'Members · # chosen'})}>
         <Fields>
           <TextField

@@ -10,17 +10,18 @@ export interface TradeCount {
 /** People type their own trades, so a large crew has hundreds. */
 const MOST_TYPED = 20;
 
-/** The crew's commonest trades, then the rest that a group may wait for. Each comes once. */
-export function tradesOf(people: readonly Member[], chosen: string | null): TradeCount[] {
+/** The leading trade, the crew's commonest, then listed ones that a group may wait for. */
+export function tradesOf(people: readonly Member[], leading: string | null): TradeCount[] {
   const counts = new Map<string, TradeCount>();
   const entryOf = (trade: string): TradeCount => {
     const key = tradeKey(trade);
     if (!counts.has(key)) counts.set(key, {trade, count: 0});
     return counts.get(key)!;
   };
-  const always = [...commonTrades(), ...(chosen ? [chosen] : [])].map(entryOf);
+  const first = leading && entryOf(leading);
+  const listed = commonTrades().map(entryOf);
   for (const {trade} of people) if (trade) entryOf(trade).count += 1;
   return [...counts.values()]
-    .sort((a, b) => b.count - a.count)
-    .filter((entry, rank) => rank < MOST_TYPED || always.includes(entry));
+    .sort((a, b) => Number(b === first) - Number(a === first) || b.count - a.count)
+    .filter((entry, rank) => rank < MOST_TYPED || listed.includes(entry));
 }

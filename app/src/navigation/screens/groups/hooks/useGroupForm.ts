@@ -17,6 +17,8 @@ import {
 interface GroupForm {
   form: UseFormReturn<GroupFields>;
   picks: Picks;
+  /** The group's people first. A tick moves no row, so none slides from under a finger. */
+  rows: Member[];
   /** Everyone who would belong, by name or by trade. */
   tickedIds: ReadonlySet<string>;
   toggle: (person: Member) => void;
@@ -30,7 +32,7 @@ export function useGroupForm(group: GroupDraft, people: Member[], firstIds: stri
     values: {name: group.name, colour: group.colour, trade: group.trade},
     resetOptions: {keepDirtyValues: true},
   });
-  const trade = useWatch({control: form.control, name: 'trade'});
+  const trade = useWatch({control: form.control, name: 'trade'}) ?? null;
   const [made, setMade] = useState<Picks>(() => new Map(firstIds.map(userId => [userId, true])));
 
   // Someone whom the job may no longer name drops out of the changes too.
@@ -43,14 +45,19 @@ export function useGroupForm(group: GroupDraft, people: Member[], firstIds: stri
     [people, group, trade, picks],
   );
 
+  const [atOpening] = useState(group);
+  const rows = useMemo(() => {
+    const leads = belongsTo({...atOpening, trade, excludedIds: []});
+    return [...people.filter(leads), ...people.filter(person => !leads(person))];
+  }, [people, atOpening, trade]);
+
   function toggle(person: Member): void {
     const ticked = !tickedIds.has(person.userId);
     const next = new Map(picks).set(person.userId, ticked);
-    if (ticked === belongsTo(draftOf(group, {trade}, new Map()))(person))
-      next.delete(person.userId);
+    if (ticked === belongsTo({...group, trade})(person)) next.delete(person.userId);
     setMade(next);
   }
 
   const dirty = Object.keys(form.formState.dirtyFields).length > 0 || picks.size > 0;
-  return {form, picks, tickedIds, toggle, dirty};
+  return {form, picks, rows, tickedIds, toggle, dirty};
 }

@@ -1,9 +1,9 @@
 import {plural, t} from '@lingui/core/macro';
-import type {ComponentProps, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {Badge, IconButton} from 'src/components';
-import {SCREENS, SIZES} from 'src/constants';
+import {Badge, Dot, IconButton} from 'src/components';
+import {COLORS, SCREENS, SIZES} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useWaiting} from 'src/navigation/screens/crew/hooks/useWaiting';
 import {useAdditions} from 'src/navigation/screens/groups/hooks/useAdditions';
@@ -12,7 +12,7 @@ import {useAppNavigation} from 'src/navigation/types';
 import {useScene} from '../contexts';
 import MenuSheet from './sheets/MenuSheet';
 
-/** The ways to Pending and to the menu, each with a count of what awaits the foreman there. */
+/** The ways to Pending and to the menu, each marked when something awaits the foreman there. */
 export default function TopButtons(): ReactElement {
   const navigation = useAppNavigation();
   const {site} = useScene();
@@ -22,37 +22,36 @@ export default function TopButtons(): ReactElement {
   return (
     <>
       {site.role === 'foreman' && waitingCount > 0 && (
-        <BadgedButton
-          icon="user-plus"
-          label={plural(waitingCount, {other: '# waiting for approval'})}
-          count={waitingCount}
-          onPress={() => navigation.navigate(SCREENS.PENDING, {siteId: site.id})}
-        />
+        <View>
+          <IconButton
+            icon="user-plus"
+            label={plural(waitingCount, {other: '# waiting for approval'})}
+            size={SIZES.glove}
+            onPress={() => navigation.navigate(SCREENS.PENDING, {siteId: site.id})}
+          />
+          <View aria-hidden pointerEvents="none" style={styles.badge}>
+            <Badge count={waitingCount} />
+          </View>
+        </View>
       )}
-      <BadgedButton
-        icon="more-vertical"
-        label={t`Site menu`}
-        count={additions.length}
-        onPress={() => present(<MenuSheet />)}
-      />
+      <View>
+        <IconButton
+          icon="more-vertical"
+          label={t`Site menu`}
+          size={SIZES.glove}
+          onPress={() => present(<MenuSheet />)}
+        />
+        {additions.length > 0 && (
+          <View pointerEvents="none" style={styles.dot}>
+            <Dot color={COLORS.accent} />
+          </View>
+        )}
+      </View>
     </>
   );
 }
 
-function BadgedButton({
-  count,
-  ...button
-}: ComponentProps<typeof IconButton> & {count: number}): ReactElement {
-  return (
-    <View>
-      <IconButton size={SIZES.glove} {...button} />
-      <View aria-hidden pointerEvents="none" style={styles.badge}>
-        <Badge count={count} />
-      </View>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  badge: {position: 'absolute', top: 4, right: 2},
+  badge: {position: 'absolute', top: 4, right: -2},
+  dot: {position: 'absolute', top: 12, right: 10},
 });

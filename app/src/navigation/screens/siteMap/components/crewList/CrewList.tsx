@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {RANGE_SIZE, sortByName} from '@jobsite/core/map';
 import type {Member} from '@jobsite/core/protocol';
-import {EmptyState, ErrorState, LoadingState, SheetInput, TextField} from 'src/components';
+import {Button, EmptyState, ErrorState, LoadingState, SheetInput, TextField} from 'src/components';
 import {SPACING} from 'src/constants';
 import {isHere} from 'src/navigation/screens/crew/helpers/absent';
 import {idsOf} from 'src/navigation/screens/crew/helpers/decisions';
@@ -42,6 +42,9 @@ export default function CrewList({userIds, onDone}: Props): ReactElement {
   const [filter, setFilter] = useState(ON_SITE);
   const [rangeIds, setRangeIds] = useState<string[] | null>(null);
 
+  // Beside the map there is a keyboard, and less room.
+  const [indexOpen, setIndexOpen] = useState(onDone !== undefined);
+
   const everyone = useMemo(
     () => [...sortByName(here), ...(absent.people ?? [])],
     [here, absent.people],
@@ -53,8 +56,13 @@ export default function CrewList({userIds, onDone}: Props): ReactElement {
   const rows =
     query && filter === ON_SITE ? [...kept, ...matching.filter(each => !isHere(each))] : kept;
 
+  const indexable = !query && callable.length > RANGE_SIZE;
+
   const list = useRef<FlashListRef<Member>>(null);
-  useEffect(() => list.current?.scrollToOffset({offset: 0, animated: false}), [query, filter]);
+  useEffect(
+    () => list.current?.scrollToOffset({offset: 0, animated: false}),
+    [query, filter, indexOpen],
+  );
 
   function emptyState(): ReactElement {
     if (filter.absent && absent.error)
@@ -92,17 +100,28 @@ export default function CrewList({userIds, onDone}: Props): ReactElement {
   return (
     <>
       <View style={styles.search}>
-        <TextField
-          hideLabel
-          as={onDone && SheetInput}
-          label={t`Search by name or trade`}
-          placeholder={t`Name or trade`}
-          icon="search"
-          autoCorrect={false}
-          returnKeyType="search"
-          value={query}
-          onChangeText={setQuery}
-        />
+        <View style={styles.field}>
+          <TextField
+            hideLabel
+            as={onDone && SheetInput}
+            label={t`Search by name or trade`}
+            placeholder={t`Name or trade`}
+            icon="search"
+            autoCorrect={false}
+            returnKeyType="search"
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+        {indexable && !onDone && (
+          <Button
+            compact
+            kind={indexOpen ? 'primary' : 'secondary'}
+            title={t`A–Z`}
+            aria-expanded={indexOpen}
+            onPress={() => setIndexOpen(!indexOpen)}
+          />
+        )}
       </View>
       <FilterChips
         filters={FILTERS.filter(each => withAbsent || !each.absent)}
@@ -119,7 +138,7 @@ export default function CrewList({userIds, onDone}: Props): ReactElement {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{disabled: true}}
         ListHeaderComponent={
-          !query && callable.length > RANGE_SIZE ? (
+          indexable && indexOpen ? (
             <NameIndex people={callable} onChoose={range => setRangeIds(idsOf(range.people))} />
           ) : null
         }
@@ -134,5 +153,11 @@ export default function CrewList({userIds, onDone}: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: SPACING.gutter, paddingBottom: 2},
+  field: {flex: 1},
+  search: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingBottom: 2,
+  },
 });

@@ -12,7 +12,7 @@ import {useChoosing} from './useChoosing';
 
 export default function CrewRow({person}: {person: Member}): ReactElement {
   const {onMore, ...tick} = useChoosing(person);
-  const {name} = useListName(person);
+  const name = useListName(person);
   return (
     <PersonRow
       person={person}

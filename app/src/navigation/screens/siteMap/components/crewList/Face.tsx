@@ -16,7 +16,7 @@ interface Props {
 
 export default function Face({person, onPicked}: Props): ReactElement {
   const {checked, onToggle, onMore} = useChoosing(person);
-  const {name} = useListName(person);
+  const name = useListName(person);
   const [role, state] = [describeRole(person), describeState(person)];
   const ring = person.state === 'pending' ? COLORS.red : checked ? COLORS.black : undefined;
   return (

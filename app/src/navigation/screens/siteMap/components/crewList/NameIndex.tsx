@@ -13,8 +13,6 @@ interface Props {
   onChoose: (range: NameRange<Member>) => void;
 }
 
-const labelOf = ({from, to}: NameRange<Member>): string => (from === to ? from : `${from}–${to}`);
-
 /** Takes a gloved hand to any name in a long list without the keyboard. */
 export default function NameIndex({people, onChoose}: Props): ReactElement {
   const ranges = useMemo(() => nameRanges(people), [people]);
@@ -25,12 +23,16 @@ export default function NameIndex({people, onChoose}: Props): ReactElement {
         return (
           <Touchable
             key={range.people[0]!.userId}
-            aria-label={t`Names from ${from} to ${to}`}
             style={styles.key}
             onPress={() => onChoose(range)}>
-            <AppText variant="label" centred numberOfLines={2}>
-              {labelOf(range)}
+            <AppText variant="label" centred numberOfLines={1}>
+              {from}
             </AppText>
+            {to !== from && (
+              <AppText variant="caption" centred numberOfLines={1}>
+                {t({message: `to ${to}`, context: 'end of a range of names'})}
+              </AppText>
+            )}
           </Touchable>
         );
       })}

@@ -11,10 +11,11 @@ import {
   describeRole,
   describeState,
   lineOf,
-  nameOf,
 } from 'src/navigation/screens/crew/helpers/wording';
 import {useDecision} from 'src/navigation/screens/crew/hooks/useDecision';
+import {selectListName} from 'src/navigation/screens/crew/hooks/useListName';
 import {useAppNavigation} from 'src/navigation/types';
+import {useAppSelector} from 'src/redux';
 
 import {useScene} from '../../contexts';
 import {usePeople} from '../../hooks/useCrew';
@@ -30,6 +31,7 @@ export default function ActionsSheet({userIds}: {userIds: string[]}): ReactEleme
   const [atOpening] = useState(current);
   const count = current.length;
   const only = count === 1 ? current[0] : undefined;
+  const name = useAppSelector(state => only && selectListName(state, only));
 
   function button(decision: Decision, icon: IconName, title: string): ReactElement | null {
     if (affected(decision, atOpening).length === 0) return null;
@@ -58,9 +60,7 @@ export default function ActionsSheet({userIds}: {userIds: string[]}): ReactEleme
   return (
     <Sheet
       title={
-        only
-          ? nameOf(only)
-          : plural(count, {0: 'No longer on the site', one: '# person', other: '# people'})
+        name ?? plural(count, {0: 'No longer on the site', one: '# person', other: '# people'})
       }
       subtitle={
         only &&

@@ -1,7 +1,7 @@
 import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 
-import {Badge, Sheet} from 'src/components';
+import {Badge, Section, Sheet} from 'src/components';
 import InviteSheet from 'src/components/invite/InviteSheet';
 import {SCREENS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
@@ -61,6 +61,7 @@ export default function MenuSheet(): ReactElement {
         title={t`Transmission log`}
         onPress={leaving(() => navigate(SCREENS.LOG, {siteId}))}
       />
+      {foreman && <Section />}
       {insider && !archived && (
         <MenuRow
           icon="share-2"
