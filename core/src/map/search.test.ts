@@ -54,6 +54,7 @@ describe('the name index', () => {
       ['Jose', 'Jose D', 18],
       ['Jose M', 'Lukasz', 13],
     ]);
+    expect(nameRanges(crew.slice(0, -1)).at(-1)).toMatchObject({from: 'Jose M', to: 'Jose M'});
   });
 
   test('fits one screen, and so does each of its ranges up to 300 people', () => {

@@ -70,9 +70,12 @@ export function nameRanges<Who extends Named>(sorted: readonly Who[]): NameRange
     for (let cut = end - 1; cut >= earliest; cut--) {
       if (lettersAt(cut) < lettersAt(end)) end = cut;
     }
+    const from = guideWord(keys[start]!, lettersAt(start));
+    const to = guideWord(keys[end - 1]!, lettersAt(end));
     ranges.push({
-      from: guideWord(keys[start]!, lettersAt(start)),
-      to: guideWord(keys[end - 1]!, lettersAt(end)),
+      from,
+      // "Jose O to Jose" would run backwards.
+      to: from.startsWith(to) ? guideWord(keys[end - 1]!, from.length) : to,
       people: sorted.slice(start, end),
     });
   }

@@ -15,7 +15,9 @@ import {type RosterNews, absentOf, endedAfter} from '../helpers/absent';
 function onNews(siteIds: string[], listener: (news: RosterNews) => void): Cancel {
   const ofJob = ({siteId}: {siteId: string}): boolean => siteIds.includes(siteId);
   const subscriptions = [
-    radio.onMembers(members => listener({members: members.filter(ofJob)})),
+    radio.onMembers(members =>
+      listener({members: members.filter(ofJob).map(entry => ({...entry, position: null}))}),
+    ),
     radio.onEvent(event => {
       if (event.type === 'member_update' && ofJob(event)) listener(event);
     }),

@@ -2,6 +2,7 @@ import {plural, t} from '@lingui/core/macro';
 import {useIsFocused} from '@react-navigation/native';
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {type ReactElement, useMemo, useRef, useState} from 'react';
+import {View} from 'react-native';
 
 import {sortByName} from '@jobsite/core/map';
 import type {Member, SiteMap} from '@jobsite/core/protocol';
@@ -65,8 +66,15 @@ export default function GroupForm({map, absent, groupId, firstIds}: Props): Reac
   const [first] = useState(map.groups.length === 0 && firstIds.length === 0);
   const shown = useMemo(() => searchMembers(rows, search), [rows, search]);
   const list = useRef<FlashListRef<Member>>(null);
+  const fieldsHeight = useRef(0);
   const {name} = stored.group;
   const count = tickedIds.size;
+
+  /** Lifts the search box to the top, so that its results are above the keyboard. */
+  function find(text: string): void {
+    setSearch(text);
+    list.current?.scrollToOffset({offset: fieldsHeight.current, animated: false});
+  }
 
   function leave(): void {
     guard.release();
@@ -88,8 +96,10 @@ export default function GroupForm({map, absent, groupId, firstIds}: Props): Reac
 
   const header = (
     <>
-      {first && <GroupsElsewhere map={map} most={1} onCopied={navigation.goBack} />}
-      <GroupFieldset form={form} people={people} savedTrade={stored.group.trade} />
+      <View onLayout={({nativeEvent}) => (fieldsHeight.current = nativeEvent.layout.height)}>
+        {first && <GroupsElsewhere map={map} most={1} onCopied={navigation.goBack} />}
+        <GroupFieldset form={form} people={people} savedTrade={stored.group.trade} />
+      </View>
       <Section title={plural(count, {one: 'Members · # chosen', other: 'Members · # chosen'})}>
         <Fields>
           <TextField
@@ -99,7 +109,7 @@ export default function GroupForm({map, absent, groupId, firstIds}: Props): Reac
             placeholder={t`Name or trade`}
             autoCorrect={false}
             value={search}
-            onChangeText={setSearch}
+            onChangeText={find}
           />
         </Fields>
       </Section>
