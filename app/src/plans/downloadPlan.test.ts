@@ -11,7 +11,8 @@ jest.useFakeTimers();
 const request = jest.mocked(apiWith);
 const piece = (...bytes: number[]) => Uint8Array.from(bytes).buffer;
 const ranges = () => request.mock.calls.map(([, , options]) => options?.headers?.Range);
-const download = () => downloadPlan('job', {id: 'plan', bytes: 5}, new AbortController().signal);
+const download = (bytes = 5) =>
+  downloadPlan('job', {id: 'plan', bytes}, new AbortController().signal);
 
 beforeEach(() => {
   request.mockReset();
@@ -32,6 +33,23 @@ test('a plan waits out a call, and goes on from where the signal was lost', asyn
   await jest.runAllTimersAsync();
   expect(ranges()).toEqual(['bytes=0-1', 'bytes=2-3', 'bytes=2-3', 'bytes=4-4']);
   expect([...(await picture)]).toEqual([1, 2, 3, 4, 5]);
+});
+
+test.each([
+  [64, [4096, 4096, 4096]],
+  [320, [4096, 20_000, 20_000]],
+  [8000, [4096, 65_536, 65_536]],
+])('at %d kbit/s, pieces take half a second at most', async (kbps, sizes) => {
+  jest.mocked(whenLinkIsSpare).mockResolvedValue(65_536);
+  const asked: number[] = [];
+  request.mockImplementation(async () => {
+    const [first, last] = (ranges().at(-1) as string).match(/\d+/g)!.map(Number);
+    asked.push(last! - first! + 1);
+    jest.advanceTimersByTime((asked.at(-1)! * 8) / kbps);
+    return new ArrayBuffer(asked.at(-1)!);
+  });
+  await download(200_000);
+  expect(asked.slice(0, 3)).toEqual(sizes.map(size => expect.closeTo(size, -2.5)));
 });
 
 test('a plan that is refused is not asked for again', async () => {

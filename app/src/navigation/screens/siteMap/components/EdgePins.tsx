@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import Svg, {G, Path, Rect, Text} from 'react-native-svg';
 
 import type {EdgePin} from '@jobsite/core/map';
-import {Touchable} from 'src/components';
 import {LivePinArt, describeDistance, describeEdgePin, frameOf} from 'src/components/map';
 import {COLORS, FONTS, SIZES} from 'src/constants';
 
@@ -68,21 +67,27 @@ export default function EdgePins({pins, onPress, onLongPress}: Props): ReactElem
     const {key, look, x, y} = pin;
     const art = frameOf(look);
     return (
-      <Touchable
+      <View
         key={key}
-        testID={TEST_IDS[look.kind]}
-        aria-label={describeEdgePin(pin)}
-        {...(look.kind === 'person' && {role: 'checkbox', 'aria-checked': look.selected})}
-        style={[styles.pin, {left: x - HALF, top: y - HALF}]}
-        onPress={() => onPress(key)}
-        onLongPress={() => onLongPress(key)}>
+        pointerEvents="box-none"
+        style={[styles.pin, {left: x - HALF, top: y - HALF}]}>
         <View pointerEvents="none" style={styles.pointer}>
           <Pointer pin={pin} />
         </View>
         <View pointerEvents="none" style={[styles.art, {left: HALF - art.x, top: HALF - art.y}]}>
           <LivePinArt look={look} />
         </View>
-      </Touchable>
+        <Pressable
+          testID={TEST_IDS[look.kind]}
+          aria-label={describeEdgePin(pin)}
+          {...(look.kind === 'person'
+            ? {role: 'checkbox', 'aria-checked': look.selected}
+            : {role: 'button'})}
+          style={({pressed}) => [styles.touch, pressed && styles.pressed]}
+          onPress={() => onPress(key)}
+          onLongPress={() => onLongPress(key)}
+        />
+      </View>
     );
   });
 }
@@ -91,4 +96,6 @@ const styles = StyleSheet.create({
   pin: {position: 'absolute', width: SIZES.glove, height: 80},
   pointer: {position: 'absolute', left: HALF - REACH.side, top: HALF - REACH.side},
   art: {position: 'absolute'},
+  touch: {flex: 1, borderRadius: HALF},
+  pressed: {backgroundColor: '#FFFFFF66'},
 });
