@@ -127,6 +127,14 @@ test('a profile edited on two devices keeps both changes', async ({jobsite, open
   expect(await person.api('getMe')).toMatchObject({displayName: 'Dana Ortiz', trade: 'Roofing'});
 });
 
+test("a foreman's new name reaches a worker's open screen", async ({jobsite, openApp}) => {
+  const {foreman, site, workers} = await jobsite.open({crew: 1});
+  const page = await openApp({as: workers[0], at: site});
+  await expect(standingOf(page)).toContainText('Foreman: Foreman.');
+  await foreman.api('updateMe', {body: {displayName: 'Dana Ortiz'}});
+  await expect(standingOf(page)).toContainText('Foreman: Dana Ortiz.');
+});
+
 test('deleting an account first says how many tokens will be lost', async ({jobsite, openApp}) => {
   const foreman = await jobsite.person('Dana');
   await jobsite.site(foreman, {tokens: 20});

@@ -21,6 +21,15 @@ test('check 2: a pack of 50 fills the pool and writes a purchase row', async ({
   await expectAccessible(page);
 });
 
+test("a toast clears the phone's status bar", async ({jobsite, openApp}) => {
+  const page = await openApp({as: await jobsite.person('Dana')});
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets: {top: 47}});
+  await openTab(page, 'Tokens');
+  await press(page, /^Buy 10 tokens/);
+  expect((await page.getByText('10 tokens added to your pool').boundingBox())?.y).toBe(57);
+});
+
 test('check 3: moving 60 of 50 is refused, and moving 20 leaves 30 and 20', async ({
   jobsite,
   openApp,
@@ -166,6 +175,8 @@ test("the map warns of an Off Site's tokens, and only the owner is offered Top u
   await shown(owner, 'Gate (Mill Road) has 1 token left, and used 2 today.');
   await shown(deputy, 'Ask its owner to top it up.');
   await expect(deputy.getByRole('button', {name: 'Top up', exact: true})).toHaveCount(0);
+  await press(owner, 'Hide this warning');
+  await expect(owner.getByRole('button', {name: 'Top up', exact: true})).toHaveCount(0);
   for (const name of ['Lee', 'Kim']) await jobsite.worker(gate, name);
   await shown(owner, 'Out of tokens at Gate (Mill Road).');
 

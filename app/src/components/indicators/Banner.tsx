@@ -1,9 +1,11 @@
+import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import Button from 'src/components/buttons/Button';
+import IconButton from 'src/components/buttons/IconButton';
 import AppText from 'src/components/labels/AppText';
-import {COLORS, SPACING} from 'src/constants';
+import {COLORS, SIZES, SPACING} from 'src/constants';
 
 import Dot from './Dot';
 
@@ -17,9 +19,10 @@ interface Props {
   message: string;
   action?: Action;
   dot?: string;
+  onHide?: () => void;
 }
 
-export default function Banner({message, action, dot = COLORS.amber}: Props): ReactElement {
+export default function Banner({message, action, dot = COLORS.amber, onHide}: Props): ReactElement {
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Dot color={dot} />
@@ -27,6 +30,15 @@ export default function Banner({message, action, dot = COLORS.amber}: Props): Re
         {message}
       </AppText>
       {action && <Button compact {...action} />}
+      {onHide && (
+        <IconButton
+          icon="x"
+          label={t`Hide this warning`}
+          size={SIZES.glove}
+          onPress={onHide}
+          style={styles.hide}
+        />
+      )}
     </View>
   );
 }
@@ -42,4 +54,5 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.banner,
   },
   message: {flex: 1},
+  hide: {marginVertical: -SPACING.sm, marginLeft: -SPACING.md, marginRight: -SPACING.gutter},
 });

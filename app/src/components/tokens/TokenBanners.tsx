@@ -1,6 +1,6 @@
 import {i18n} from '@lingui/core';
 import {plural, t} from '@lingui/core/macro';
-import type {ReactElement} from 'react';
+import {type ReactElement, useState} from 'react';
 
 import type {Site} from '@jobsite/core/protocol';
 import Banner from 'src/components/indicators/Banner';
@@ -28,6 +28,7 @@ function describe(need: TokenNeed, site: Site, siteName: string): string {
 /** Tells a foreman which of these sites needs tokens most, and how many others need them too. */
 export default function TokenBanners({sites, openSiteId}: Props): ReactElement | null {
   const navigation = useAppNavigation();
+  const [lowHidden, setLowHidden] = useState(false);
   const [worst, ...others] = TOKEN_NEEDS.flatMap(need =>
     sites
       .filter(site => tokenNeed(site) === need && (need !== 'none' || site.id === openSiteId))
@@ -35,7 +36,7 @@ export default function TokenBanners({sites, openSiteId}: Props): ReactElement |
   );
   const siteName = useAppSelector(state => (worst ? selectSiteLabel(state, worst.site) : ''));
   const isOwner = useAppSelector(selectUser)?.id === worst?.site.ownerId;
-  if (!worst) return null;
+  if (!worst || (worst.need === 'low' && lowHidden)) return null;
 
   const {need, site} = worst;
   const more = others.length;
@@ -55,6 +56,8 @@ export default function TokenBanners({sites, openSiteId}: Props): ReactElement |
       dot={need === 'out' ? COLORS.red : COLORS.amber}
       message={sentences.filter(Boolean).join(' ')}
       action={isOwner ? {title: t`Top up`, onPress: topUp} : undefined}
+      // Tomorrow's need should not take a strip off the map all day.
+      onHide={need === 'low' && openSiteId ? () => setLowHidden(true) : undefined}
     />
   );
 }
