@@ -59,7 +59,7 @@ test('a worker goes on shift, blocks the site and unblocks it', async ({jobsite,
   await expectAccessible(page);
   await press(page, 'Block Mill Road');
   await press(page, 'Block site');
-  await expect(standingOf(page)).toContainText('outside every site');
+  await expect(standingOf(page)).toContainText('You blocked Mill Road');
 
   await openTab(page, 'Settings');
   await press(page, 'Blocked sites');
