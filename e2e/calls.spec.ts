@@ -55,6 +55,7 @@ test('who heard: only a phone that played it counts, and one tap calls the rest'
   await expect(targetOf(page)).toHaveText(/Ben and Cy|Cy and Ben/);
   await expectAccessible(page);
 
+  await press(page, 'Clear selection');
   await openFromMap(page, 'Transmission log');
   const rows = page.getByTestId('log-row');
   await expect(rows).toHaveText([/To everyone[^]*Heard by 1 of 3/]);
@@ -71,6 +72,9 @@ test('who heard: only a phone that played it counts, and one tap calls the rest'
   await page.route('**/transmissions?*', route => route.abort());
   await ana.phone.say(site);
   await expect(page.getByText('The log could not be refreshed')).toBeVisible();
+  await rows.filter({hasText: 'Foreman'}).click();
+  await press(page, 'Call the 2 who did not hear');
+  await expect(targetOf(page).filter({visible: true})).toHaveText(/Ben and Cy|Cy and Ben/);
 });
 
 test('a missed call waits to be played, and its speaker learns when it is', async ({

@@ -122,6 +122,15 @@ describe('the talk button', () => {
     expect(screen.getByText('Hold to talk')).toBeTruthy();
   });
 
+  test('shows a weak signal while the link does not answer', async () => {
+    const {sockets, replay} = await openMap([ana]);
+    sockets.latest.answersHeartbeats = false;
+    act(() => radio.checkLink());
+    await screen.findByText('Weak signal', {}, {timeout: 30_000});
+    await replay({type: 'heartbeat', now: new Date().toISOString()});
+    expect(screen.getByTestId('talk')).toBeEnabled();
+  });
+
   test('keeps its target, and is disabled, when the active site changes', async () => {
     const {replay} = await openMap([ana, ben]);
     tapMarker('Ana');
