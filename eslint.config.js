@@ -1,4 +1,5 @@
 import js from '@eslint/js';
+import lingui from 'eslint-plugin-lingui';
 import reactHooks from 'eslint-plugin-react-hooks';
 import {defineConfig, globalIgnores} from 'eslint/config';
 import globals from 'globals';
@@ -84,6 +85,28 @@ export default defineConfig(
       'react-hooks/exhaustive-deps': 'error',
       // Metro finds assets, and Jest its mocks, through require().
       '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  {
+    files: ['app/src/**/*.{ts,tsx}'],
+    // These hold names, and errors that no user sees.
+    ignores: [
+      ...TESTS,
+      'app/src/audio/**',
+      'app/src/{constants/screens,i18n/index,location/gps.web,startup/secureServer}.ts',
+    ],
+    plugins: {lingui},
+    rules: {
+      'lingui/t-call-in-function': 'error',
+      'lingui/no-unlocalized-strings': [
+        'error',
+        {
+          // Text for users starts with a capitalised word.
+          ignore: ['^(?![A-Z][a-z]+\\b)', '^(Jobsite Push Talk|Wallet)$'],
+          ignoreNames: ['screen', 'Authorization'],
+          ignoreFunctions: ['api'],
+        },
+      ],
     },
   },
 );

@@ -1,3 +1,4 @@
+import {t} from '@lingui/core/macro';
 import {useEffect} from 'react';
 
 import type {SiteMap} from '@jobsite/core/protocol';
@@ -24,7 +25,7 @@ export function useSiteMap(siteId: string): LiveMap {
   const error = useAppSelector(state => state.map.error);
   return {
     map,
-    error: error ?? (offline && !map ? 'Reconnecting. The map loads once you are online.' : null),
+    error: error ?? (offline && !map ? t`Reconnecting. The map loads once you are online.` : null),
     reload: mapFeed.reload,
   };
 }
