@@ -47,7 +47,7 @@ export class Space {
     });
   }
 
-  /** The best free point for a pin whose true place was kept in sight, or lies out of view. */
+  /** The best free point for a pin with this true place. */
   nearest(place: XY, atEdge: boolean): XY | null {
     const {size, covered, columns, rows, taken, hidden} = this;
     const room = roomFor(size, atEdge);
@@ -64,7 +64,7 @@ export class Space {
       const hidesOwn = !atEdge && hides(at, place);
       const cost =
         Math.hypot(at.x - goal.x, at.y - goal.y) +
-        Math.min(hidden[index]! - Number(hidesOwn), MOST_WEIGHT) * HIDING_COST_PX +
+        clamp(hidden[index]! - Number(hidesOwn), 0, MOST_WEIGHT) * HIDING_COST_PX +
         (atEdge ? depthIn(room, at) : 0);
       if (cost >= least || !isInTheOpen(at, atEdge, size, covered)) return;
       best = at;

@@ -26,14 +26,25 @@ interface Placement {
 }
 type Placements = Map<string, Placement>;
 
+/** How far apart pins are, across or down. */
+interface Packing extends Size {
+  /** Pins keep off true places and landmarks. */
+  showsPlaces?: true;
+  /** How much shorter its longest line must be, for it to be chosen. Without one it is a last resort. */
+  handicap?: number;
+}
+
 /** From room for a face and its name, down to faces that just touch. */
-const PITCHES: Size[] = [
-  {width: 72, height: 64},
-  {width: 64, height: 64},
+const PACKINGS: Packing[] = [
+  {width: 72, height: 64, handicap: 1, showsPlaces: true},
+  {width: 72, height: 64, handicap: 1.25},
+  {width: 64, height: 64, handicap: 1.4},
   {width: 56, height: 56},
   {width: 48, height: 48},
   {width: 40, height: 40},
 ];
+/** A line no longer than this is easy to follow. */
+const FAIR_LINE_PX = 112;
 
 /** Finds each pin a place of its own near its anchor, and leaves it there for as long as it can. */
 export class Spreader {
@@ -76,40 +87,61 @@ export class Spreader {
   }
 }
 
-/** Places the rest among those kept, as far apart as lets them all fit. */
+/** Places the rest among those kept, in the roomiest way that keeps them all near their anchors. */
 function fill(
   kept: Placements,
   anchors: readonly Anchor[],
-  {viewport, covered, landmarks}: Surroundings,
+  surroundings: Surroundings,
 ): Placements {
-  const rest = anchors.filter(({key}) => !kept.has(key));
-  let added: Placement[] = [];
-  for (const pitch of PITCHES) {
-    const space = new Space(viewport, covered, pitch);
-    for (const {at, anchor} of kept.values()) space.take(at, anchor.atEdge);
-    for (const anchor of anchors) if (!anchor.atEdge) space.keepInSight(anchor);
-    for (const landmark of landmarks) space.keepInSight(landmark, MOST_WEIGHT);
-    added = [];
-    for (const anchor of rest) {
-      const at = space.nearest(anchor, anchor.atEdge);
-      if (!at) break;
-      space.take(at, anchor.atEdge);
-      added.push({at, anchor});
-    }
-    if (added.length === rest.length) break;
+  let best: Placement[] = [];
+  let least = Infinity;
+  for (const packing of PACKINGS) {
+    if (least <= FAIR_LINE_PX || (least < Infinity && packing.handicap === undefined)) break;
+    const added = pack(packing, kept, anchors, surroundings);
+    const longest = Math.max(
+      0,
+      ...added.map(({at, anchor}) => (anchor.atEdge ? 0 : gapBetween(at, anchor))),
+    );
+    const fits = kept.size + added.length === anchors.length;
+    const cost = fits ? longest * (packing.handicap ?? 1) : Infinity;
+    if (cost <= least) [best, least] = [added, cost];
   }
-  uncross(added.filter(({anchor}) => !anchor.atEdge));
-  return new Map([...kept, ...added.map(each => [each.anchor.key, each] as const)]);
+  return new Map([...kept, ...best.map(each => [each.anchor.key, each] as const)]);
 }
 
-/** Two lines that cross are shorter once their pins change places. */
-function uncross(placements: Placement[]): void {
+function pack(
+  packing: Packing,
+  kept: Placements,
+  anchors: readonly Anchor[],
+  {viewport, covered, landmarks}: Surroundings,
+): Placement[] {
+  const space = new Space(viewport, covered, packing);
+  for (const {at, anchor} of kept.values()) space.take(at, anchor.atEdge);
+  if (packing.showsPlaces) {
+    for (const anchor of anchors) if (!anchor.atEdge) space.keepInSight(anchor);
+    for (const landmark of landmarks) space.keepInSight(landmark, MOST_WEIGHT);
+  }
+  const added: Placement[] = [];
+  for (const anchor of anchors.filter(({key}) => !kept.has(key))) {
+    const at = space.nearest(anchor, anchor.atEdge);
+    if (!at) return added;
+    space.take(at, anchor.atEdge);
+    added.push({at, anchor});
+  }
+  evenOut(added.filter(({anchor}) => !anchor.atEdge));
+  return added;
+}
+
+const strain = (at: XY, anchor: XY): number => gapBetween(at, anchor) ** 2;
+
+/** Swaps pins until no swap eases their lines, which shares out the long way that a latecomer went. */
+function evenOut(placements: Placement[]): void {
   for (let swapped = true; swapped;) {
     swapped = false;
     placements.forEach((a, index) => {
       for (const b of placements.slice(index + 1)) {
-        const length = gapBetween(a.at, a.anchor) + gapBetween(b.at, b.anchor);
-        if (gapBetween(a.at, b.anchor) + gapBetween(b.at, a.anchor) > length - 1) continue;
+        const now = strain(a.at, a.anchor) + strain(b.at, b.anchor);
+        if (strain(a.at, b.anchor) + strain(b.at, a.anchor) > now - 1) continue;
         [a.at, b.at] = [b.at, a.at];
         swapped = true;
       }
