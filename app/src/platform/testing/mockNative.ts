@@ -13,3 +13,4 @@ jest.mock('expo-location', () =>
   require('./libraryStandIns').locationStandIn(() => require('../clock').clock.now()),
 );
 jest.mock('expo-task-manager', () => require('expo-location'));
+jest.mock('expo-image-manipulator', () => require('./manipulatorStandIn').manipulatorStandIn());
