@@ -130,3 +130,10 @@ test('the installed react-native-maps has its patch', () => {
   assert.ok(source(`${managers}/OverlayManager.java`).includes('setTransparency(1 - value)'));
   assert.ok(source(`${managers}/MarkerManager.java`).includes('void setZIndex(MapMarker'));
 });
+
+test('the installed image picker has its patch', () => {
+  const path = '../../node_modules/react-native-image-picker/ios/ImagePickerManager.mm';
+  // Unpatched, it opens a black viewfinder when the camera is refused, and reports nothing.
+  const asksFirst = /target == camera\) \{\s+\[self checkCameraPermissions:\^/;
+  assert.ok(asksFirst.test(readFileSync(join(MODULES, path), 'utf8')), 'Run `npx patch-package`');
+});
