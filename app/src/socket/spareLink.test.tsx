@@ -29,10 +29,10 @@ test('only a new picture waits, and only for a call on a link with little to spa
   expect(urls()).toEqual(['shown', 'fresh']);
 });
 
-test('a download waits for the end of such a call, and then goes in smaller requests', async () => {
-  await setRadio({talk: TALKING});
+test('a download waits for the end of any call, and goes in smaller requests on a weak link', async () => {
+  await setRadio({});
   const wideBytes = await whenLinkIsSpare();
-  await setRadio({talk: TALKING, signal: 'weak'});
+  await setRadio({talk: TALKING});
   const onTurn = jest.fn();
   void whenLinkIsSpare().then(onTurn);
   await setRadio({talk: TALKING, signal: 'stalled'});

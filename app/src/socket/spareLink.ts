@@ -8,17 +8,18 @@ const REQUEST_BYTES = {narrow: 8 * 1024, wide: 64 * 1024};
 /** These come from the phone's cache, and cost the link nothing. */
 const loadedUrls = new Set<string>();
 
-/** During a call on a link with little to spare, a download would hold the speech up. */
-const selectDownloadsHeld = ({radio}: RootState): boolean =>
-  radio.signal !== 'good' &&
-  (radio.talk.phase !== 'idle' || radio.speechHeld || radio.talker?.source === 'live');
+const selectInCall = ({radio}: RootState): boolean =>
+  radio.talk.phase !== 'idle' || radio.speechHeld || radio.talker?.source === 'live';
 
-/** Waits until a download would delay no speech. Resolves to how many bytes to ask for. */
+const selectPicturesHeld = (state: RootState): boolean =>
+  state.radio.signal !== 'good' && selectInCall(state);
+
+/** A large download waits out any call. Resolves to how many bytes to ask for. */
 export function whenLinkIsSpare(): Promise<number> {
   return new Promise(resolve => {
     const check = (): void => {
       const state = store.getState();
-      if (selectDownloadsHeld(state)) return;
+      if (selectInCall(state)) return;
       unsubscribe();
       resolve(state.radio.signal === 'good' ? REQUEST_BYTES.wide : REQUEST_BYTES.narrow);
     };
@@ -36,7 +37,7 @@ export interface Picture {
 /** Holds back a picture that has yet to be downloaded, while speech needs the link. */
 export function usePicture(url: string | null | undefined): Picture {
   const mustWait = useAppSelector(
-    state => !url || (selectDownloadsHeld(state) && !loadedUrls.has(url)),
+    state => !url || (selectPicturesHeld(state) && !loadedUrls.has(url)),
   );
   const onLoad = useCallback(() => {
     if (url) loadedUrls.add(url);
