@@ -86,6 +86,7 @@ describe('the bundled index', () => {
       'Zaragoza 1000, 64000 Monterrey, N.L.': 'Monterrey, Mexico',
       'Av. Reforma 222, Juárez, 06600 Ciudad de México, CDMX': 'Mexico City, Mexico',
       'Acme, Lot 7, 200 Edson Road, Windham, VT 05359': 'West Townshend, VT 05359',
+      '325 Joseph Circle, Southport, FL, USA': undefined,
       '325 Joseph Circle, Southport, FL': undefined,
       'Kranweg 5, 10117 Nirgendwo': undefined,
     };

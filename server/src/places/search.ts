@@ -101,7 +101,7 @@ async function candidatesFor(
   const parts = text
     .replace(FINER_THAN_A_BUILDING, ' ')
     .replace(DOTTED_REGION, letters => letters.replaceAll('.', ''))
-    .replace(BRITISH_POSTCODE, '$& UK')
+    .replace(BRITISH_POSTCODE, '$&, UK')
     .split(/[,;\n]/)
     .map(plainWords);
   // An address ends with what matters, after any firm or note.

@@ -20,6 +20,9 @@ const CANDIDATES = 60;
 /** How many words from the end of an address its town may start. */
 const TOWN_WORDS = 10;
 export const TOWN_REACH_M = 40_000;
+const ENDS_IN_STATE = /\b(?!uk)[a-z]{2}(?: usa| united states)?$/;
+/** Russia and Japan have towns of these names, but an address means the countries. */
+const COUNTRY_KEYS = ['uk ', 'usa '];
 
 const keyOf = (words: string[]): string => `${words.join(' ')} `;
 
@@ -79,7 +82,12 @@ export class Towns {
   }
 
   private called(keys: string[]): Promise<Town[]> {
-    return this.open().selectFrom('towns').selectAll().where('key', 'in', keys).execute();
+    return this.open()
+      .selectFrom('towns')
+      .selectAll()
+      .where('key', 'in', keys)
+      .where('key', 'not in', COUNTRY_KEYS)
+      .execute();
   }
 
   /** A whole name with nothing after it but its region, or else one that stands between commas. */
@@ -96,7 +104,7 @@ export class Towns {
       if (ending.some(({key}) => key !== names.at(-1))) return ending;
     }
     // A namesake in another state is worse than no answer.
-    if (/^\d/.test(typed[0]!) && words.at(-1)?.length === 2) return ending;
+    if (/^\d/.test(typed[0]!) && ENDS_IN_STATE.test(words.join(' '))) return ending;
     // In "Guildford, Surrey" the last word is a county, though Canada has a town of that name.
     const between = parts.slice(-TOWN_WORDS).map(part => keyOf(withoutNumbers(part)));
     return [...ending, ...(await this.called(between))];

@@ -1,9 +1,9 @@
 import {readFileSync, readdirSync} from 'node:fs';
 import {join} from 'node:path';
-import {fileURLToPath} from 'node:url';
 import {expect, test} from 'vitest';
 
-const ROOT = fileURLToPath(new URL('../../..', import.meta.url));
+import {ROOT} from './root.js';
+
 const read = (...path: string[]) => readFileSync(join(ROOT, ...path), 'utf8');
 
 test("the app has its own words for each of the server's refusals", () => {
