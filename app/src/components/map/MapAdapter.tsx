@@ -19,6 +19,7 @@ import NativeTether from './native/NativeTether';
 import PinStudio from './native/PinStudio';
 import {circleStroke, toLatLng, toPoint} from './native/coordinates';
 import {pinPictures, usePinPictures} from './native/pinPictures';
+import {usePlanPieces} from './native/usePlanPieces';
 import type {AdapterProps} from './types';
 
 const toGoogle = ({centre, zoom}: Camera): GoogleCamera => ({
@@ -45,6 +46,7 @@ export default function MapAdapter({
   const [initialCamera] = useState(camera);
   const [ready, setReady] = useState(false);
   usePinPictures();
+  const planPieces = usePlanPieces(plan);
 
   useEffect(() => {
     if (ready && camera !== initialCamera) {
@@ -86,7 +88,9 @@ export default function MapAdapter({
           if (nativeEvent.action !== 'marker-press') onPress(toPoint(nativeEvent.coordinate));
         }}
         onLongPress={({nativeEvent}) => onLongPress(toPoint(nativeEvent.coordinate))}>
-        {plan && <NativePlan plan={plan} />}
+        {planPieces.map((piece, at) => (
+          <NativePlan key={at} plan={piece} />
+        ))}
         {circles.map(circle => (
           <Circle
             key={circle.id}
