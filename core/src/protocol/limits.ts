@@ -21,7 +21,7 @@ export const LIMITS = {
   socketMessageBytes: 512 * 1024,
   /** The largest Opus frame (RFC 6716, 3.2.1), plus its table-of-contents byte. */
   opusPacketBytes: 1276,
-  /** 60 s at 128 kbit/s; the apps send 24. */
+  /** 60 s at 128 kbit/s; the apps send 16. */
   transmissionBytes: 960_000,
 } as const;
 
