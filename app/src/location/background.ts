@@ -95,9 +95,14 @@ const selectWatchesRings = (state: RootState): boolean =>
   selectCanJoin(state) && state.location.permission === 'always';
 
 export function startBackgroundLocation(): void {
+  // With location switched off, Expo starts nothing on Android and reports no fault. So it is asked
+  // again whenever the app opens or closes.
   follow(
-    state => selectTracksInPocket(state) && selectUsesGps(state),
-    on =>
+    state => ({
+      on: selectTracksInPocket(state) && selectUsesGps(state),
+      appOpen: selectAppOpen(state),
+    }),
+    ({on}) =>
       inTurn(() =>
         on ? Location.startLocationUpdatesAsync(FIXES_TASK, POCKET_OPTIONS) : stop(FIXES_TASK),
       ),
@@ -131,13 +136,16 @@ function followRings(): void {
     },
   );
 
-  let atLaunch = true;
+  const selectRings = (state: RootState): RootState['location']['rings'] =>
+    selectWatchesRings(state) ? state.location.rings : null;
+  let lastRings = selectRings(store.getState());
   follow(
-    state => (selectWatchesRings(state) ? state.location.rings : null),
-    rings => {
-      // Registering reports the ring that the phone is in, so a wake-up must not do it again.
-      const mayKeep = atLaunch;
-      atLaunch = false;
+    state => ({rings: selectRings(state), appOpen: selectAppOpen(state)}),
+    ({rings, appOpen}) => {
+      // Registering reports the ring that the phone is in, so a wake-up must not do it again. The
+      // open app does, because Android forgets the rings whenever location is switched off.
+      const mayKeep = !appOpen && rings === lastRings;
+      lastRings = rings;
       inTurn(async () => {
         if (!rings) return stop(RINGS_TASK);
         if (mayKeep && (await TaskManager.isTaskRegisteredAsync(RINGS_TASK))) return;

@@ -119,6 +119,14 @@ export function locationStandIn(now: () => number) {
   const gps = {
     permission: 'always' as 'undetermined' | 'denied' | 'while_open' | 'always',
     at: {lat: 40, lng: -105} as Point,
+    switchedOn: true,
+    /** Registered tasks that the OS will never run. */
+    dead: new Set<string>(),
+    /** Android forgets every geofence. */
+    switchOff() {
+      gps.switchedOn = false;
+      for (const [name, options] of gps.registered) if (Array.isArray(options)) gps.dead.add(name);
+    },
     watchers: new Set<(location: LocationObject) => void>(),
     registered: new Map<string, LocationRegion[] | object>(),
     read: () =>
@@ -129,7 +137,7 @@ export function locationStandIn(now: () => number) {
     /** With none pending, Expo closes an Android app that has no screen. */
     pendingTasks: 0,
     runTask(name: string, data?: unknown) {
-      if (!gps.registered.has(name)) return;
+      if (!gps.registered.has(name) || gps.dead.has(name)) return;
       gps.pendingTasks += 1;
       void tasks.get(name)!({data, error: null}).then(() => (gps.pendingTasks -= 1));
     },
@@ -141,7 +149,12 @@ export function locationStandIn(now: () => number) {
   });
   const foreground = async () => answer(['while_open', 'always'].includes(gps.permission));
   const background = async () => answer(gps.permission === 'always');
-  const register = async (name: string, options: object) => void gps.registered.set(name, options);
+  /** With location switched off, Expo keeps the task on Android, starts nothing and reports no fault. */
+  async function register(name: string, options: object) {
+    gps.registered.set(name, options);
+    if (gps.switchedOn) gps.dead.delete(name);
+    else gps.dead.add(name);
+  }
 
   return {
     gps,
@@ -151,6 +164,7 @@ export function locationStandIn(now: () => number) {
     requestForegroundPermissionsAsync: foreground,
     getBackgroundPermissionsAsync: background,
     requestBackgroundPermissionsAsync: background,
+    hasServicesEnabledAsync: async () => gps.switchedOn,
     getCurrentPositionAsync: async () => gps.read(),
     async watchPositionAsync(_options: object, listener: (location: LocationObject) => void) {
       gps.watchers.add(listener);
