@@ -1,8 +1,8 @@
-import PushToTalk from '../../modules/push-to-talk';
+import {channel} from './ios/channel';
 import type {DeviceSettings} from './types';
 
 export const deviceSettings: DeviceSettings = {
-  volume: () => PushToTalk.volume(),
+  volume: () => channel.volume(),
   isBatteryLimited: () => null,
   async askToLiftBatteryLimit() {},
 };

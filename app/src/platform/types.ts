@@ -20,7 +20,7 @@ export type Access = 'granted' | 'denied' | 'undetermined';
 
 /** The device's own settings that bear on a call. Null is "this platform does not say". */
 export interface DeviceSettings {
-  /** From 0 to 1. */
+  /** From 0 to 1. iOS says only while the app has the audio. */
   volume(): number | null;
   /** Whether the OS may stop the app in a pocket to save power. */
   isBatteryLimited(): boolean | null;

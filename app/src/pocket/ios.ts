@@ -14,7 +14,7 @@ import {radio} from 'src/socket';
 
 import PushToTalk, {type ChannelState} from '../../modules/push-to-talk';
 import {setRadioOff} from './radioOff';
-import {askForShiftPermissions, followReadiness} from './readiness';
+import {askForShiftPermissions, checkVolumeIfDue, followReadiness} from './readiness';
 import {selectChannelName} from './status';
 import {pressFromOutside} from './talkButton';
 import type {Pocket} from './types';
@@ -103,6 +103,7 @@ export const pocket: Pocket = {
         }
         // A suspended app's socket is dead, though it may not know yet.
         if (changed('pushCount')) radio.checkLink();
+        if (changed('audioActive')) checkVolumeIfDue();
         if (changed('transmitting')) {
           releaseButton?.();
           releaseButton = answerButton(now.transmitting);

@@ -18,3 +18,14 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     expect([phone.audio.permission, phone.toasts()]).toEqual(['Granted', []]);
   });
 });
+
+test('an iPhone that was turned up while the radio was quiet is not called silent', async () => {
+  const phone = install('ios');
+  phone.ios.level = 0;
+  await phone.goOnShift();
+  await phone.show('background');
+  phone.ios.level = 0.8;
+  await phone.show('active');
+  expect(phone.toasts()).toHaveLength(1);
+  expect(require('src/platform/deviceSettings').deviceSettings.volume()).toBeNull();
+});

@@ -117,6 +117,11 @@ class Channel implements AudioGate {
     return PushToTalk.volume() > 0;
   }
 
+  /** With no active session, iOS repeats whatever the last one had. */
+  volume(): number | null {
+    return this.state.audioActive || this.ownSession.use ? PushToTalk.volume() : null;
+  }
+
   stopTransmitting(): void {
     if (!this.sending) return;
     this.requested = 'stop';

@@ -44,8 +44,13 @@ export class PushToTalkStandIn extends Events {
   mediaKeysTaken = true;
   level = 0.5;
   private announced = false;
+  private lastActiveLevel = 0.5;
 
-  volume = () => this.level;
+  /** iOS brings it up to date only for an active session. */
+  volume = () => {
+    if (this.state.audioActive || this.ownSession) this.lastActiveLevel = this.level;
+    return this.lastActiveLevel;
+  };
   isUserOccupied = () => this.userOccupied;
   takeMediaKeys = async (taken: boolean) => void (this.mediaKeysTaken = taken);
 
