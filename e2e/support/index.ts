@@ -10,7 +10,7 @@ import {type AppOptions, openAppIn} from './app';
 export {expect};
 export * from './app';
 export * from './browser';
-export {EVERYONE, only, several, speech, until} from '../../server/src/testing/phone';
+export {only, speech} from '../../server/src/testing/phone';
 
 interface Fixtures {
   /** Whether the server runs the demo site and its simulated crew. */
