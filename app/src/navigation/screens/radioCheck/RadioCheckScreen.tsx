@@ -33,7 +33,10 @@ export default function RadioCheckScreen(): ReactElement {
           <CheckRow title={t`Volume`} check={checkVolume(facts.volume)} />
           <CheckRow title={t`Signal`} check={signal} />
           <CheckRow title={t`Channel`} check={channel} />
-          <CheckRow title={t`Location`} check={checkLocation({permission, precision})} />
+          <CheckRow
+            title={t`Location`}
+            check={checkLocation({permission, precision}, facts.locationOn)}
+          />
           {facts.notifications !== null && (
             <CheckRow title={t`Notifications`} check={checkNotifications(facts.notifications)} />
           )}

@@ -41,7 +41,7 @@ export function checkMicrophone(access: Access): Check {
 
 export function checkVolume(volume: number | null): Check {
   if (volume === null) {
-    return {verdict: 'unknown', detail: t`A browser cannot tell. Test your voice to find out.`};
+    return {verdict: 'unknown', detail: t`Test your voice to find out.`};
   }
   if (volume === 0) return {verdict: 'stops', detail: t`Off. Turn it up to hear calls.`};
   const percent = new Intl.NumberFormat(i18n.locale, {style: 'percent'}).format(volume);
@@ -86,10 +86,13 @@ export function selectChannelCheck(state: RootState): Check {
   return {verdict: hears ? 'good' : 'stops', detail: selectStatusLine(state)};
 }
 
-export function checkLocation({
-  permission,
-  precision,
-}: Pick<LocationAccess, 'permission' | 'precision'>): Check {
+export function checkLocation(
+  {permission, precision}: Pick<LocationAccess, 'permission' | 'precision'>,
+  switchedOn: boolean,
+): Check {
+  if (!switchedOn) {
+    return {verdict: 'risk', detail: t`Switched off. Turn it on in your phone's settings.`};
+  }
   const fix = allow(permission === 'undetermined' ? requestLocationPermission : openPermissions);
   if (!isGranted(permission)) {
     return {verdict: 'risk', detail: t`Off, so you can join only your own sites.`, fix};

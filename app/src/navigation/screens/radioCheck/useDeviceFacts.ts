@@ -1,3 +1,4 @@
+import {hasServicesEnabledAsync} from 'expo-location';
 import {useEffect, useState} from 'react';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
@@ -13,6 +14,8 @@ import {selectAppOpen} from 'src/redux/phoneSlice';
 export interface DeviceFacts {
   microphone: Access;
   notifications: Access | null;
+  /** The phone's own switch. Android leaves the app's permission granted while it is off. */
+  locationOn: boolean;
   volume: number | null;
   batteryLimited: boolean | null;
 }
@@ -21,6 +24,7 @@ async function readFacts(): Promise<DeviceFacts> {
   return {
     microphone: await microphoneAccess(),
     notifications: await notificationAccess(),
+    locationOn: await hasServicesEnabledAsync(),
     volume: deviceSettings.volume(),
     batteryLimited: deviceSettings.isBatteryLimited(),
   };
