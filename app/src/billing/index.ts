@@ -48,7 +48,7 @@ export async function buyPack(packId: PackId): Promise<BuyOutcome> {
 }
 
 /** Credits what was paid for but never delivered, as after a crash. Resolves to how many. */
-export async function recoverPurchases(): Promise<number> {
+async function recoverPurchases(): Promise<number> {
   if (!selectToken(store.getState())) return 0;
   let recovered = 0;
   for (const purchase of await billing.listUnfinished()) {

@@ -18,8 +18,8 @@ import {reporter, whenDelivered} from './reporting';
 import {selectCanJoin, selectTracksInPocket, selectUsesGps} from './tracking';
 import {APPROACH_LIMIT_MS, approachIsOver, needsNewRings, regionsOf} from './wakeRings';
 
-export const FIXES_TASK = 'jobsite.fixes';
-export const RINGS_TASK = 'jobsite.rings';
+const FIXES_TASK = 'jobsite.fixes';
+const RINGS_TASK = 'jobsite.rings';
 /** iOS gives a woken app about ten seconds. */
 const LINK_WAIT_MS = 6 * SECOND_MS;
 

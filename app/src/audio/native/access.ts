@@ -5,7 +5,7 @@ import {clock} from 'src/platform/clock';
 import type {AudioUse} from 'src/platform/types';
 
 /** During a phone call iOS says nothing at all, so silence has to count as a refusal. */
-export const GRANT_WAIT_MS = 3 * SECOND_MS;
+const GRANT_WAIT_MS = 3 * SECOND_MS;
 
 /** Holds the OS's audio. `onChange(false)` as the first answer means that none is coming. */
 export function holdAudio(use: AudioUse, onChange: (granted: boolean) => void): Cancel {

@@ -6,7 +6,7 @@ import {warn} from 'src/helpers/warn';
 import {clock} from 'src/platform/clock';
 
 /** The library restarts the device by itself after a change of route, well within this. */
-export const STALL_MS = SECOND_MS;
+const STALL_MS = SECOND_MS;
 
 /** Kept between calls, since each context brings a JavaScript runtime of its own. */
 let sharedContext: AudioContext | null = null;

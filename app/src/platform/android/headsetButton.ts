@@ -7,7 +7,7 @@ import {clock} from '../clock';
 import {focusGate} from './focusGate';
 
 /** From android.view.KeyEvent. */
-export const KEY_CODES = {headsetHook: 79, playPause: 85, stop: 86, play: 126, pause: 127};
+const KEY_CODES = {headsetHook: 79, playPause: 85, stop: 86, play: 126, pause: 127};
 const KEY_DOWN = 0;
 
 // Cars and headsets send "play" by themselves as they connect, and when they think a call is over.

@@ -4,7 +4,7 @@ import RadioService from '../../../modules/radio-service';
 import {clock} from '../clock';
 
 /** After this the press goes ahead on the phone's own microphone. */
-export const ROUTE_WAIT_MS = 2500;
+const ROUTE_WAIT_MS = 2500;
 const LOOK_EVERY_MS = 50;
 
 /** The route to a Bluetooth headset's microphone. It takes a second or two to come up. */

@@ -12,7 +12,7 @@ import {OwnSession, type OwnUse} from './ownSession';
 /** How long a push's speaker stays up with no call behind it: time enough to connect. */
 const PUSH_WAIT_MS = 8 * SECOND_MS;
 /** In the background PushToTalk may activate only for a push, and says nothing if it will not. */
-export const ACTIVATION_WAIT_MS = 700;
+const ACTIVATION_WAIT_MS = 700;
 /** Stands for the speaker that a push put up, whatever the name. */
 const FROM_PUSH = Symbol('push');
 
