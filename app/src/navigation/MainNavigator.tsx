@@ -1,5 +1,6 @@
 import {createStackNavigator} from '@react-navigation/stack';
 import type {ReactElement} from 'react';
+import {Platform} from 'react-native';
 
 import {SCREENS} from 'src/constants';
 import {useAccountSync} from 'src/hooks/auth/useAccountSync';
@@ -24,10 +25,13 @@ const Stack = createStackNavigator<StackParams>();
 /** A swipe from the edge of a map means "pan", not "back". */
 const WITH_MAP = {gestureEnabled: false};
 
+/** Android's map leaks a whole renderer each time that its screen is attached again. */
+const DETACHES_COVERED_SCREENS = Platform.OS !== 'android';
+
 export default function MainNavigator(): ReactElement {
   useAccountSync();
   return (
-    <Stack.Navigator screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator screenOptions={STACK_OPTIONS} detachInactiveScreens={DETACHES_COVERED_SCREENS}>
       <Stack.Screen name={SCREENS.TABS} component={TabNavigator} />
       <Stack.Screen name={SCREENS.SITE_MAP} component={SiteMapScreen} options={WITH_MAP} />
       <Stack.Screen name={SCREENS.SITE_FORM} component={SiteFormScreen} options={WITH_MAP} />
