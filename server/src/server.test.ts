@@ -6,7 +6,7 @@ import {expect, test} from 'vitest';
 
 import {scratchFolder} from './cli/testing/commands';
 import {checkOrigin} from './http/originGuard';
-import {localSettings} from './settings';
+import {localSettings} from './testing/localSettings';
 import {Phone} from './testing/phone';
 import {freePort} from './testing/processes';
 import {testServer} from './testing/testServer';

@@ -1,2 +1,2 @@
-export {refreshLocationAccess, requestLocationPermission} from './permission';
+export {requestLocationPermission} from './permission';
 export {currentFix, pretendLocation} from './source';

@@ -9,7 +9,7 @@ import {showNotification, startNotifications} from './notifications';
 
 export type {PushGateway} from './gateway';
 
-export const pushGateway = new LocalPushGateway();
+const pushGateway = new LocalPushGateway();
 
 export function startPush(): void {
   const register = (): void => {

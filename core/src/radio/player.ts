@@ -6,7 +6,7 @@ import type {Playback, RadioPorts} from './ports';
 import {Timer} from './timer';
 
 /** Someone on the air waits behind no more audio than this. */
-export const LONGEST_BACKLOG_MS = 10 * SECOND_MS;
+const LONGEST_BACKLOG_MS = 10 * SECOND_MS;
 /** An answer often starts over the question's last word, which is better finished than kept. */
 const LAST_WORD_MS = SECOND_MS;
 

@@ -8,7 +8,7 @@ export * from './groups';
 export {isRejected} from './joining';
 export * from './person';
 export * from './recipients';
-export {EXIT_CONFIRM_MS, SHIFT_LIMIT_MS, nextDeadline, settle} from './settle';
+export {nextDeadline, settle} from './settle';
 export * from './siteDay';
 export * from './standing';
 export * from './trades';

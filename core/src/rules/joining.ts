@@ -35,7 +35,7 @@ export const isBarred = (person: Person, jobId: string, world: World): boolean =
   placeIn(person, jobId).blocked || isRejected(person, jobId, world);
 
 /** Whether the person may join or rejoin the site now. */
-export function mayJoin(person: Person, fence: Fence, world: World): boolean {
+function mayJoin(person: Person, fence: Fence, world: World): boolean {
   return (
     !isOpen(person.memberships[fence.id]) &&
     fence.status === 'live' &&

@@ -6,7 +6,7 @@ import type {World} from './world';
 
 // Anyone can draw a fence anywhere for free, so one that touches a worker's own job gets nothing.
 
-export const OWN_JOB_MS = 7 * DAY_MS;
+const OWN_JOB_MS = 7 * DAY_MS;
 
 export function isOwnJob(person: Person, jobId: string, {now}: World): boolean {
   const {ownAt, blocked} = placeIn(person, jobId);

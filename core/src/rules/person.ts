@@ -117,7 +117,7 @@ export const ABSENT: Presence = {
   fences: {},
 };
 
-const STRANGER: CrewPlace = {
+export const STRANGER: CrewPlace = {
   role: 'worker',
   isOwner: false,
   listed: false,
@@ -131,7 +131,7 @@ const STRANGER: CrewPlace = {
   ownAt: null,
 };
 
-const NEVER_JOINED: Omit<Membership, 'jobId'> = {
+export const NEVER_JOINED: Omit<Membership, 'jobId'> = {
   state: 'left',
   joinedAt: 0,
   leftAt: null,

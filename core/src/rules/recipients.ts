@@ -19,7 +19,7 @@ export interface Listener {
 export const mapIdOf = (site: Omit<MapSite, 'offTargets'>): string => site.parentSiteId ?? site.id;
 
 /** Whether "Everyone" said on `from` reaches `siteId`, another site on the same map or itself. */
-export function broadcastReaches(from: MapSite, siteId: string): boolean {
+function broadcastReaches(from: MapSite, siteId: string): boolean {
   if (from.parentSiteId === null || siteId === from.id) return true;
   return from.offTargets !== (siteId === from.parentSiteId ? 'offs' : 'main');
 }

@@ -17,7 +17,7 @@ import {
 import {isCurrent, siteDay} from './siteDay';
 import {type Fence, type World, fencesNamed} from './world';
 
-export const EXIT_CONFIRM_MS = 60 * SECOND_MS;
+const EXIT_CONFIRM_MS = 60 * SECOND_MS;
 export const SHIFT_LIMIT_MS = 16 * HOUR_MS;
 const SILENCE_EXIT_MS = 16 * HOUR_MS;
 

@@ -6,7 +6,7 @@ import type {Logger} from 'pino';
 
 import {ApiError, notFound} from './apiError';
 
-export const JSON_TYPE = 'application/json; charset=utf-8';
+const JSON_TYPE = 'application/json; charset=utf-8';
 
 interface Environment {
   Bindings: Server<unknown>;

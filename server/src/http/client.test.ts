@@ -1,7 +1,7 @@
 import {expect, onTestFinished, test} from 'vitest';
 
 import {createLogger} from '../logger';
-import {localSettings} from '../settings';
+import {localSettings} from '../testing/localSettings';
 import {createApp} from './app';
 import {clientFinder} from './client';
 

@@ -87,8 +87,10 @@ export async function lockToSettle(
   jobIds: string[],
   findUserIds: () => Promise<string[]>,
 ): Promise<() => Promise<unknown>> {
-  await lockCrew(change, stepsFor([callerId, ...(await findUserIds())]), jobIds);
+  const userIds = await findUserIds();
+  await change.lockUsers([callerId, ...userIds]);
   await change.lockCaller(callerId);
+  await lockCrew(change, stepsFor(userIds), jobIds);
   return async () =>
     applyRules(change, stepsFor(await change.lockPeople(await findUserIds(), {skipBusy: true})));
 }

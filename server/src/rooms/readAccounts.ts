@@ -1,9 +1,14 @@
+import {sql} from 'kysely';
+
 import {
   ABSENT,
   type CrewPlace,
   type Fix,
   type Membership,
+  NEVER_JOINED,
   type Person,
+  type Presence,
+  STRANGER,
   activeSiteOf,
   isOnShift,
   isOpen,
@@ -15,6 +20,7 @@ import {
 import {forIds} from '../db/bulk';
 import type {Db} from '../db/storage';
 import type {UserRow} from '../db/tables';
+import {getOrSet} from '../getOrSet';
 
 export type Profile = Pick<UserRow, 'displayName' | 'trade' | 'photoId'>;
 
@@ -46,41 +52,56 @@ export const isPresent = (member: CrewMember | null | undefined): boolean =>
 export const isInCrew = (member: CrewMember | null): boolean =>
   isPresent(member) || member?.place.role === 'foreman';
 
-/** Rows are read before those that they name, so even with no lock, none names a missing one. */
+const fieldsOf = <Row extends object>(row: Row): (keyof Row)[] => Object.keys(row) as (keyof Row)[];
+
+const PRESENCE_FIELDS = fieldsOf(ABSENT);
+const PLACE_FIELDS = fieldsOf(STRANGER);
+const MEMBERSHIP_FIELDS = fieldsOf(NEVER_JOINED);
+
+/** Spelt so that no planner looks for one person by reading their job's whole crew. */
+const SAME_JOB = sql<boolean>`memberships."jobId" || '' = "crewPlaces"."jobId"`;
+
+/** The part of a joined row that came from one table, which is known to have matched. */
+function partOf<Part>(row: Record<keyof Part, unknown>, fields: (keyof Part)[]): Part {
+  return Object.fromEntries(fields.map(field => [field, row[field]])) as Part;
+}
+
+/** Each account is read in one statement, so even with no lock it is of one moment. */
 export async function readAccounts(
   db: Db,
   userIds: Iterable<string>,
 ): Promise<Map<string, Account>> {
-  const users = await forIds(new Set(userIds), ids =>
+  const rows = await forIds(new Set(userIds), ids =>
     db
       .selectFrom('users')
       .leftJoin('presences', 'presences.id', 'users.id')
       .leftJoin('lastFixes', 'lastFixes.id', 'users.id')
-      .selectAll('presences')
-      .select(['users.id as userId', 'displayName', 'trade', 'photoId', 'presence as later'])
+      .leftJoin('crewPlaces', 'crewPlaces.userId', 'users.id')
+      .leftJoin('memberships', join =>
+        join.onRef('memberships.userId', '=', 'users.id').on(SAME_JOB),
+      )
+      .select(['users.id', 'displayName', 'trade', 'photoId', 'presence as later'])
+      .select(['crewPlaces.jobId', 'siteId', 'slot'])
+      .select([...PRESENCE_FIELDS, ...PLACE_FIELDS, ...MEMBERSHIP_FIELDS])
       .where('users.id', 'in', ids),
   );
   const accounts = new Map<string, Account>();
-  for (const {userId, displayName, trade, photoId, later, id, deadline: _, ...stored} of users) {
-    const presence = id ? (stored as Person['presence']) : ABSENT;
-    const person = {id: userId, presence, places: {}, memberships: {}, events: []};
-    const profile = {displayName, trade, photoId};
-    accounts.set(userId, {person: withLaterFixes(person, later), profile, slots: {}});
+  for (const row of rows) {
+    const {id, displayName, trade, photoId, later, jobId, siteId, slot} = row;
+    const {person, slots} = getOrSet(accounts, id, (): Account => {
+      const presence = row.fences ? partOf<Presence>(row, PRESENCE_FIELDS) : ABSENT;
+      const person = {id, presence, places: {}, memberships: {}, events: []};
+      return {
+        person: withLaterFixes(person, later),
+        profile: {displayName, trade, photoId},
+        slots: {},
+      };
+    });
+    if (jobId) person.places[jobId] ??= partOf<CrewPlace>(row, PLACE_FIELDS);
+    if (!siteId) continue;
+    person.memberships[siteId] = partOf<Membership>(row, ['jobId', ...MEMBERSHIP_FIELDS]);
+    slots[siteId] = slot!;
   }
-
-  const memberships = await forIds(accounts.keys(), ids =>
-    db.selectFrom('memberships').selectAll().where('userId', 'in', ids),
-  );
-  for (const {userId, siteId, slot, id: _id, firstSeq: _seq, ...membership} of memberships) {
-    const {person, slots} = accounts.get(userId)!;
-    person.memberships[siteId] = membership;
-    slots[siteId] = slot;
-  }
-  const places = await forIds(accounts.keys(), ids =>
-    db.selectFrom('crewPlaces').selectAll().where('userId', 'in', ids),
-  );
-  for (const {userId, jobId, ...place} of places)
-    accounts.get(userId)!.person.places[jobId] = place;
   return accounts;
 }
 

@@ -6,8 +6,9 @@ import {Client} from 'pg';
 import {onTestFinished} from 'vitest';
 
 import {startServer} from '../server';
-import {type Settings, localSettings} from '../settings';
+import type {Settings} from '../settings';
 import {Jobsite} from './jobsite';
+import {localSettings} from './localSettings';
 import {SkippingClock} from './skippingClock';
 
 /** A new empty store: a PostgreSQL database if TEST_DATABASE_URL is set, else a SQLite folder. */

@@ -10,7 +10,7 @@ import {moveTokens, readWallet} from './wallet';
 export function walletRoutes(
   context: Context,
 ): Handlers<'getWallet' | 'listLedger' | 'listHistory' | 'moveTokens'> {
-  const {transact, users, log} = context;
+  const {transact, users, fences, log} = context;
   const db = context.storage.reader;
 
   // One read at a time for each user, so that an older balance never arrives last.
@@ -29,7 +29,10 @@ export function walletRoutes(
     listHistory: ({userId, query}) => readHistory(db, userId, query),
 
     async moveTokens({userId, body}) {
-      const {site} = await ownedSite(context, userId, body.siteId);
+      // A site's owner never changes, so its fence is proof enough.
+      const fence = fences.fence(body.siteId);
+      const site =
+        fence?.ownerId === userId ? fence : (await ownedSite(context, userId, body.siteId)).site;
       await transact(change => moveTokens(change, site, body));
       return readWallet(db, userId);
     },

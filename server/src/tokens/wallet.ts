@@ -29,7 +29,7 @@ export async function readWallet(db: Db, userId: string): Promise<Wallet> {
 
 export async function moveTokens(
   change: Change,
-  {id, jobId, ownerId}: SiteRow,
+  {id, jobId, ownerId}: Pick<SiteRow, 'id' | 'jobId' | 'ownerId'>,
   move: MoveInput,
 ): Promise<void> {
   const amount = move.to === 'site' ? move.amount : -move.amount;

@@ -7,8 +7,9 @@ import {throttled} from '../../throttled';
 import type {Feed} from './feed';
 import {mapFrame} from './rosterPages';
 
-/** Past this backlog, a link is sent no more moves until it has caught up. */
+/** A link this far behind, besides one frame of every pin, is sent no moves until it catches up. */
 const BACKLOG_BYTES = 32 * 1024;
+const BYTES_PER_PIN = 6;
 
 export const positionFrames = (moves: Move[], now: number): Frame[] =>
   moves.length > 0 ? [mapFrame(binaryFrame(encodePositionFrame(moves, now)))] : [];
@@ -48,10 +49,11 @@ export class PositionFeed {
     );
     this.movedIds.clear();
     this.whole = null;
+    const mostQueuedBytes = BACKLOG_BYTES + BYTES_PER_PIN * room.positions.size;
     for (const [connection, {access}] of watches.of(room.jobId)) {
       const accessNow = room.users.get(connection.userId)?.accessTo(room.jobId, now);
       if (!access || access !== accessNow || !seesPositions(access)) continue;
-      if (connection.isResting || connection.queuedBytes > BACKLOG_BYTES) {
+      if (connection.isResting || connection.queuedBytes > mostQueuedBytes) {
         this.behind.add(connection);
         this.sendSoon();
       } else {
