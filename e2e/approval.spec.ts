@@ -20,7 +20,7 @@ test('check 6: a worker who walks in has a red ring and hears nothing until a lo
   const walker = await openRadio(openApp, {as: pat, at: offsetM(site, 900)});
   await expect(walker.page.getByTestId('standing')).toBeVisible();
 
-  await moveTo(walker.page, site, -60);
+  await moveTo(walker.page, site, 160);
   await expect(pinOf(page, 'Pat')).toHaveAccessibleName(/Waiting for approval/, {timeout: 60_000});
   await expect(page.locator(RED_RING)).toHaveCount(1);
   await expect(page.getByRole('button', {name: '1 waiting for approval'})).toBeVisible();
@@ -32,6 +32,8 @@ test('check 6: a worker who walks in has a red ring and hears nothing until a lo
   await finger.send('Input.dispatchTouchEvent', {type: 'touchStart', touchPoints});
   await expect(page.getByRole('button', {name: 'Reject'})).toBeVisible();
   await finger.send('Input.dispatchTouchEvent', {type: 'touchEnd', touchPoints: []});
+  // A browser may click where the finger lifts, and the sheet is there by now.
+  await page.getByRole('button', {name: 'Mute'}).dispatchEvent('click', {detail: 1});
   await expectAccessible(page);
   await press(page, 'Approve');
 

@@ -10,6 +10,8 @@ import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SPACING} from 'src/constants';
 import {useColumnMargin} from 'src/hooks/ui/useColumnMargin';
 
+import {ignoreOpeningTouch} from './ignoreOpeningTouch';
+
 interface Props {
   title: string;
   subtitle?: string;
@@ -55,32 +57,34 @@ export default function Sheet({
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.fill}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
-        <BottomSheet
-          // By default the sheet reads as one slider, which hides what is in it.
-          accessible={false}
-          accessibilityRole="none"
-          accessibilityLabel={null}
-          handleComponent={null}
-          backgroundComponent={null}
-          enablePanDownToClose
-          enableContentPanningGesture={!tall}
-          enableDynamicSizing={!tall}
-          snapPoints={tall ? TALL : undefined}
-          keyboardBlurBehavior="restore"
-          topInset={insets.top}
-          onClose={onClose}
-          style={[styles.sheet, {marginHorizontal}]}>
-          {tall ? (
-            content
-          ) : (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {content}
-            </BottomSheetScrollView>
-          )}
-        </BottomSheet>
-      </GestureHandlerRootView>
+      <View ref={ignoreOpeningTouch} style={styles.fill}>
+        <GestureHandlerRootView style={styles.fill}>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+          <BottomSheet
+            // By default the sheet reads as one slider, which hides what is in it.
+            accessible={false}
+            accessibilityRole="none"
+            accessibilityLabel={null}
+            handleComponent={null}
+            backgroundComponent={null}
+            enablePanDownToClose
+            enableContentPanningGesture={!tall}
+            enableDynamicSizing={!tall}
+            snapPoints={tall ? TALL : undefined}
+            keyboardBlurBehavior="restore"
+            topInset={insets.top}
+            onClose={onClose}
+            style={[styles.sheet, {marginHorizontal}]}>
+            {tall ? (
+              content
+            ) : (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {content}
+              </BottomSheetScrollView>
+            )}
+          </BottomSheet>
+        </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 }
