@@ -54,7 +54,7 @@ export interface PinScene
 }
 
 /** A larger selection stays in its clusters. */
-export const SMALL_SELECTION = 8;
+const SMALL_SELECTION = 8;
 /** A true place nearer than this to a pin's centre is under the face. */
 const FACE_RADIUS_PX = 22;
 /** A true place that has moved less than this is not redrawn. */
