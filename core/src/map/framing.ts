@@ -6,6 +6,7 @@ import {
   type Viewport,
   beyondEdge,
   cameraFitting,
+  fromScreen,
   metresPerPixel,
   toScreen,
 } from './camera';
@@ -18,6 +19,8 @@ import {ALL_FACES, MOST_EDGE_FACES} from './subjects';
 const CLOSEST_M_PER_PX = 0.2;
 /** Room for a pin at the rim of the crew, and for the map's buttons. */
 const MARGIN_PX = 64;
+/** And more at the foot, where notices show. */
+const FOOT_PX = 40;
 /** A straggler is this many times further out than most of the crew, and out of shouting range. */
 const STRAGGLER = {times: 4, leastM: 120};
 const MOST = 0.6;
@@ -68,9 +71,11 @@ export function bodyOfCrew(
 /** The camera for pins at these places. Needs one or more. */
 export function cameraOnPeople(places: readonly Point[], size: Size): Camera {
   const dots = places.map(({lat, lng}): Circle => ({lat, lng, radiusM: 1}));
-  const camera = cameraFitting(dots, size, MARGIN_PX);
+  const camera = cameraFitting(dots, {...size, height: size.height - FOOT_PX}, MARGIN_PX);
   const tooClose = Math.log2(CLOSEST_M_PER_PX / metresPerPixel(camera));
-  return {...camera, zoom: camera.zoom - Math.max(0, tooClose)};
+  const zoom = camera.zoom - Math.max(0, tooClose);
+  const lower = {x: size.width / 2, y: (size.height + FOOT_PX) / 2};
+  return {centre: fromScreen(lower, {...size, centre: camera.centre, zoom}), zoom};
 }
 
 /** Whether these places have walked out of a view, or shrunk to a small part of it. */

@@ -118,7 +118,7 @@ describe('pins hold still', () => {
     const first = placesOf(onScreen());
     walk(0, [-30, 0]);
     expect(placesOf(onScreen({}, {held: true}))).toEqual(first);
-    expect(placesOf(onScreen())).toEqual({...first, [people[0]!.userId]: [200, 368]});
+    expect(placesOf(onScreen())).toEqual({...first, [people[0]!.userId]: [200, 352]});
   });
 
   test('and only one that changed is a new object', () => {
@@ -187,7 +187,7 @@ describe('in a tower of 300', () => {
       fields: {...inYard.map(() => ({siteId: yard.id}))},
     });
     expect(layOut().edgePins).toMatchObject([
-      {look: {kind: 'site', name: 'Yard', count: 10}, y: 32, distanceM: expect.closeTo(900, -1)},
+      {look: {kind: 'site', name: 'Yard', count: 10}, y: 32, distanceM: expect.closeTo(904, -1)},
     ]);
   });
 });

@@ -1,5 +1,5 @@
 export {default as MapButton} from './MapButton';
-export {buttonsRect} from './MapButtons';
+export {coveredParts} from './MapButtons';
 export {type Frame, default as MapCanvas} from './MapCanvas';
 export {default as LivePinArt} from './art/LivePinArt';
 export {frameOf} from './art/measures';

@@ -4,8 +4,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {type Person, type XY, markersWithin} from '@jobsite/core/map';
 import {showToast} from 'src/components';
-import {MapButton, MapCanvas, buttonsRect} from 'src/components/map';
-import {SPACING} from 'src/constants';
+import {MapButton, MapCanvas, coveredParts} from 'src/components/map';
+import {SIZES, SPACING} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {usePlanOverlay} from 'src/plans';
 import {useAppDispatch} from 'src/redux';
@@ -40,11 +40,12 @@ export default function CrewMap(): ReactElement {
 
   const hasPlaces = fences.length + map.layout.spots.length > 1;
   const [cornerWidth, setCornerWidth] = useState(0);
-  const mapWidth = viewport?.width ?? 0;
   const covered = useMemo(() => {
-    const buttons = buttonsRect(hasPlaces ? 3 : 2, mapWidth);
-    return cornerWidth > 0 ? [buttons, {...buttons, x: 0, width: cornerWidth}] : [buttons];
-  }, [hasPlaces, mapWidth, cornerWidth]);
+    const furniture = viewport ? coveredParts(hasPlaces ? 3 : 2, viewport) : [];
+    return cornerWidth > 0
+      ? [...furniture, {x: 0, y: 0, width: cornerWidth, height: SIZES.glove}]
+      : furniture;
+  }, [hasPlaces, viewport, cornerWidth]);
   const setting = {covered, held, landmarks, sites: fences};
   const {pins, edgePins, subjects, unplaced} = usePins(viewport, setting);
 
@@ -110,7 +111,7 @@ export default function CrewMap(): ReactElement {
           />
           {drawing && <Lasso onDrawn={enclose} />}
           <View
-            style={[styles.corner, {maxWidth: covered[0]!.x}]}
+            style={[styles.corner, {maxWidth: covered[0]?.x}]}
             onLayout={({nativeEvent}) => setCornerWidth(nativeEvent.layout.width)}>
             <SayAgainButton />
           </View>
