@@ -17,8 +17,8 @@ import {ALL_FACES, MOST_EDGE_FACES} from './subjects';
 
 /** Any closer, and GPS error would look like walking. */
 const CLOSEST_M_PER_PX = 0.2;
-/** Room for a pin at the rim of the crew, and for the map's buttons. */
-const MARGIN_PX = 64;
+/** Room for a face at the rim of the crew. A crowd's clusters lie well inside its rim. */
+const MARGIN_PX = {faces: 64, crowd: 24};
 /** And more at the foot, where notices show. */
 const FOOT_PX = 40;
 /** A straggler is this many times further out than most of the crew, and out of shouting range. */
@@ -71,7 +71,8 @@ export function bodyOfCrew(
 /** The camera for pins at these places. Needs one or more. */
 export function cameraOnPeople(places: readonly Point[], size: Size): Camera {
   const dots = places.map(({lat, lng}): Circle => ({lat, lng, radiusM: 1}));
-  const camera = cameraFitting(dots, {...size, height: size.height - FOOT_PX}, MARGIN_PX);
+  const margin = places.length > 2 * ALL_FACES ? MARGIN_PX.crowd : MARGIN_PX.faces;
+  const camera = cameraFitting(dots, {...size, height: size.height - FOOT_PX}, margin);
   const tooClose = Math.log2(CLOSEST_M_PER_PX / metresPerPixel(camera));
   const zoom = camera.zoom - Math.max(0, tooClose);
   const lower = {x: size.width / 2, y: (size.height + FOOT_PX) / 2};

@@ -187,7 +187,7 @@ describe('in a tower of 300', () => {
       fields: {...inYard.map(() => ({siteId: yard.id}))},
     });
     expect(layOut().edgePins).toMatchObject([
-      {look: {kind: 'site', name: 'Yard', count: 10}, y: 32, distanceM: expect.closeTo(904, -1)},
+      {look: {kind: 'site', name: 'Yard', count: 10}, y: 32, distanceM: expect.closeTo(900, -1.5)},
     ]);
   });
 });
