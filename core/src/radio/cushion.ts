@@ -17,13 +17,15 @@ const STALL_MEMORY_MS = MINUTE_MS;
  * How many stalls' worth to hold. When few messages stall, one and a margin will do. When many do,
  * some are lost twice or three times over.
  */
-const LIGHT_LOSS = {share: 0.04, stalls: 1.2};
+const LIGHT_LOSS = {share: 0.04, stalls: 1.25};
 const HEAVY_LOSS = {share: 0.06, stalls: 3.2};
 /** Counted as on time, so that the first stall or two do not pass for heavy loss. */
 const PRESUMED_MESSAGES = 30;
 
 /** Jitter is the worst lateness in each spell. What recurs is cushioned, and a hiccup is not. */
-const JITTER = {spellMs: 500, spells: 20, recurrences: 4, margin: 1.5};
+const JITTER = {spellMs: 500, spells: 20, recurrences: 4};
+/** The shortest cushion covers a little. More comes from a queue, whose peaks are well above it. */
+const JITTER_CUSHION = {coveredMs: 12, margin: 2.7, mostMs: 150};
 
 /** A queue that is growing on a narrow link would otherwise chop every word. */
 const CAUTION = {growth: 3, mostMs: 300, lastsCushions: 10};
@@ -55,9 +57,11 @@ export class Cushion {
 
   get ms(): number {
     const jitterMs = [...this.jitters].sort(descending)[JITTER.recurrences - 1] ?? 0;
+    const {coveredMs, margin, mostMs} = JITTER_CUSHION;
+    const queueMs = Math.min((jitterMs - coveredMs) * margin, mostMs);
     const cautionMs = this.speechMs < this.caution.untilMs ? this.caution.ms : 0;
     const lossMs = this.usualStallMs * this.stallsToHold;
-    const neededMs = Math.max(jitterMs * JITTER.margin, lossMs, cautionMs);
+    const neededMs = Math.max(queueMs, lossMs, cautionMs);
     return Math.min(Math.max(neededMs, SHORTEST_CUSHION_MS), LONGEST_CUSHION_MS);
   }
 
@@ -85,7 +89,7 @@ export class Cushion {
     this.messageCount++;
     if (slipMs >= STALL_MS && slipMs < OUTAGE_MS) this.addStall(slipMs);
     this.latenessMs = slipMs < STALL_MS ? Math.max(0, this.latenessMs + slipMs) : 0;
-    this.spell.worstMs = Math.max(this.spell.worstMs, Math.min(this.latenessMs, STALL_MS));
+    this.spell.worstMs = Math.max(this.spell.worstMs, this.latenessMs);
     if (this.speechMs >= this.spell.endMs) this.endSpell();
   }
 

@@ -8,13 +8,18 @@ const SAMPLES_PER_BASELINE = 100;
 const SUSPECT_SAMPLES = 30;
 /** On a narrow link, even a prompt round trip waits longer than this for the speech ahead of it. */
 const ROOMY_MS = 15;
+/** With more of its recent round trips roomy than this, a link loses a little but is not full. */
+const ROOMY_SHARE = {least: 0.75, atFirst: 0.6, ofSamples: 16};
 /** So many roomy round trips, about two minutes of speech, earn short messages again. */
 const RECOVERY_SAMPLES = 240;
 const WEAK = {afterLate: 4, untilPrompt: 25};
 /** A queue that stands, where a retransmission would have passed. */
 const CONGESTED = {afterLateInARow: 4, fromMs: 600, untilMs: 250};
-/** Headers are two thirds of a one-packet message, a third of four packets and a fifth of eight. */
-const PACKETS = {good: 1, troubled: 4, congested: 8};
+/**
+ * Fewer messages meet fewer losses, but a loss shows only when the next message comes. Headers are
+ * two thirds of a one-packet message, a third of four packets and a fifth of eight.
+ */
+const PACKETS = {good: 1, lossy: 3, tight: 4, congested: 8};
 
 export interface RoundTrip {
   ms: number;
@@ -36,12 +41,20 @@ export class LinkMeter {
   /** Since the link last ran well for a while. */
   private lateCount = 0;
   private roomySinceLate = 0;
+  private roomyShare = 1;
   private isTroubled = false;
   private isCongested = false;
 
   /** Whether it is worth timing often. */
   get isInDoubt(): boolean {
     return this.isTroubled || this.promptInARow < SUSPECT_SAMPLES;
+  }
+
+  private get condition(): keyof typeof PACKETS {
+    if (this.isCongested) return 'congested';
+    if (this.lateInARow > 0) return 'tight';
+    if (!this.isTroubled) return 'good';
+    return this.roomyShare > ROOMY_SHARE.least ? 'lossy' : 'tight';
   }
 
   /** Returns how much of the round trip was spent waiting. */
@@ -56,22 +69,21 @@ export class LinkMeter {
     if (roundTrip.isExcused && waitMs > LATE_MS) return waitMs;
     if (waitMs > LATE_MS) this.noteLate();
     else this.notePrompt(waitMs);
+    this.roomyShare += (Number(waitMs < ROOMY_MS) - this.roomyShare) / ROOMY_SHARE.ofSamples;
     this.isCongested = this.isCongested
       ? waitMs > CONGESTED.untilMs
       : waitMs > CONGESTED.fromMs && this.lateInARow >= CONGESTED.afterLateInARow;
 
     if (this.isTroubled) this.quality = this.lateCount >= WEAK.afterLate ? 'weak' : 'fair';
     else this.quality = 'good';
-    if (this.isCongested) this.packetsPerMessage = PACKETS.congested;
-    else if (this.isTroubled || this.lateInARow > 0) this.packetsPerMessage = PACKETS.troubled;
-    else this.packetsPerMessage = PACKETS.good;
+    this.packetsPerMessage = PACKETS[this.condition];
     return waitMs;
   }
 
   /** A queue grows while its round trip is awaited, so messages lengthen before that ends. */
   noteUnanswered(soFar: RoundTrip): void {
     if (soFar.isExcused || this.waitIn(soFar) <= LATE_MS) return;
-    this.packetsPerMessage = Math.max(this.packetsPerMessage, PACKETS.troubled);
+    this.packetsPerMessage = Math.max(this.packetsPerMessage, PACKETS.tight);
   }
 
   private waitIn({ms, stalledMs}: RoundTrip): number {
@@ -79,6 +91,8 @@ export class LinkMeter {
   }
 
   private noteLate(): void {
+    // Until it shows otherwise, a link that has just gone wrong may be full.
+    if (!this.isTroubled) this.roomyShare = ROOMY_SHARE.atFirst;
     this.isTroubled = this.isInDoubt;
     this.promptInARow = this.roomySinceLate = 0;
     this.lateCount++;
