@@ -1,6 +1,8 @@
-import {MINUTE_MS, SECOND_MS} from '../protocol';
+import {MINUTE_MS, SECOND_MS, type Signal} from '../protocol';
 
 export const SHORTEST_CUSHION_MS = 20;
+/** On a link with little to spare, speech waits this long behind a window of the map's news. */
+const TROUBLED_CUSHION_MS = 90;
 /** With the path and a long message, a second. A longer wait is worse than a rare gap. */
 const LONGEST_CUSHION_MS = 760;
 
@@ -45,6 +47,7 @@ const descending = (a: number, b: number): number => b - a;
 
 /** How much of one speaker's audio to keep in hand. It is learned across calls. */
 export class Cushion {
+  shortestMs = SHORTEST_CUSHION_MS;
   private speechMs = 0;
   private messageCount = 0;
   private stalls: Stall[] = [];
@@ -62,7 +65,7 @@ export class Cushion {
     const cautionMs = this.speechMs < this.caution.untilMs ? this.caution.ms : 0;
     const lossMs = this.usualStallMs * this.stallsToHold;
     const neededMs = Math.max(queueMs, lossMs, cautionMs);
-    return Math.min(Math.max(neededMs, SHORTEST_CUSHION_MS), LONGEST_CUSHION_MS);
+    return Math.min(Math.max(neededMs, this.shortestMs), LONGEST_CUSHION_MS);
   }
 
   private get usualStallMs(): number {
@@ -130,12 +133,15 @@ export class Cushion {
 
 /** A speaker on one bar of signal must not make everyone else's calls late. */
 export class Cushions {
+  /** The listener's own. */
+  signal: Signal = 'good';
   /** The latest speaker is last. */
   private readonly bySpeaker = new Map<string, Cushion>();
 
   of(speakerId: string): Cushion {
     const {bySpeaker} = this;
     const cushion = bySpeaker.get(speakerId) ?? new Cushion();
+    cushion.shortestMs = this.signal === 'good' ? SHORTEST_CUSHION_MS : TROUBLED_CUSHION_MS;
     cushion.learnFrom([...bySpeaker.values()].slice(-2));
     bySpeaker.delete(speakerId);
     bySpeaker.set(speakerId, cushion);

@@ -115,6 +115,13 @@ describe('the jitter buffer', () => {
     expect((await receive(rig, 3, 300, lossy, 3)).gapCount).toBe(0);
   });
 
+  test('forgets the loss of a quarter of an hour ago', async () => {
+    const rig = onlineRig();
+    await receive(rig, 1, 100, index => (index === 50 ? 200 : 0));
+    rig.clock.startedAt += 900_000;
+    expect((await receive(rig, 2, 10, () => 0)).delays[0]).toBe(SHORTEST_CUSHION_MS);
+  });
+
   test('plays a replay at its own pace, however fast it arrives', async () => {
     const {sockets, clock, audio} = onlineRig();
     const call = callScript(1);

@@ -51,6 +51,7 @@ export class JitterBuffer {
   ) {
     this.timer = new Timer(clock);
     this.seenCount = tape.packets.length;
+    cushion.beginCall(clock.now());
   }
 
   /** Call at the start, and whenever the tape grows or ends. */

@@ -67,18 +67,21 @@ export class BulkLane {
     return taken;
   }
 
-  /** `bytes` have arrived, and the last write, of `burstBytes`, held the link for `waitMs`. */
-  confirm({bytes, burstBytes, isQuiet}: Burst, waitMs: number): void {
+  /**
+   * `bytes` have arrived, and the last write, of `burstBytes`, held the link for `waitMs`. It may
+   * have been `doubtMs` more, and the window neither grows nor shrinks on a doubt.
+   */
+  confirm({bytes, burstBytes, isQuiet}: Burst, waitMs: number, doubtMs: number): void {
     if (bytes === 0) return;
     this.unconfirmedBytes -= bytes;
-    const share = TARGET_WAIT_MS / Math.max(waitMs, 1);
     const factor = isQuiet ? QUIET_FACTOR : 1;
-    const wasTooMuch = waitMs > TARGET_WAIT_MS * factor;
+    const carriedBytes = (burstBytes * TARGET_WAIT_MS) / Math.max(waitMs + doubtMs, 1);
     // A window that goes unused shrinks, since the link may no longer be what it was.
     const provenBytes = Math.max((GROWTH * bytes) / factor, WINDOW_BYTES.first);
-    const fitting = wasTooMuch
-      ? bytes * share
-      : Math.min(Math.max(this.windowBytes, burstBytes * share), provenBytes);
+    const fitting =
+      waitMs > TARGET_WAIT_MS * factor
+        ? (bytes * TARGET_WAIT_MS) / waitMs
+        : Math.min(Math.max(this.windowBytes, carriedBytes), provenBytes);
     this.windowBytes = Math.round(
       Math.min(Math.max(fitting, WINDOW_BYTES.least), WINDOW_BYTES.most),
     );

@@ -116,7 +116,8 @@ export class Connection implements Caller {
     const {ping, meter, bulk} = this;
     if (!ping || payload.length !== PING_PAYLOAD.length) return;
     this.ping = null;
-    bulk.confirm(ping, meter.add(this.roundTripOf(ping)));
+    const roundTrip = this.roundTripOf(ping);
+    bulk.confirm(ping, meter.add(roundTrip), roundTrip.stalledMs);
     if (meter.isInDoubt) this.messagesToPing = this.messagesPerPing = MESSAGES_PER_PING.least;
     if (bulk.queuedBytes > 0) this.pacer.request(this);
     this.tellChangeOfSignal();
