@@ -84,7 +84,7 @@ export class AudioRelay extends EventEmitter<{
     const {fanOut, bystanders} = transmission;
     transmission.finish(end);
     const cursor = transmission.cursorAfter(transmission.packetCount);
-    const [whole, ending] = [transmission.endFrame('sent_all'), transmission.endFrame('other')];
+    const [whole, ending] = [transmission.listenerEndFrame(), transmission.endFrame('other')];
     for (const connection of fanOut.listeners()) {
       fanOut.leave(connection);
       if (cursor && connection.isOpen) this.cursors.set(connection, cursor);
@@ -121,7 +121,7 @@ export class AudioRelay extends EventEmitter<{
       ) {
         connection.write(transmission.listenerFrame());
         for (const frame of fanOut.framesFrom(from)) connection.write(frame);
-        connection.write(transmission.endFrame('sent_all'));
+        connection.write(transmission.listenerEndFrame());
         this.cursors.set(connection, transmission.cursorAfter(packetCount)!);
       }
     }

@@ -13,7 +13,7 @@ import {expireLog} from './log';
 import {LogWriter} from './logWriter';
 import type {SpeakerHost} from './outgoingTransmission';
 import {Receipts} from './receipts';
-import {replay} from './replay';
+import {guardReplays, replay} from './replay';
 import {logRoutes} from './routes';
 import {VoiceLoad} from './voiceLoad';
 import {wakeHook} from './wakeHook';
@@ -33,7 +33,7 @@ export interface Radio {
 }
 
 export function startRadio(context: Context): Radio {
-  const {rooms, users, registry, broker, settings, every} = context;
+  const {rooms, users, registry, storage, broker, settings, every} = context;
   const load = new VoiceLoad(settings.packetsPerMessage);
   const [held, logWriter, wake] = [
     new HeldAudio(context),
@@ -52,6 +52,7 @@ export function startRadio(context: Context): Radio {
     );
     return radio.open();
   });
+  rooms.onServed(guardReplays);
   broker.on('interrupted', () => radios.forEach(radio => radio.endAll()));
   every(CHECK_MS, 'abandoned calls', () => radios.forEach(radio => radio.check()));
   every(MINUTE_MS, 'expired log', () => expireLog(context));
@@ -92,7 +93,7 @@ export function startRadio(context: Context): Radio {
       heard: (connection, {transmissionId}) =>
         receipts.add(connection.userId, transmissionId, radiosOf(connection)),
       replay: (connection, {transmissionId}) =>
-        replay({held, load}, users.of(connection), connection, transmissionId),
+        replay({db: storage.reader, held, load}, users.of(connection), connection, transmissionId),
     },
     cursorOf: connection =>
       radiosOf(connection)

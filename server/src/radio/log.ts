@@ -30,15 +30,39 @@ export async function expireLog({storage, clock}: Services): Promise<void> {
     .execute();
 }
 
+/** Whoever has blocked the job, or deleted their account, goes unnamed. */
+export async function namesBySlot(
+  db: Db,
+  jobId: string,
+  slots: Iterable<number>,
+): Promise<Map<number, Named>> {
+  const found = await forIds(slots, some =>
+    db
+      .selectFrom('memberships')
+      .innerJoin('users', 'users.id', 'memberships.userId')
+      .innerJoin('crewPlaces', join =>
+        join
+          .onRef('crewPlaces.userId', '=', 'users.id')
+          .onRef('crewPlaces.jobId', '=', 'memberships.jobId'),
+      )
+      .select(['slot', 'users.id as userId', 'displayName', 'blocked'])
+      .where('memberships.jobId', '=', jobId)
+      .where('slot', 'in', some),
+  );
+  const people = new Map<number, Named>();
+  for (const {slot, blocked, ...named} of found) if (!blocked) people.set(slot, named);
+  return people;
+}
+
 /** Some rows of a job's log, as one reader may see them. */
 export class LogView {
+  private people = new Map<number, Named>();
+
   private constructor(
     private readonly reader: Reader,
     private readonly isBrief: boolean,
-    private readonly people = new Map<number, Named>(),
   ) {}
 
-  /** Whoever has blocked the job, or deleted their account, goes unnamed. */
   static async of(
     db: Db,
     reader: Reader,
@@ -49,20 +73,7 @@ export class LogView {
     const slots = new Set<number>();
     for (const row of rows)
       for (const slot of [row.speakerSlot, ...view.shownSlots(row)]) slots.add(slot);
-    const found = await forIds(slots, some =>
-      db
-        .selectFrom('memberships')
-        .innerJoin('users', 'users.id', 'memberships.userId')
-        .innerJoin('crewPlaces', join =>
-          join
-            .onRef('crewPlaces.userId', '=', 'users.id')
-            .onRef('crewPlaces.jobId', '=', 'memberships.jobId'),
-        )
-        .select(['slot', 'users.id as userId', 'displayName', 'blocked'])
-        .where('memberships.jobId', '=', reader.jobId)
-        .where('slot', 'in', some),
-    );
-    for (const {slot, blocked, ...named} of found) if (!blocked) view.people.set(slot, named);
+    view.people = await namesBySlot(db, reader.jobId, slots);
     return view;
   }
 

@@ -91,6 +91,11 @@ export class RelayedTransmission {
     });
   }
 
+  /** A node that lost touch with the speaker's cannot tell how much more was said. */
+  listenerEndFrame(): Frame {
+    return this.endFrame(this.end!.reason === 'unavailable' ? 'other' : 'sent_all');
+  }
+
   private talkerFrame(fields: Partial<ServerEventOf<'talker'>>): Frame {
     const {id: transmissionId, siteId, speaker, targetKind} = this.header;
     return eventFrame({

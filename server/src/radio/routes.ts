@@ -1,5 +1,6 @@
 import type {Expression, ExpressionBuilder, SqlBool} from 'kysely';
 
+import {MINUTE_MS} from '@jobsite/core/protocol';
 import {accessTo, channelOf, placeIn, siteIdsIn} from '@jobsite/core/rules';
 
 import type {Tables, TransmissionRow} from '../db/tables';
@@ -15,6 +16,9 @@ import {LogView, type Reader} from './log';
 import {holding, slotsIn} from './slotLists';
 
 type LogRoute = 'listTransmissions' | 'getTransmission' | 'endTransmission' | 'listMissedCalls';
+
+/** A change is dated before it waits for its locks, and by its own node's clock. */
+const DATING_SLACK_MS = MINUTE_MS;
 
 const names = (
   row: ExpressionBuilder<Tables, 'transmissions'>,
@@ -94,7 +98,7 @@ export function logRoutes(context: Context, held: HeldAudio): Handlers<LogRoute>
       const {person} = account;
       const since = person.presence.shiftStartedAt ?? Infinity;
       const worked = Object.values(person.memberships).filter(
-        ({lastWorkedAt}) => (lastWorkedAt ?? 0) >= since,
+        ({lastWorkedAt}) => (lastWorkedAt ?? 0) >= since - DATING_SLACK_MS,
       );
       const readers = [...new Set(worked.map(({jobId}) => jobId))].map(jobId =>
         readerOf(account, jobId),
@@ -135,10 +139,10 @@ export function logRoutes(context: Context, held: HeldAudio): Handlers<LogRoute>
       const {jobId = ''} = channelOf(person) ?? {};
       const heldIds =
         views.has(jobId) && !placeIn(person, jobId).mutedByForeman ? await held.heldIds(jobId) : [];
-      return pageOf(rows, row => ({
-        ...views.get(row.jobId)!.show(row),
-        hasAudio: heldIds.includes(row.id),
-      }));
+      return pageOf(rows, row => {
+        const call = views.get(row.jobId)!.show(row);
+        return {...call, hasAudio: call.speakerId !== null && heldIds.includes(row.id)};
+      });
     },
   };
 }
