@@ -5,6 +5,7 @@ import {ApiError} from '../http/apiError';
 import type {Change} from '../rooms/change';
 import {openJobIdsOf} from '../sites/editing';
 import {Ledger} from './ledger';
+import {reviewShortage} from './shortage';
 
 export interface PurchaseKey {
   store: Store;
@@ -80,6 +81,7 @@ export async function refundPurchase(change: Change, key: PurchaseKey): Promise<
         ledger.post({ownerId: buyerId, siteId, delta: -taken, kind: 'refund', storeTransactionId});
     }
     await ledger.write();
+    for (const {id} of sites) await reviewShortage(change, id);
   }
   await savePurchase(change, {...purchase, refundedAt: change.now, reclaimed});
 }

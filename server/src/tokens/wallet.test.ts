@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
 
-import {DAY_MS} from '@jobsite/core/protocol';
+import {DAY_MS, FIX_FRESH_MS} from '@jobsite/core/protocol';
 
 import {testServer} from '../testing/testServer';
 import {creditPurchase, refundPurchase, reverseRefund} from './purchases';
@@ -102,4 +102,15 @@ test("the history shows a move, and a day's passes, as one line each", async () 
   const passes = await foreman.api('listLedger', {query: {siteId: site.id, day: '2026-06-02'}});
   expect(passes.items).toMatchObject([{workerName: 'Early bird'}]);
   expect((await foreman.api('getSite', {id: site.id})).usedToday).toBe(1);
+});
+
+test('a refund that empties a site where somebody waits begins a shortage', async () => {
+  const {jobsite, services, clock} = await testServer();
+  const {foreman, site} = await jobsite.open({tokens: 0, crew: 1});
+  const purchase = {store: 'apple', transactionId: '1', tokens: 50};
+  await services.transact(change => creditPurchase(change, foreman.id, purchase));
+  clock.skip(2 * FIX_FRESH_MS);
+  await foreman.move(site, 50);
+  await services.transact(change => refundPurchase(change, purchase));
+  expect((await foreman.api('getSite', {id: site.id})).outOfTokens).toBe(true);
 });
