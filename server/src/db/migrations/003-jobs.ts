@@ -52,6 +52,9 @@ const statements = (engine: Engine): string[] => [
     ${anyRow(BY_A_FOREMAN)} and not ${anyRow("m.state = 'rejected'")},
     ${anyRow(BY_A_FOREMAN)} and not ${anyRow("m.state = 'rejected'")}, max(m."lastWorkedAt")
     from memberships m join sites s on s.id = m."siteId" group by m."userId", m."mapId"`,
+  `update "crewPlaces" set "ownAt" = coalesce(p."shiftStartedAt", p."lastFixAt", "ownAt")
+    from presences p join sites s on s.id = p."pickedSiteId"
+    where p.id = "crewPlaces"."userId" and s."jobId" = "crewPlaces"."jobId"`,
   'create index "crewPlaces_jobId_role" on "crewPlaces" ("jobId", role)',
 
   'alter table memberships add column "leftAt" bigint',
