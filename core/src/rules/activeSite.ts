@@ -1,4 +1,4 @@
-import {isOwnJob} from './neighbours';
+import {areRivals, isOwnJob} from './neighbours';
 import {type Person, isOnShift, isOpen, placeIn} from './person';
 import {isCurrent} from './siteDay';
 import {type Fence, type World, fencesNamed} from './world';
@@ -16,12 +16,20 @@ function couldCarry(person: Person, fence: Fence, {now}: World): boolean {
 
 /** Inside funded fences of several owners, with no own job among them, only they can say whose. */
 export function mustPick(person: Person, tracked: Fence[], world: World): boolean {
-  if (tracked.length < 2 || tracked.some(({jobId}) => isOwnJob(person, jobId, world))) return false;
+  if (tracked.length < 2) return false;
+  const isOwn = ({jobId}: Fence): boolean => isOwnJob(person, jobId, world);
+  const undoubted = tracked.filter(({id}) => person.presence.fences[id]!.outsideSince === null);
+  if (undoubted.some(isOwn)) return false;
+  // One outside fix rules out yesterday's site across town, but beside a rival it may be a stray.
+  const mayBeIn = (fence: Fence): boolean =>
+    undoubted.length === 0 ||
+    undoubted.some(other => other === fence || areRivals(fence.jobId, other.jobId, world));
   const funded = tracked.filter(
     fence =>
-      person.presence.fences[fence.id]!.outsideSince === null &&
+      !isOwn(fence) &&
       !placeIn(person, fence.jobId).blocked &&
-      couldCarry(person, fence, world),
+      couldCarry(person, fence, world) &&
+      mayBeIn(fence),
   );
   return funded.some(({ownerId}) => ownerId !== funded[0]!.ownerId);
 }
@@ -59,11 +67,12 @@ export function chooseActiveSite(
   const {presence, memberships} = person;
   const [picked] = fencesNamed([presence.pickedSiteId], world);
   if (picked && isCandidate(person, picked)) return picked;
-  if (mustPick(person, tracked, world)) return undefined;
 
   let candidates = tracked.filter(fence => isCandidate(person, fence));
-  // An owner who names no site and stands in none still hears their latest one.
-  if (candidates.length === 0 && presence.pickedSiteId === null && isOnShift(presence)) {
+  if (mustPick(person, tracked, world)) {
+    candidates = candidates.filter(({jobId}) => isOwnJob(person, jobId, world));
+  } else if (candidates.length === 0 && presence.pickedSiteId === null && isOnShift(presence)) {
+    // An owner who names no site and stands in none still hears their latest one.
     const owned = fencesNamed(Object.keys(memberships), world).filter(
       ({ownerId}) => ownerId === person.id,
     );

@@ -1,7 +1,7 @@
 import {isCandidate} from './activeSite';
 import {isRejected, joinFences} from './joining';
 import {endShift, exitFence, leaveLists} from './leaving';
-import {areRivals} from './neighbours';
+import {areRivals, withOwnJob} from './neighbours';
 import {
   type Person,
   type SiteKey,
@@ -31,12 +31,8 @@ function pick(before: Person, fence: Fence, world: World): Person {
   }
   // A foreman can take a rejection back only from a list that names them.
   const listed = placeIn(person, fence.jobId).listed || isRejected(person, fence.jobId, world);
-  person = noted(
-    withPlace(person, fence.jobId, {ownAt: world.now, listed}),
-    'JobPicked',
-    fence,
-    true,
-  );
+  person = withOwnJob(withPlace(person, fence.jobId, {listed}), fence.jobId, world);
+  person = noted(person, 'JobPicked', fence, true);
   person = joinFences(person, [fence], world);
   const isUsable = fence.status === 'live' && isCandidate(person, fence);
   return isUsable ? activate(person, fence, world) : person;
@@ -60,12 +56,14 @@ export function chooseShift(
   return settle(isPickable ? pick(person, fence, world) : person, world);
 }
 
+function resign(person: Person, jobId: string): Person {
+  if (placeIn(person, jobId).role !== 'foreman') return person;
+  return noted(withPlace(person, jobId, {role: 'worker'}), 'MemberDemoted', mainSiteOf(jobId));
+}
+
 export function blockJob(before: Person, jobId: string, world: World): Person {
-  const main = mainSiteOf(jobId);
-  const wasForeman = placeIn(before, jobId).role === 'foreman';
-  let person = withPlace(before, jobId, {blocked: true, role: 'worker'});
-  if (wasForeman) person = noted(person, 'MemberDemoted', main);
-  return settle(noted(disown(person, jobId, world), 'JobBlocked', main, true), world);
+  const person = disown(withPlace(resign(before, jobId), jobId, {blocked: true}), jobId, world);
+  return settle(noted(person, 'JobBlocked', mainSiteOf(jobId), true), world);
 }
 
 export function unblockJob(before: Person, jobId: string, world: World): Person {
@@ -89,16 +87,18 @@ export function ownNewSite(before: Person, site: SiteKey, world: World): Person 
 /** For an account that is being deleted. */
 export function leaveEveryList(before: Person, world: World): Person {
   let person = leaveEverySite(before, world);
-  for (const jobId in before.places) {
-    person = leaveLists(withPlace(person, jobId, {role: 'worker'}), jobId, world);
-  }
+  for (const jobId in before.places) person = leaveLists(resign(person, jobId), jobId, world);
   return person;
 }
 
 /** Tells the jobs that have the person on screen. */
 export function changeProfile(before: Person, hasNewTrade: boolean, world: World): Person {
   let person = before;
-  for (const [jobId, {role}] of Object.entries(before.places)) {
+  for (const [jobId, {role, hidden}] of Object.entries(before.places)) {
+    // Any other job hears of the trade at their next approval, as it does of a newcomer's.
+    if (hasNewTrade && (hidden || !isInJob(person, jobId, 'approved'))) {
+      person = withPlace(person, jobId, {approvedDay: null});
+    }
     if (!world.fence(jobId) || (role !== 'foreman' && !isInJob(person, jobId))) continue;
     person = noted(person, hasNewTrade ? 'TradeChanged' : 'ProfileChanged', mainSiteOf(jobId));
   }

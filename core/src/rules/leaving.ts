@@ -66,5 +66,6 @@ export function leaveLists(before: Person, jobId: string, world: World): Person 
   const person = leaveJob(before, jobId, world);
   const {listed, role} = placeIn(person, jobId);
   if (!listed || role === 'foreman') return person;
-  return noted(withPlace(person, jobId, {listed: false}), 'MemberUnlisted', mainSiteOf(jobId));
+  const unlisted = withPlace(person, jobId, {listed: false, approvedDay: null});
+  return noted(unlisted, 'MemberUnlisted', mainSiteOf(jobId));
 }

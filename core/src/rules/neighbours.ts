@@ -1,7 +1,7 @@
 import {DAY_MS} from '../protocol';
 import {distanceM} from './geo';
 import {leaveLists} from './leaving';
-import {type Person, placeIn} from './person';
+import {type Person, placeIn, withPlace} from './person';
 import type {World} from './world';
 
 // Anyone can draw a fence anywhere for free, so one that touches a worker's own job gets nothing.
@@ -11,6 +11,15 @@ const OWN_JOB_MS = 7 * DAY_MS;
 export function isOwnJob(person: Person, jobId: string, {now}: World): boolean {
   const {ownAt, blocked} = placeIn(person, jobId);
   return !blocked && ownAt !== null && now - ownAt < OWN_JOB_MS;
+}
+
+/** Archived own jobs are forgotten here, so that one which reopens is a neighbour like any other. */
+export function withOwnJob(before: Person, jobId: string, world: World): Person {
+  let person = before;
+  for (const otherId in before.places) {
+    if (!world.fence(otherId)) person = withPlace(person, otherId, {ownAt: null});
+  }
+  return withPlace(person, jobId, {ownAt: world.now});
 }
 
 /** Whether two jobs have different owners, and circles that overlap. */

@@ -36,6 +36,7 @@ export interface CrewPlace {
   hidden: boolean;
   blocked: boolean;
   mutedByForeman: boolean;
+  /** Null for a newcomer: one whom the job has not seen approved with their present trade. */
   approvedDay: string | null;
   rejectedDay: string | null;
   /** A foreman has approved them, and not rejected them since. */

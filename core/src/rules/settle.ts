@@ -2,7 +2,7 @@ import {HOUR_MS, SECOND_MS} from '../protocol';
 import {chooseActiveSite} from './activeSite';
 import {isBarred, isProvenInside, joinFences, reveal} from './joining';
 import {endShift, exitFence, leaveChannel, leaveJob} from './leaving';
-import {leaveNeighbours} from './neighbours';
+import {leaveNeighbours, withOwnJob} from './neighbours';
 import {
   type Person,
   type Presence,
@@ -11,7 +11,6 @@ import {
   isOpen,
   noted,
   withMembership,
-  withPlace,
   withPresence,
 } from './person';
 import {isCurrent, siteDay} from './siteDay';
@@ -68,7 +67,7 @@ function joinChannel(before: Person, fence: Fence, world: World): Person {
     waitingSince: null,
     lastWorkedAt: now,
   });
-  const person = noted(withPlace(on, fence.jobId, {ownAt: now}), 'ChannelJoined', fence);
+  const person = noted(withOwnJob(on, fence.jobId, world), 'ChannelJoined', fence);
   return leaveNeighbours(person, Object.keys(person.places), world);
 }
 

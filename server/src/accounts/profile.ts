@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 
-import {changeProfile} from '@jobsite/core/rules';
+import {changeProfile, tradeKey} from '@jobsite/core/rules';
 
 import type {UserRow} from '../db/tables';
 import {applyRules} from '../membership/applyRules';
@@ -17,7 +17,7 @@ export async function updateProfile(
   const {displayName, trade, photoId} = {...before, ...patch};
   const profile = {displayName, trade: trade || null, photoId};
   await change.tx.updateTable('users').set(profile).where('id', '=', userId).execute();
-  const hasNewTrade = profile.trade !== before.trade;
+  const hasNewTrade = tradeKey(trade ?? '') !== tradeKey(before.trade ?? '');
   await applyRules(change, [
     [userId, (person, world) => changeProfile(person, hasNewTrade, world)],
   ]);

@@ -78,15 +78,34 @@ export async function handOverGroups(
   }
 }
 
+const names = (group: Pick<GroupRow, 'memberIds' | 'excludedIds'>, userId: string): boolean =>
+  group.memberIds.includes(userId) || group.excludedIds.includes(userId);
+
+/** The jobs with a group that names the user, among those that their foremen run. */
+async function jobIdsNaming({tx}: Change, userId: string): Promise<string[]> {
+  const foremen = tx.selectFrom('crewPlaces').where('role', '=', 'foreman');
+  const ownJobIds = tx.selectFrom('crewPlaces').select('jobId').where('userId', '=', userId);
+  const foremanIds = foremen.select('userId').where('jobId', 'in', ownJobIds);
+  const groups = await tx
+    .selectFrom('groups')
+    .select(['jobId', 'memberIds', 'excludedIds'])
+    .where('jobId', 'in', foremen.select('jobId').where('userId', 'in', foremanIds))
+    .execute();
+  return groups.filter(group => names(group, userId)).map(({jobId}) => jobId);
+}
+
+/** A foreman may have copied a group to a job that the user never set foot on. */
 export async function eraseFromGroups(
   change: Change,
-  jobIds: string[],
+  ownJobIds: string[],
   userId: string,
 ): Promise<void> {
+  const jobIds = [...new Set([...ownJobIds, ...(await jobIdsNaming(change, userId))])];
+  await change.lockJobs(jobIds);
   for (const group of await groupsOn(change, jobIds)) {
     const {ownerId, memberIds, excludedIds} = group;
     if (ownerId === userId) await deleteGroup(change, group);
-    else if (memberIds.includes(userId) || excludedIds.includes(userId)) {
+    else if (names(group, userId)) {
       await saveGroup(change, {
         ...group,
         memberIds: without(memberIds, [userId]),

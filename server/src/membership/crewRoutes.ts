@@ -28,19 +28,16 @@ export function crewRoutes(context: Context): Handlers<'listMembers' | `${Decisi
     return [...new Set(newestFirst.map(({userId}) => userId))].reverse();
   }
 
-  async function departedFrom({jobId, crew}: Room): Promise<CrewMember[]> {
+  async function departedFrom({jobId, crew}: Room, siteId: string): Promise<CrewMember[]> {
     const rows = await db
       .selectFrom('memberships')
       .select('userId')
-      .where(row => row.and({jobId, state: 'left'}))
+      .where(row => row.and({jobId, siteId}))
+      .where('leftAt', 'is not', null)
       .execute();
-    const accounts = await readAccounts(
-      db,
-      rows.map(({userId}) => userId),
-    );
-    return [...accounts].flatMap(
-      ([userId, account]) => (!crew.has(userId) && crewMemberOf(account, jobId)) || [],
-    );
+    const userIds = rows.map(({userId}) => userId).filter(userId => !crew.has(userId));
+    const accounts = await readAccounts(db, userIds);
+    return [...accounts.values()].flatMap(account => crewMemberOf(account, jobId) ?? []);
   }
 
   /** Replies with the users that the decision changed. */
@@ -70,7 +67,7 @@ export function crewRoutes(context: Context): Handlers<'listMembers' | `${Decisi
     async listMembers({userId, id}) {
       const viewpoint = await knownSite(context, userId, id);
       const {room, access, account} = viewpoint;
-      const departed = access === 'foreman' ? await departedFrom(room) : [];
+      const departed = access === 'foreman' ? await departedFrom(room, id) : [];
       const members =
         access === 'outsider'
           ? ownMembersOf(viewpoint, account)

@@ -127,6 +127,17 @@ test('a phone in a pocket joins unseen, and sees nothing, until the app is opene
   expect((await foreman.member(site, passer)).state).toBe('approved');
 });
 
+test('a departed worker who is back with a phone in a pocket still reads as departed', async () => {
+  const {jobsite} = await testServer();
+  const {foreman, site} = await jobsite.open({approvalRequired: true});
+  const passer = await jobsite.person();
+  await passer.ping(site);
+  await passer.leave(site);
+  const departed = await foreman.member(site, passer);
+  await passer.ping(site, 0, {background: true});
+  expect(await foreman.member(site, passer)).toEqual({...departed, state: 'left'});
+});
+
 test('a blocked site is left, and not joined again until it is unblocked', async () => {
   const {jobsite} = await testServer();
   const {foreman, site, workers} = await jobsite.open({crew: 1});
