@@ -81,7 +81,11 @@ export class Cushion {
   }
 
   beginCall(now: number): void {
-    if (now - (this.lastCallAt ?? now) > STALE_MS) [this.stalls, this.jitters] = [[], []];
+    if (now - (this.lastCallAt ?? now) > STALE_MS) {
+      this.stalls = [];
+      this.jitters = [];
+      this.caution.untilMs = 0;
+    }
     this.lastCallAt = now;
     this.latenessMs = 0;
   }

@@ -235,6 +235,16 @@ describe('silence', () => {
     expect(link.wasDropped).toBe(true);
   });
 
+  test('a phone gets another chance when the node itself has stalled', () => {
+    const {link} = deadPhone(false);
+    vi.advanceTimersByTime(5000);
+    node.stalledMs += 4000;
+    vi.advanceTimersByTime(4100);
+    expect(link.wasDropped).toBe(false);
+    vi.advanceTimersByTime(4500);
+    expect(link.wasDropped).toBe(true);
+  });
+
   test('a resting phone is left alone until its heartbeat is overdue', () => {
     const {link} = deadPhone(true);
     vi.advanceTimersByTime(55_000);

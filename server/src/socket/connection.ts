@@ -258,9 +258,13 @@ export class Connection implements Caller {
     this.send(this.signal);
   }
 
-  /** A quiet peer is pinged, and then dropped. Counting spells forgives a stall of ours. */
+  /** A quiet peer is pinged, and then dropped. After a stall of ours, its answer may lie unread. */
   private onSilentSpell(): void {
-    if (this.isOnLastSpell) return this.socket.terminate();
+    if (this.isOnLastSpell && this.ping) {
+      const {ms, stalledMs} = this.roundTripOf(this.ping);
+      if (ms - stalledMs > SPELL_MS / 2) this.socket.terminate();
+      return;
+    }
     if (++this.silentSpells < RESTING_SPELLS && this.isResting && !this.ping) return;
     this.isOnLastSpell = true;
     this.sendPing();
