@@ -345,3 +345,25 @@ test('leaving from the system’s own controls ends the shift', async () => {
   expect(phone.bodiesOf('PUT /me/shift').at(-1)).toEqual({onShift: false});
   expect(phone.ios).toMatchObject({joins: 1, state: {joined: false}});
 });
+
+test('with no haptics while locked, a refused press buzzes, and a granted one does not', async () => {
+  const phone = await lockedOnShift();
+  const {vibrate} = require('react-native').Vibration;
+  async function press(answer: () => void) {
+    phone.radio.press(SITE_ID, {kind: 'all'});
+    await phone.pass(300);
+    answer();
+    await phone.pass(1000);
+    phone.radio.release();
+    await phone.pass(1000);
+  }
+
+  await press(phone.refuseFloor);
+  expect(vibrate).toHaveBeenCalledTimes(1);
+  await phone.show('active');
+  await press(phone.refuseFloor);
+  await phone.show('background');
+  await press(phone.grantFloor);
+  expect(phone.sockets.latest.sentOf('key_up')).toHaveLength(3);
+  expect(vibrate).toHaveBeenCalledTimes(1);
+});
