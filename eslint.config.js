@@ -109,4 +109,24 @@ export default defineConfig(
       ],
     },
   },
+  {
+    files: ['{app,core}/src/**'],
+    ignores: [...TESTS, '**/*.web.*', '**/web/**'],
+    rules: {
+      // Browsers, Node and the types have all of these, so nothing else would notice.
+      'no-restricted-properties': [
+        'error',
+        ...[
+          {property: 'toSorted'},
+          {property: 'throwIfAborted'},
+          {object: 'Object', property: 'groupBy'},
+          {object: 'Map', property: 'groupBy'},
+          {object: 'Array', property: 'fromAsync'},
+          {object: 'AbortSignal', property: 'abort'},
+          {object: 'crypto', allowProperties: ['getRandomValues']},
+          {object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat']},
+        ].map(builtIn => ({...builtIn, message: 'Hermes lacks it, so it throws on a phone.'})),
+      ],
+    },
+  },
 );
