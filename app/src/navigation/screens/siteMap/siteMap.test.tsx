@@ -135,6 +135,14 @@ describe("a crew on Google's map", () => {
     expect(target()).toHaveTextContent('Worker4');
   });
 
+  test('gives way to the fence, with no pencil, once nobody is left', async () => {
+    const {replay} = await openMap([ana]);
+    await replay(...wholeMapOf([]));
+    const {camera} = screen.UNSAFE_getByType(MapView).instance as MapView;
+    expect(camera!.center.latitude).toBeCloseTo(SITE.lat, 5);
+    expect(screen.queryAllByRole('button', {name: 'Draw round people'}).length).toBe(0);
+  });
+
   test('is followed when it walks out of view, unless the user has moved the map', async () => {
     const {replay} = await openMap([ana]);
     const map = screen.UNSAFE_getByType(MapView).instance as MapView;

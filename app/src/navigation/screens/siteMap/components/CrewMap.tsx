@@ -96,12 +96,14 @@ export default function CrewMap(): ReactElement {
                 label={t`Show the crew`}
                 onPress={() => showCrewOf(site.id)}
               />
-              <MapButton
-                icon={drawing ? 'x' : 'edit-3'}
-                label={drawing ? t`Stop drawing` : t`Draw round people`}
-                active={drawing}
-                onPress={() => setDrawing(!drawing)}
-              />
+              {(subjects.size > 0 || drawing) && (
+                <MapButton
+                  icon={drawing ? 'x' : 'edit-3'}
+                  label={drawing ? t`Stop drawing` : t`Draw round people`}
+                  active={drawing}
+                  onPress={() => setDrawing(!drawing)}
+                />
+              )}
             </>
           }>
           <EdgePins

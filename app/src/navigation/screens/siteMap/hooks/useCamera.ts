@@ -59,7 +59,9 @@ export function useCamera(held: boolean): CrewCamera {
 
   const follow = useEffectEvent(() => {
     if (held || !aim.following || !view?.asFramed) return;
-    if (hasLost(bodyAt(aim.following), view.viewport)) setAim(aimAt(aim.following));
+    const body = bodyAt(aim.following);
+    const allLeft = body.length === 0 && !Array.isArray(aim.frame);
+    if (allLeft || hasLost(body, view.viewport)) setAim(aimAt(aim.following));
   });
   useEffect(() => {
     follow();
