@@ -19,7 +19,7 @@ type Page =
   {data: Uint8Array; width: number; height: number; pageCount: number} | {fault: PlanFault};
 
 /** The longer side. The first that comes to a size fit for one bar of signal is kept. */
-const SIDES_PX = [3072, 2048, 1280] as const;
+const SIDES_PX = [3072, 2048, 1024] as const;
 const FAIR_BYTES = 1024 * 1024;
 const WATCH_MS = 10;
 
