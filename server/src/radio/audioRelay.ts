@@ -84,11 +84,10 @@ export class AudioRelay extends EventEmitter<{
     const {fanOut, bystanders} = transmission;
     transmission.finish(end);
     const cursor = transmission.cursorAfter(transmission.packetCount);
-    const [whole, ending] = [transmission.listenerEndFrame(), transmission.endFrame('other')];
+    const ending = transmission.endFrame('other');
     for (const connection of fanOut.listeners()) {
       fanOut.leave(connection);
       if (cursor && connection.isOpen) this.cursors.set(connection, cursor);
-      connection.write(whole);
     }
     for (const connection of bystanders) connection.write(ending);
     bystanders.clear();

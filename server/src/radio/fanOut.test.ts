@@ -8,8 +8,12 @@ import {FanOut} from './fanOut';
 import {VoiceLoad} from './voiceLoad';
 
 vi.mock('node:perf_hooks', () => ({performance: {now: () => Date.now()}}));
-beforeEach(() => void vi.useFakeTimers({now: 0}));
-afterEach(() => void vi.useRealTimers());
+beforeEach(() => {
+  vi.useFakeTimers({now: 0, toFake: ['Date', 'setTimeout', 'clearTimeout', 'queueMicrotask']});
+  // The fake clock's own setImmediate would make each turn of the loop take a millisecond.
+  vi.stubGlobal('setImmediate', queueMicrotask);
+});
+afterEach(() => void vi.unstubAllGlobals().useRealTimers());
 
 const packet = (index: number) => Uint8Array.of(0x48, index);
 const upTo = (count: number) => Array.from({length: count}, (_, index) => index);
@@ -126,4 +130,17 @@ test('whenever sockets join and leave, each gets its packets once, in order, and
     for (const [ear, sent] of gone) expect(ear.heard).toEqual(sent);
   });
   fc.assert(property, {seed: 7, numRuns: 200});
+});
+
+test('other work has the loop while a large audience is written to', () => {
+  const fanOut = new FanOut<Ear>(1, new VoiceLoad(1));
+  const ears = upTo(1000).map(() => new Ear());
+  for (const ear of ears) fanOut.join(ear);
+  const hearers = () => ears.filter(({heard}) => heard.length > 0).length;
+  const other = vi.fn(hearers);
+  fanOut.add([packet(0)]);
+  setImmediate(other);
+  vi.advanceTimersByTime(0);
+  expect(other).toHaveReturnedWith(50);
+  expect(hearers()).toBe(1000);
 });

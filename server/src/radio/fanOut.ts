@@ -13,6 +13,8 @@ const CATCH_UP_PACKETS = 50;
 const GROUP_SLACK_MS = 10;
 /** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
+/** About half a millisecond. A transaction waits for one slice at each of its statements. */
+const WRITES_PER_SLICE = 50;
 
 export type Listener = Pick<Connection, 'writeVoice' | 'packetsPerMessage'>;
 
@@ -34,7 +36,8 @@ export class FanOut<Socket extends Listener> {
   private readonly packets: Uint8Array[] = [];
   private readonly arrivals: number[] = [];
   private timer: NodeJS.Timeout | undefined;
-  private roundQueued = false;
+  private isRoundWanted = false;
+  private isInRound = false;
 
   constructor(
     private readonly stream: number,
@@ -76,11 +79,15 @@ export class FanOut<Socket extends Listener> {
     this.queueRound();
   }
 
-  /** The call is over: sends everyone all that they are owed, whoever's turn it is. */
-  flush(): void {
+  /** The call is over: sends everyone all that they are owed and then `ending`, in one write. */
+  flush(ending: Frame[] = []): void {
     this.load.delete(this);
     clearTimeout(this.timer);
-    this.write(() => true);
+    const framed = new Map<number, Frame[]>();
+    for (const [socket, progress] of this.audience) {
+      const frames = [...this.takeOwed(progress, framed), ...ending];
+      if (frames.length > 0) socket.writeVoice(frames);
+    }
   }
 
   /** The packets from `from` on, framed. */
@@ -95,44 +102,55 @@ export class FanOut<Socket extends Listener> {
 
   /** Whatever else has already arrived joins the round, so a busy node falls no further behind. */
   private queueRound(): void {
-    if (this.roundQueued) return;
-    this.roundQueued = true;
-    setImmediate(this.round);
+    this.isRoundWanted = true;
+    if (this.isInRound) return;
+    this.isInRound = true;
+    setImmediate(() => {
+      this.isRoundWanted = false;
+      clearTimeout(this.timer);
+      this.writeSlice(this.audience.entries(), Infinity);
+    });
   }
 
-  private readonly round = (): void => {
-    this.roundQueued = false;
-    clearTimeout(this.timer);
-    const startedAt = performance.now();
+  /** Writes to the next listeners who are owed packets, and are due. */
+  private writeSlice(unvisited: MapIterator<[Socket, Progress]>, nextDueAt: number): void {
+    const now = performance.now();
     const {packetCount, arrivals} = this;
     const shortest = this.load.packetsPerMessage;
-    let nextDueAt = Infinity;
+    const framed = new Map<number, Frame[]>();
+    let writes = 0;
 
-    this.write((socket, {turn, sentCount, hasBegun}) => {
+    for (const [socket, progress] of unvisited) {
+      const {turn, sentCount, hasBegun} = progress;
+      if (sentCount === packetCount) continue;
       const group = Math.max(shortest, socket.packetsPerMessage);
       // A phone times its playback by its first message, so that one is always full.
       const takesTurns = hasBegun && group === shortest;
       const dueCount = takesTurns ? group - ((sentCount + turn) % group) : group;
       const dueAt = arrivals[sentCount]! + (group - 1) * PACKET_MS + GROUP_SLACK_MS;
-      if (packetCount - sentCount >= dueCount || startedAt >= dueAt) return true;
-      nextDueAt = Math.min(nextDueAt, dueAt);
-      return false;
-    });
+      if (packetCount - sentCount < dueCount && now < dueAt) {
+        nextDueAt = Math.min(nextDueAt, dueAt);
+        continue;
+      }
+      socket.writeVoice(this.takeOwed(progress, framed));
+      if (++writes === WRITES_PER_SLICE)
+        return void setImmediate(() => this.writeSlice(unvisited, nextDueAt));
+    }
+    this.endRound(nextDueAt);
+  }
 
+  private endRound(nextDueAt: number): void {
+    this.isInRound = false;
+    if (this.isRoundWanted) return this.queueRound();
     if (nextDueAt === Infinity) return;
     this.timer = setTimeout(() => this.queueRound(), Math.max(1, nextDueAt - performance.now()));
-  };
+  }
 
-  /** Writes to those who are owed packets, and are due. */
-  private write(isDue: (socket: Socket, progress: Progress) => boolean): void {
-    const {packetCount} = this;
-    const frames = new Map<number, Frame[]>();
-    for (const [socket, progress] of this.audience) {
-      const from = progress.sentCount;
-      if (from === packetCount || !isDue(socket, progress)) continue;
-      progress.sentCount = packetCount;
-      progress.hasBegun = true;
-      socket.writeVoice(getOrSet(frames, from, () => this.framesFrom(from)));
-    }
+  /** `framed` lets listeners who have got equally far share their frames. */
+  private takeOwed(progress: Progress, framed: Map<number, Frame[]>): Frame[] {
+    const from = progress.sentCount;
+    progress.sentCount = this.packetCount;
+    progress.hasBegun = true;
+    return getOrSet(framed, from, () => this.framesFrom(from));
   }
 }

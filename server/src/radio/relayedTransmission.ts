@@ -47,8 +47,8 @@ export class RelayedTransmission {
   }
 
   finish(end: NonNullable<Recording['end']>): void {
-    this.fanOut.flush();
     this.end = end;
+    this.fanOut.flush([this.listenerEndFrame()]);
   }
 
   isFor(member: ChannelMember | undefined): boolean {
