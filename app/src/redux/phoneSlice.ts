@@ -68,3 +68,7 @@ export const selectAppOpen = (state: RootState): boolean => state.phone.appOpen 
 /** On shift as far as this phone's GPS and microphone go: ending one needs no signal. */
 export const selectWorking = (state: RootState): boolean =>
   selectStanding(state)?.onShift === true && !state.phone.endingShift;
+
+/** The active site, during a shift. */
+export const selectWorkedSiteId = (state: RootState): string | null =>
+  selectWorking(state) ? selectStanding(state)!.activeSiteId : null;

@@ -6,6 +6,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import IconButton from 'src/components/buttons/IconButton';
+import SheetRadioBar, {SHEET_RADIO_HEIGHT} from 'src/components/calls/SheetRadioBar';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SPACING} from 'src/constants';
 import {useColumnMargin} from 'src/hooks/ui/useColumnMargin';
@@ -23,7 +24,7 @@ interface Props {
   children: ReactNode;
 }
 
-const TALL = ['90%'];
+const TALL = ['100%'];
 
 /** Open for as long as it is rendered. The modal around it holds focus and takes the back key. */
 export default function Sheet({
@@ -72,7 +73,7 @@ export default function Sheet({
             enableDynamicSizing={!tall}
             snapPoints={tall ? TALL : undefined}
             keyboardBlurBehavior="restore"
-            topInset={insets.top}
+            topInset={insets.top + SHEET_RADIO_HEIGHT}
             onClose={onClose}
             style={[styles.sheet, {marginHorizontal}]}>
             {tall ? (
@@ -83,6 +84,7 @@ export default function Sheet({
               </BottomSheetScrollView>
             )}
           </BottomSheet>
+          <SheetRadioBar />
         </GestureHandlerRootView>
       </View>
     </Modal>
