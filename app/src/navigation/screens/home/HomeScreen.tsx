@@ -11,6 +11,7 @@ import type {TabProps} from 'src/navigation/types';
 import {useAppDispatch, useAppSelector} from 'src/redux';
 import {loadSites, selectSites} from 'src/redux/sitesSlice';
 
+import LeftSiteRow, {selectLeftSite} from './components/LeftSiteRow';
 import NoSites from './components/NoSites';
 import OwnPhoto from './components/OwnPhoto';
 import SiteRow from './components/SiteRow';
@@ -20,6 +21,8 @@ import {useOpenOnShift} from './useOpenOnShift';
 export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElement {
   const dispatch = useAppDispatch();
   const sites = useAppSelector(selectSites);
+  const leftSite = useAppSelector(selectLeftSite);
+  const isEmpty = sites.length === 0 && !leftSite;
   const {loaded, error} = useAppSelector(state => state.sites);
   const reload = useCallback(() => void dispatch(loadSites()), [dispatch]);
   useFocusEffect(reload);
@@ -30,7 +33,7 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
 
   function content(): ReactElement | ReactElement[] {
     if (!loaded) return error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />;
-    if (sites.length === 0) return <NoSites />;
+    if (isEmpty) return <NoSites />;
     return sites.map(site => (
       <SiteRow
         key={site.id}
@@ -44,12 +47,11 @@ export default function HomeScreen({navigation}: TabProps<'Sites'>): ReactElemen
     <Screen
       scroll
       header={<Header title={t`Sites`} right={<OwnPhoto />} />}
-      footer={
-        sites.length > 0 && <Button icon="plus" title={t`Create site`} onPress={createSite} />
-      }>
+      footer={!isEmpty && <Button icon="plus" title={t`Create site`} onPress={createSite} />}>
       <LocationBanner />
       <TokenBanners sites={sites} />
       <StandingLine />
+      {leftSite && <LeftSiteRow site={leftSite} />}
       {content()}
     </Screen>
   );
