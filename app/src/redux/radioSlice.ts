@@ -28,6 +28,10 @@ export default radioSlice.reducer;
 
 export const selectLink = (state: RootState): LinkState => state.radio.link;
 export const selectIsOnline = (state: RootState): boolean => state.radio.link === 'online';
+export const selectIsReconnecting = (state: RootState): boolean =>
+  state.radio.link === 'reconnecting';
+/** The link is up, but nothing is getting through. */
+export const selectIsStalled = (state: RootState): boolean => state.radio.signal === 'stalled';
 export const selectTalk = (state: RootState): TalkState => state.radio.talk;
 export const selectTalker = (state: RootState): Talker | null => state.radio.talker;
 export const selectDeliveries = (state: RootState): Delivery[] => state.radio.deliveries;

@@ -12,7 +12,7 @@ import {COLORS, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';
-import {selectIsOnline} from 'src/redux/radioSlice';
+import {selectIsOnline, selectIsStalled} from 'src/redux/radioSlice';
 import {radio} from 'src/socket/radio';
 
 import Notice, {type Mood} from './Notice';
@@ -33,7 +33,7 @@ function moodOf(delivery: Delivery): Mood {
 /** Who heard the user's transmission. A tap names the rest, and selects them. */
 export default function DeliveryNotice({delivery, onCallAgain}: Props): ReactElement {
   const {transmissionId, target, heardCount, recipientCount, cutOff} = delivery;
-  const online = useAppSelector(state => selectIsOnline(state) && state.radio.signal !== 'stalled');
+  const online = useAppSelector(state => selectIsOnline(state) && !selectIsStalled(state));
   const onlyId = target.targetKind === 'user' ? target.recipientIds?.[0] : undefined;
   const name = useAppSelector(
     state => (onlyId && selectPeople(state).get(onlyId)?.displayName) || null,

@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import type {NearbySite} from '@jobsite/core/protocol';
 import {api} from 'src/apis';
+import {listFacts} from 'src/calls/wording/incoming';
 import {Button, FieldError, IconTile, Row} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
@@ -49,7 +50,7 @@ export default function NearbySiteRow({site, active, onBlock, onDone}: Props): R
           />
         }
         title={name}
-        subtitle={[runBy, noteOn(site)].filter(Boolean).join(' · ')}
+        subtitle={listFacts(runBy, noteOn(site))}
       />
       <View style={styles.buttons}>
         {(blocked || (!active && canPick(site))) && (

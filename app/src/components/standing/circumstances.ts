@@ -3,14 +3,13 @@ import type {LinkState} from '@jobsite/core/radio';
 import {BELIEVABLE_ACCURACY_M, distanceM, judgeFix, mapIdOf} from '@jobsite/core/rules';
 import type {RootState} from 'src/redux';
 import {selectHasLocation, selectOwnFix} from 'src/redux/locationSlice';
-import {selectLink} from 'src/redux/radioSlice';
+import {selectIsStalled, selectLink} from 'src/redux/radioSlice';
 import {selectOwnSites, selectOwnsSite, selectSite, selectSiteLabel} from 'src/redux/sitesSlice';
 import {selectActiveSite, selectStanding} from 'src/redux/standingSlice';
 
 /** What this phone knows, beside the standing that the server gave. */
 export interface Circumstances {
   link: LinkState;
-  /** The link is up, but nothing is getting through. */
   stalled: boolean;
   /** The shift was ended here, and the server has yet to hear of it. */
   endingShift: boolean;
@@ -66,7 +65,7 @@ export function selectCircumstances(state: RootState, shownSiteId?: string): Cir
     !(selectStanding(state)?.status === 'on_channel' && site?.mapId === mapIdOf(shown));
   return {
     link: selectLink(state),
-    stalled: state.radio.signal === 'stalled',
+    stalled: selectIsStalled(state),
     endingShift: state.phone.endingShift,
     location: selectLocation(state),
     site,

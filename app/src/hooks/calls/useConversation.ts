@@ -2,6 +2,7 @@ import {MINUTE_MS, SECOND_MS} from '@jobsite/core/protocol';
 import type {Talker, TransmissionInfo} from '@jobsite/core/radio';
 import {useAppSelector} from 'src/redux';
 import {selectLastCaller, selectTalker} from 'src/redux/radioSlice';
+import {selectStanding} from 'src/redux/standingSlice';
 import {selectReply} from 'src/redux/targetSlice';
 
 import {useFixedWhileKeyed} from './useFixedWhileKeyed';
@@ -21,7 +22,9 @@ export interface Conversation {
 
 export function useConversation(): Conversation | null {
   const talker = useAppSelector(selectTalker);
-  const lastCaller = useAppSelector(selectLastCaller);
+  const lastCaller = useAppSelector(state =>
+    selectStanding(state)?.status === 'on_channel' ? selectLastCaller(state) : null,
+  );
   const isReplying = useAppSelector(state => selectReply(state) !== null);
   // Nobody can answer while the floor is held, so the way to do it waits.
   const lingerMs = talker ? MINUTE_MS : LINGER_MS;

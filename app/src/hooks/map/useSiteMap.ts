@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import type {SiteMap} from '@jobsite/core/protocol';
 import {useAppSelector} from 'src/redux';
 import {selectMap} from 'src/redux/mapSlice';
+import {selectIsReconnecting} from 'src/redux/radioSlice';
 
 import {mapFeed} from './mapFeed';
 import {useOnScreen} from './useOnScreen';
@@ -21,7 +22,7 @@ export function useSiteMap(siteId: string): LiveMap {
   useEffect(() => (onScreen ? mapFeed.view(siteId) : undefined), [onScreen, siteId]);
 
   const map = useAppSelector(state => selectMap(state, siteId));
-  const offline = useAppSelector(state => state.radio.link === 'reconnecting');
+  const offline = useAppSelector(selectIsReconnecting);
   const error = useAppSelector(state => state.map.error);
   return {
     map,

@@ -20,7 +20,7 @@ import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
 import {shortTime} from 'src/helpers/time';
 import type {ScreenProps} from 'src/navigation/types';
 import {useAppSelector} from 'src/redux';
-import {selectLink} from 'src/redux/radioSlice';
+import {selectIsReconnecting} from 'src/redux/radioSlice';
 import {selectSite} from 'src/redux/sitesSlice';
 
 import TransmissionSheet from './log/TransmissionSheet';
@@ -38,7 +38,7 @@ export default function LogScreen({route}: ScreenProps<'Log'>): ReactElement {
   const {siteId} = route.params;
   const site = useAppSelector(state => selectSite(state, siteId));
   const userId = useAppSelector(state => state.session.user?.id);
-  const reconnecting = useAppSelector(selectLink) === 'reconnecting';
+  const reconnecting = useAppSelector(selectIsReconnecting);
   const log = queries.useLogInfiniteQuery(siteId);
   useLogUpdates(log);
 

@@ -4,8 +4,10 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {NearbySite, Site, SiteStatus} from '@jobsite/core/protocol';
+import {listFacts} from 'src/calls/wording/incoming';
 import {AppText, Badge, Dot, IconTile, Row} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
+import {tokenCount} from 'src/helpers/tokens';
 import {useAppSelector} from 'src/redux';
 import {selectSite} from 'src/redux/sitesSlice';
 import {selectStanding} from 'src/redux/standingSlice';
@@ -25,10 +27,7 @@ interface Props {
 function summaryOf(site: Site, membership: NearbySite['state'] | undefined): string {
   if (site.role === 'foreman' || membership === 'approved') {
     const {onShiftCount, tokenBalance} = site;
-    return [
-      plural(onShiftCount, {one: '# on shift', other: '# on shift'}),
-      plural(tokenBalance, {one: '# token', other: '# tokens'}),
-    ].join(' · ');
+    return listFacts(plural(onShiftCount, {other: '# on shift'}), tokenCount(tokenBalance));
   }
   switch (membership) {
     case 'pending':

@@ -13,12 +13,13 @@ import {COLORS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useConversation} from 'src/hooks/calls/useConversation';
 import {type RootState, useAppSelector} from 'src/redux';
-import {selectIsOnline, selectLink} from 'src/redux/radioSlice';
+import {selectIsOnline, selectIsReconnecting} from 'src/redux/radioSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import {useScene} from '../contexts';
 import {useAimAt} from '../hooks/useAimAt';
 import {useNearbySpot} from '../hooks/useNearbySpot';
+import NoCrewBanner from './NoCrewBanner';
 import CallsSheet from './sheets/CallsSheet';
 
 /** Whether the standing line has nothing to say but "On the channel". */
@@ -60,7 +61,7 @@ export default function StatusStrip({error}: {error: string | null}): ReactEleme
   const {site, map} = useScene();
   const {present, dismiss} = useSheetHost();
   const aimAt = useAimAt();
-  const reconnecting = useAppSelector(selectLink) === 'reconnecting';
+  const reconnecting = useAppSelector(selectIsReconnecting);
   return (
     <View style={styles.strip}>
       <View>
@@ -72,6 +73,7 @@ export default function StatusStrip({error}: {error: string | null}): ReactEleme
         <>
           {error && <Banner message={t`The map may be out of date. ${error}`} />}
           <TokenBanners sites={map.sites} openSiteId={site.id} />
+          <NoCrewBanner />
           <LocationBanner />
         </>
       )}

@@ -56,7 +56,7 @@ function MainButton({button}: {button: MapTalkButton}): ReactElement {
         <AppText variant="label" color={ink} style={styles.shrink}>
           {prompt}
         </AppText>
-        {isReply && <ReplyCountdown />}
+        {isReply && !obstacle && <ReplyCountdown />}
         {isWeak && (
           <AppText variant="caption" color={COLORS.black} style={styles.tag}>
             {t`Weak signal`}
