@@ -1,4 +1,4 @@
-import {CATCH_UP_MS, SECOND_MS} from '../protocol';
+import {CATCH_UP_MS, SECOND_MS, type Signal} from '../protocol';
 import {Cushions} from './cushion';
 import type {IncomingTransmission} from './incoming';
 import {JitterBuffer} from './jitterBuffer';
@@ -52,6 +52,10 @@ export class Player {
 
   has(transmissionId: string): boolean {
     return this.queue.some(({talker}) => talker.transmissionId === transmissionId);
+  }
+
+  setSignal(signal: Signal): void {
+    this.cushions.signal = signal;
   }
 
   add(transmission: IncomingTransmission): void {

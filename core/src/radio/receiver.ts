@@ -4,6 +4,7 @@ import {
   type EndReason,
   MINUTE_MS,
   type ServerEventOf,
+  type Signal,
   TRANSMISSION_CAP_MS,
   TRANSMISSION_IDLE_MS,
 } from '../protocol';
@@ -79,6 +80,10 @@ export class Receiver {
   /** Whether it is still arriving or playing, so that it may yet be heard. */
   isUnderWay(transmissionId: string): boolean {
     return this.floors.has(transmissionId) || this.player.has(transmissionId);
+  }
+
+  setSignal(signal: Signal): void {
+    this.player.setSignal(signal);
   }
 
   onHello({heard, now}: ServerEventOf<'hello'>): void {

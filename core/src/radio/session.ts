@@ -53,6 +53,7 @@ export class Session {
       onLink: link => this.onLink(link),
       onSignal: signal => {
         this.talk.onStall(signal === 'stalled');
+        this.receiver.setSignal(signal);
         onState({signal});
       },
       onEvent: event => this.onEvent(event),
