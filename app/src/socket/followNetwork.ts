@@ -13,10 +13,11 @@ function networkOf({type, isConnected, details}: NetInfoState): string {
   return `${type} ${isConnected} ${address}`;
 }
 
-/** Wi-Fi reports its strength and speed every few seconds, which is no reason to test the link. */
-function accessOf(state: NetInfoState): string | null {
-  if (state.type === 'wifi') return state.details.bssid;
-  return JSON.stringify(state.details);
+/** Android reports leaving a dead spot only as a change of `isInternetReachable`. */
+function accessOf(state: NetInfoState): string {
+  // Wi-Fi's strength and speed are no reason to test the link.
+  const access = state.type === 'wifi' ? state.details.bssid : JSON.stringify(state.details);
+  return `${access} ${state.isInternetReachable}`;
 }
 
 /** Tells the radio of each change of network that the OS reports. */
