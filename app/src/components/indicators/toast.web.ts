@@ -1,11 +1,13 @@
 import {COLORS, FONTS} from 'src/constants';
 
 const SHOWN_MS = 3500;
+/** Above the map's talk button, chips and notice. The top is for who is talking. */
+const FOOT = 'calc(env(safe-area-inset-bottom) + 232px)';
 
 // It stays in the page, because screen readers announce changes to a region that they already know.
 const region = document.body.appendChild(document.createElement('div'));
 region.setAttribute('role', 'status');
-region.style.cssText = `position: fixed; inset: calc(env(safe-area-inset-top) + 10px) 16px auto;
+region.style.cssText = `position: fixed; inset: auto 16px ${FOOT};
   z-index: 10000; display: flex; justify-content: center; pointer-events: none`;
 
 export function showToast(message: string): void {
