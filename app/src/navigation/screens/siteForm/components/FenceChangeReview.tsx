@@ -46,6 +46,7 @@ export default function FenceChangeReview({site, fence, onConfirm, onCancel}: Pr
     ) ?? {};
 
   const moves = site.lat !== fence.lat || site.lng !== fence.lng;
+  const resizes = site.radiusM !== fence.radiusM;
   const distance = formatDistance(distanceM(site, fence));
   const oldRadius = formatDistance(site.radiusM);
   const newRadius = formatDistance(fence.radiusM);
@@ -57,9 +58,7 @@ export default function FenceChangeReview({site, fence, onConfirm, onCancel}: Pr
       <Fields>
         <View>
           {moves && <AppText>{t`The fence moves ${distance}.`}</AppText>}
-          {site.radiusM !== fence.radiusM && (
-            <AppText>{t`The radius goes from ${oldRadius} to ${newRadius}.`}</AppText>
-          )}
+          {resizes && <AppText>{t`The radius goes from ${oldRadius} to ${newRadius}.`}</AppText>}
         </View>
       </Fields>
       {moves && offSites.length > 0 && (
@@ -104,7 +103,7 @@ export default function FenceChangeReview({site, fence, onConfirm, onCancel}: Pr
         ) : (
           <Button
             kind={outsideCount > 0 ? 'danger' : 'primary'}
-            title={moves ? t`Move site` : t`Resize site`}
+            title={resizes && !moves ? t`Resize site` : t`Move site`}
             disabled={!map}
             busy={confirm.busy}
             onPress={confirm.run}

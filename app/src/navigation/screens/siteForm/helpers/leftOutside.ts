@@ -1,4 +1,4 @@
-import {peopleOf} from '@jobsite/core/map';
+import {peopleOf, sortByName} from '@jobsite/core/map';
 import {type Circle, FIX_FRESH_MS, type Site, type SiteMap} from '@jobsite/core/protocol';
 import {distanceM} from '@jobsite/core/rules';
 
@@ -18,7 +18,8 @@ export interface LeftOutside {
 export function leftOutside(map: SiteMap, change: FenceChange, now: number): LeftOutside {
   const outsideNames: string[] = [];
   const unknownNames: string[] = [];
-  for (const {userId, siteId, displayName, position} of peopleOf(map.members).values()) {
+  const people = sortByName([...peopleOf(map.members).values()]);
+  for (const {userId, siteId, displayName, position} of people) {
     const before = map.sites.find(({id}) => id === siteId);
     if (!before || userId === before.ownerId) continue;
     const after = fenceAfter(before, change);
@@ -27,8 +28,7 @@ export function leftOutside(map: SiteMap, change: FenceChange, now: number): Lef
     if (!position || now - Date.parse(position.at) > FIX_FRESH_MS) unknownNames.push(displayName);
     else if (distanceM(position, after) > after.radiusM) outsideNames.push(displayName);
   }
-  const byName = (a: string, b: string): number => a.localeCompare(b);
-  return {outsideNames: outsideNames.sort(byName), unknownNames: unknownNames.sort(byName)};
+  return {outsideNames, unknownNames};
 }
 
 function fenceAfter(other: Site, {site, fence, withOffSites}: FenceChange): Circle {
