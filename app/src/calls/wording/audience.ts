@@ -2,8 +2,9 @@ import {i18n} from '@lingui/core';
 import {plural, t} from '@lingui/core/macro';
 
 import {type Audience, type Named, firstName} from '@jobsite/core/map';
+import {listFacts} from 'src/helpers/listFacts';
 
-import {listFacts, nameOrUnknown} from './incoming';
+import {nameOrUnknown} from './incoming';
 
 type ShortNames = ReadonlyMap<string, string>;
 

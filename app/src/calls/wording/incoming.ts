@@ -5,12 +5,10 @@ import type {TargetKind} from '@jobsite/core/protocol';
 import type {MissedTransmission, Talker} from '@jobsite/core/radio';
 import {clockTime, describeAge} from 'src/helpers/time';
 
-/** A longer name would push "is talking" out of sight on a small phone. */
+/** A longer name would push the rest of its sentence out of sight on a small phone. */
 const LONGEST_NAME = 14;
 
-/** Short facts side by side, without those that do not apply. */
-export const listFacts = (...facts: (string | false | null | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');
+const shortened = (name: string): string => (name.length > LONGEST_NAME ? firstName(name) : name);
 
 export const nameOrUnknown = (name: string | null | undefined): string =>
   name || t`Someone who left`;
@@ -30,14 +28,14 @@ export function describeAddressee(targetKind: TargetKind): string {
 
 /** `source` is null once they have finished. */
 export function describeTalker(fullName: string, source: Talker['source'] | null): string {
-  const name = fullName.length > LONGEST_NAME ? firstName(fullName) : fullName;
+  const name = shortened(fullName);
   if (source === null) return t`${name} called`;
   if (source === 'catch_up') return t`${name}, a moment ago`;
   return source === 'replay' ? t`Replay of ${name}` : t`${name} is talking`;
 }
 
 export function describeMissed(missed: MissedTransmission, now: number): string {
-  const name = nameOrUnknown(missed.speaker?.name);
+  const name = nameOrUnknown(missed.speaker && shortened(missed.speaker.name));
   const age = describeAge(now - missed.startedAt);
   if (missed.targetKind === 'all') return t`${name} called everyone ${age}`;
   if (missed.targetKind === 'group') return t`${name} called your group ${age}`;

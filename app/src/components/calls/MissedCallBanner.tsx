@@ -3,12 +3,13 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Named} from '@jobsite/core/map';
-import {describeMissed, listFacts} from 'src/calls/wording/incoming';
+import {describeMissed} from 'src/calls/wording/incoming';
 import IconButton from 'src/components/buttons/IconButton';
 import Touchable from 'src/components/buttons/Touchable';
 import Icon, {type IconName} from 'src/components/icons/Icon';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {useServerNow} from 'src/hooks/calls/useServerNow';
 import {useAppSelector} from 'src/redux';
 import {selectCanPlay, selectUnseenMissed} from 'src/redux/radioSlice';

@@ -2,12 +2,13 @@ import {t} from '@lingui/core/macro';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {describeAddressee, describeTalker, listFacts} from 'src/calls/wording/incoming';
+import {describeAddressee, describeTalker} from 'src/calls/wording/incoming';
 import Touchable from 'src/components/buttons/Touchable';
 import Icon from 'src/components/icons/Icon';
 import Avatar from 'src/components/indicators/Avatar';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, SIZES, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import type {Conversation} from 'src/hooks/calls/useConversation';
 import {useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';

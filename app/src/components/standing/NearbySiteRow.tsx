@@ -4,9 +4,9 @@ import {StyleSheet, View} from 'react-native';
 
 import type {NearbySite} from '@jobsite/core/protocol';
 import {api} from 'src/apis';
-import {listFacts} from 'src/calls/wording/incoming';
 import {Button, FieldError, IconTile, Row} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {useAction} from 'src/hooks/ui/useAction';
 import {useAppSelector} from 'src/redux';
 import {selectOwnsSite, selectSiteLabel} from 'src/redux/sitesSlice';

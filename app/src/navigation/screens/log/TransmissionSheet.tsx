@@ -3,13 +3,14 @@ import {FlashList} from '@shopify/flash-list';
 import {type ReactElement, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import type {Named} from '@jobsite/core/map';
+import {type Named, sortByName} from '@jobsite/core/map';
 import type {Transmission, TransmissionDetail} from '@jobsite/core/protocol';
 import {errorMessage} from 'src/apis';
 import {unheardOf, useTransmissionQuery} from 'src/calls/queries';
-import {listFacts, nameOrUnknown} from 'src/calls/wording/incoming';
+import {nameOrUnknown} from 'src/calls/wording/incoming';
 import {AppText, Button, ErrorState, IconTile, LoadingState, Row, Sheet} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {shortTime} from 'src/helpers/time';
 import {useAppSelector} from 'src/redux';
 
@@ -30,10 +31,9 @@ function Recipients({detail, onCallAgain}: ListProps & {detail: TransmissionDeta
   const ownId = useAppSelector(state => state.session.user?.id);
   const {unheard, rows} = useMemo(() => {
     const heardIds = new Set(detail.heardIds);
-    const rows = detail.recipients.map(each => ({...each, heard: heardIds.has(each.userId)}));
-    rows.sort(
-      (a, b) => Number(a.heard) - Number(b.heard) || a.displayName.localeCompare(b.displayName),
-    );
+    const rows = sortByName(detail.recipients)
+      .map(each => ({...each, heard: heardIds.has(each.userId)}))
+      .sort((a, b) => Number(a.heard) - Number(b.heard));
     return {unheard: unheardOf(detail).filter(({userId}) => userId !== ownId), rows};
   }, [detail, ownId]);
   // A transmission from before receipts were kept has no count, which is not the same as none.

@@ -2,8 +2,8 @@ import {i18n} from '@lingui/core';
 import {plural, t} from '@lingui/core/macro';
 
 import type {Transmission} from '@jobsite/core/protocol';
-import {listFacts} from 'src/calls/wording/incoming';
 import {describeHeardCount} from 'src/calls/wording/outgoing';
+import {listFacts} from 'src/helpers/listFacts';
 import {describeDuration} from 'src/helpers/time';
 
 export function describeTarget(transmission: Transmission): string {

@@ -6,10 +6,11 @@ import {StyleSheet, View} from 'react-native';
 import type {Member, SiteMap} from '@jobsite/core/protocol';
 import {Button, FieldError} from 'src/components';
 import {SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {mainSiteOf} from 'src/navigation/screens/siteMap/helpers/sites';
 
 import {idsOf} from '../helpers/decisions';
-import {describeArrival, lineOf} from '../helpers/wording';
+import {describeArrival} from '../helpers/wording';
 import {useDecision} from '../hooks/useDecision';
 import PersonRow from './PersonRow';
 import ReturningOffer from './ReturningOffer';
@@ -65,7 +66,7 @@ export default function PendingList({map, waiting, compact = false}: Props): Rea
         renderItem={({item: person}) => (
           <PersonRow
             person={person}
-            note={lineOf(
+            note={listFacts(
               map.sites.find(({id, type}) => id === person.siteId && type === 'off')?.name,
               describeWait(person),
             )}

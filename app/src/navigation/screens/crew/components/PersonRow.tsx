@@ -4,9 +4,10 @@ import type {ReactElement, ReactNode} from 'react';
 import type {Member} from '@jobsite/core/protocol';
 import {Avatar, Checkbox, Row} from 'src/components';
 import {COLORS} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {useNearbySpot} from 'src/navigation/screens/siteMap/hooks/useNearbySpot';
 
-import {describeArrival, describeRole, describeState, lineOf, nameOf} from '../helpers/wording';
+import {describeArrival, describeRole, describeState, nameOf} from '../helpers/wording';
 import {useListName} from '../hooks/useListName';
 
 interface Props {
@@ -28,9 +29,9 @@ export default function PersonRow({person, note, tick, ...row}: Props): ReactEle
     <Row
       {...row}
       title={name}
-      subtitle={lineOf(
+      subtitle={listFacts(
         describeRole(person),
-        note ?? lineOf(describeState(person), namesake && describeArrival(person)),
+        note ?? listFacts(describeState(person), namesake && describeArrival(person)),
         spot && t`near ${spot}`,
       )}
       left={<Avatar person={person} ring={person.state === 'pending' ? COLORS.red : undefined} />}

@@ -4,17 +4,14 @@ import {hindranceOf, searchPeople} from '@jobsite/core/map';
 import type {Member} from '@jobsite/core/protocol';
 import {describeHindrance} from 'src/components/map/describePin';
 import {tradeName} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {shortTime} from 'src/helpers/time';
 
 export const nameOf = ({displayName}: Pick<Member, 'displayName'>): string =>
   displayName || t`No name yet`;
 
-/** A row's second line, from whichever facts there are. */
-export const lineOf = (...facts: (string | false | null | undefined)[]): string =>
-  facts.filter(Boolean).join(' · ');
-
 export const describeRole = ({role, trade}: Member): string =>
-  lineOf(role === 'foreman' && t`Foreman`, tradeName(trade));
+  listFacts(role === 'foreman' && t`Foreman`, tradeName(trade));
 
 /** Why a call would not reach them, if it would not. */
 export function describeState(member: Member): string | null {
@@ -32,4 +29,4 @@ export function describeArrival({joinedAt}: Member): string {
 
 /** A trade is found as it was typed, and as this user's language shows it. */
 export const searchMembers = <Who extends Member>(people: Who[], query: string): Who[] =>
-  searchPeople(people, query, each => lineOf(each.displayName, each.trade, describeRole(each)));
+  searchPeople(people, query, each => listFacts(each.displayName, each.trade, describeRole(each)));

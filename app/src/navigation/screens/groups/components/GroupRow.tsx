@@ -5,7 +5,7 @@ import type {Group} from '@jobsite/core/protocol';
 import {belongsTo} from '@jobsite/core/rules';
 import {IconButton, IconTile, Row} from 'src/components';
 import {COLORS, tradeName} from 'src/constants';
-import {lineOf} from 'src/navigation/screens/crew/helpers/wording';
+import {listFacts} from 'src/helpers/listFacts';
 import {useCrew} from 'src/navigation/screens/siteMap/hooks/useCrew';
 import {useAppSelector} from 'src/redux';
 import {selectAim} from 'src/redux/targetSlice';
@@ -34,7 +34,7 @@ export default function GroupRow({group, onPress, onEdit}: Props): ReactElement 
     <Row
       left={<IconTile name={chosen ? 'check' : 'users'} ground={colour} color={COLORS.white} />}
       title={name}
-      subtitle={lineOf(describeRule(group), plural(count, {other: '# on the channel'}))}
+      subtitle={listFacts(describeRule(group), plural(count, {other: '# on the channel'}))}
       onPress={onPress}
       accessory={own && <IconButton icon="edit-2" label={t`Edit ${name}`} onPress={onEdit} />}
     />

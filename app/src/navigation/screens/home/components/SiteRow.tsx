@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {NearbySite, Site, SiteStatus} from '@jobsite/core/protocol';
-import {listFacts} from 'src/calls/wording/incoming';
 import {AppText, Badge, Dot, IconTile, Row} from 'src/components';
 import {COLORS, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {tokenCount} from 'src/helpers/tokens';
 import {useAppSelector} from 'src/redux';
 import {selectSite} from 'src/redux/sitesSlice';

@@ -2,9 +2,10 @@ import {plural, t} from '@lingui/core/macro';
 import {type ReactElement, useState} from 'react';
 
 import type {MissedTransmission, RecentTransmission} from '@jobsite/core/radio';
-import {describeAddressee, listFacts, nameOrUnknown} from 'src/calls/wording/incoming';
+import {describeAddressee, nameOrUnknown} from 'src/calls/wording/incoming';
 import {Button, EmptyState, IconButton, IconTile, Row, Section} from 'src/components';
 import {COLORS, SIZES} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {describeAge, describeDuration} from 'src/helpers/time';
 import {useServerNow} from 'src/hooks/calls/useServerNow';
 import {useAppSelector} from 'src/redux';

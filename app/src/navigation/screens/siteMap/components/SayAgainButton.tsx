@@ -2,11 +2,11 @@ import {t} from '@lingui/core/macro';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {listFacts} from 'src/calls/wording/incoming';
 import {AppText, Icon, Touchable} from 'src/components';
 import {FLOATING} from 'src/components/map';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {listFacts} from 'src/helpers/listFacts';
 import {describeAge} from 'src/helpers/time';
 import {useServerNow} from 'src/hooks/calls/useServerNow';
 import {useAppSelector} from 'src/redux';

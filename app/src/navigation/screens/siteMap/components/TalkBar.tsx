@@ -5,12 +5,12 @@ import {StyleSheet, View} from 'react-native';
 
 import {SECOND_MS} from '@jobsite/core/protocol';
 import {describeAudience, describeLeftOut} from 'src/calls/wording/audience';
-import {listFacts} from 'src/calls/wording/incoming';
 import {AppText, Icon} from 'src/components';
 import MicrophoneSheet from 'src/components/calls/MicrophoneSheet';
 import TalkButton from 'src/components/calls/TalkButton';
 import {coloursOf, promptOf} from 'src/components/calls/talkLook';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
+import {listFacts} from 'src/helpers/listFacts';
 import {describeDuration} from 'src/helpers/time';
 import {useServerNow} from 'src/hooks/calls/useServerNow';
 import {useAppSelector} from 'src/redux';

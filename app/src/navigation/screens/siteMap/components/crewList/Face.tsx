@@ -4,7 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Member} from '@jobsite/core/protocol';
 import {AppText, Avatar, Icon, Touchable} from 'src/components';
 import {COLORS, RADII, SPACING} from 'src/constants';
-import {describeRole, describeState, lineOf} from 'src/navigation/screens/crew/helpers/wording';
+import {listFacts} from 'src/helpers/listFacts';
+import {describeRole, describeState} from 'src/navigation/screens/crew/helpers/wording';
 import {useListName} from 'src/navigation/screens/crew/hooks/useListName';
 
 import {useChoosing} from './useChoosing';
@@ -23,7 +24,7 @@ export default function Face({person, onPicked}: Props): ReactElement {
     <Touchable
       role="checkbox"
       aria-checked={checked}
-      aria-label={lineOf(name, role, state)}
+      aria-label={listFacts(name, role, state)}
       style={styles.face}
       onPress={() => {
         onToggle();

@@ -5,12 +5,12 @@ import {type ReactElement, useState} from 'react';
 import {Button, FieldError, type IconName, Sheet} from 'src/components';
 import {SCREENS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
+import {listFacts} from 'src/helpers/listFacts';
 import {type Decision, idsOf} from 'src/navigation/screens/crew/helpers/decisions';
 import {
   describeArrival,
   describeRole,
   describeState,
-  lineOf,
 } from 'src/navigation/screens/crew/helpers/wording';
 import {useDecision} from 'src/navigation/screens/crew/hooks/useDecision';
 import {selectListName} from 'src/navigation/screens/crew/hooks/useListName';
@@ -64,7 +64,7 @@ export default function ActionsSheet({userIds}: {userIds: string[]}): ReactEleme
       }
       subtitle={
         only &&
-        lineOf(
+        listFacts(
           describeRole(only),
           describeState(only),
           only.userId !== site.ownerId && describeArrival(only),
