@@ -1,7 +1,7 @@
 import type {Report} from '@jobsite/core/rules';
 
-/** Between slices, voice and other requests have the loop. */
-const SLICE_MS = 4;
+/** Voice waits for one slice, and a transaction for one at each of its statements. */
+const SLICE_MS = 0.5;
 /** More than a second of the quickest phone's. When the node is behind, older ones are shed. */
 const FIXES_PER_PERSON = 16;
 
