@@ -95,15 +95,24 @@ export async function lockToSettle(
     applyRules(change, stepsFor(await change.lockPeople(await findUserIds(), {skipBusy: true})));
 }
 
-/** Resolves to undefined if the account has been deleted. */
-export type ChangePerson = (lastKnown: Person, rule: Rule) => Promise<Person | undefined>;
+/** Undefined if the account has been deleted. */
+type Outcome = Person | undefined;
+
+export type ChangePerson = (lastKnown: Person, rule: Rule) => Promise<Outcome>;
 
 /** People who wait for the same jobs share a transaction, so a rush takes its lock a few times. */
 export function personChanger({transact, fences, clock}: Context): ChangePerson {
-  const apply = batched(PEOPLE_PER_COMMIT, async (steps: Step[]) => {
+  async function applyAll(steps: Step[]): Promise<Outcome[]> {
     const people = await transact(change => applyRules(change, steps));
     return steps.map(([userId]) => people.get(userId));
-  });
+  }
+  const apply = batched<Step, Outcome>(PEOPLE_PER_COMMIT, steps =>
+    applyAll(steps).catch((error: unknown) => {
+      if (steps.length === 1 || error instanceof DatabaseAway) throw error;
+      // One person's fault must fail nobody else.
+      return steps.map(async step => (await applyAll([step]))[0]);
+    }),
+  );
   return (person, rule) =>
     apply(
       [person.id, rule],
