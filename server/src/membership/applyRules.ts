@@ -1,6 +1,7 @@
 import {type MemberEventType, type Person, type World, isOpen, settle} from '@jobsite/core/rules';
 
 import {batched} from '../batched';
+import {DatabaseAway} from '../db/faults';
 import {handOverGroups} from '../groups/editing';
 import type {Change} from '../rooms/change';
 import type {Context} from '../rooms/context';
