@@ -16,6 +16,7 @@ import {
 } from 'src/components';
 import {COLORS, SCREENS, tradeName} from 'src/constants';
 import {signOut} from 'src/helpers/account';
+import {listFacts} from 'src/helpers/listFacts';
 import {clockTime} from 'src/helpers/time';
 import {useAction} from 'src/hooks/ui/useAction';
 import type {TabProps} from 'src/navigation/types';
@@ -49,7 +50,7 @@ export default function SettingsScreen({navigation}: TabProps<'Settings'>): Reac
         <Row
           left={<Avatar person={user} />}
           title={user.displayName}
-          subtitle={[tradeName(user.trade), t`Edit profile`].filter(Boolean).join(' · ')}
+          subtitle={listFacts(tradeName(user.trade), t`Edit profile`)}
           right={CHEVRON}
           onPress={() => navigation.navigate(SCREENS.PROFILE)}
         />
