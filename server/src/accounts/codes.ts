@@ -12,6 +12,7 @@ import type {Services} from '../services';
 import {codeMessage} from './codeMessage';
 import type {Contact} from './contact';
 import {couriersOf} from './courier';
+import {accountOf} from './findAccount';
 
 /** One-time codes. No reply or delay reveals an account, but for a number in an unserved country. */
 export interface Codes {
@@ -82,10 +83,9 @@ export function sentCodes({settings, storage, broker, clock, every}: Services): 
   /** Texts cost the operator money, and some countries' numbers exist to collect it. */
   async function affordText(number: string): Promise<void> {
     const {country} = parsePhoneNumberFromString(number) ?? {};
-    const account = storage.reader.selectFrom('users').select('id').where('contact', '=', number);
     if (
       !(country && settings.smsCountries.includes(country)) &&
-      !(await account.executeTakeFirst())
+      !(await accountOf(storage.reader, number))
     ) {
       const message = 'This server sends no texts to that country. Use your e-mail address.';
       throw new ApiError(400, 'country_not_served', message);

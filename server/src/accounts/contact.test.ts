@@ -1,6 +1,9 @@
 import {expect, test} from 'vitest';
 
+import {nodeApi} from '../nodeClient';
+import {testServer} from '../testing/testServer';
 import {parseContact} from './contact';
+import {findAccount} from './findAccount';
 
 test.each([
   ['  Dana.Reyes@Example.COM ', 'dana.reyes@example.com'],
@@ -40,6 +43,13 @@ test.each([
   'dana..reyes@example.com',
   '12345',
   '208 555 014',
+  '208 555 0142 ext. 7',
+  'call 208 555 0142',
+])('%j is no contact', typed => {
+  expect(parseContact(typed, 'US')).toBeNull();
+});
+
+test.each([
   '1 208 555 014',
   '310 0142',
   '+44 7700 90012',
@@ -47,8 +57,23 @@ test.each([
   '+49 151 2345678',
   '+503 7012 345',
   '+61 412 345 67',
-  '208 555 0142 ext. 7',
-  'call 208 555 0142',
-])('%j is no contact', typed => {
-  expect(parseContact(typed, 'US')).toBeNull();
+])('%j is short of a mobile number', typed => {
+  expect(parseContact(typed, 'US')?.short).toBe(true);
+});
+
+test('a short number opens no account, but one that has it still signs in', async () => {
+  const {url, services} = await testServer();
+  const {reader, writer} = services.storage;
+  const api = nodeApi(url);
+  const contact = '+44 7700 90012';
+  const signIn = contact => api('verifyCode', {body: {contact, code: '000000'}});
+  const refused = {code: 'invalid_contact'};
+  await expect(api('requestCode', {body: {contact}})).rejects.toMatchObject(refused);
+  await expect(signIn(contact)).rejects.toMatchObject(refused);
+
+  const {user} = await signIn('dana@example.com');
+  await writer.updateTable('users').set({contact: '+44770090012'}).execute();
+  await api('requestCode', {body: {contact}});
+  expect((await signIn(contact)).user.id).toBe(user.id);
+  expect(await findAccount(reader, contact, 'US')).toBe(user.id);
 });

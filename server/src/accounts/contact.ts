@@ -1,3 +1,4 @@
+import {isPossiblePhoneNumber} from 'libphonenumber-js';
 import {
   type CountryCode,
   type PhoneNumber,
@@ -12,6 +13,8 @@ export interface Contact {
   kind: 'email' | 'phone';
   /** A lower-case e-mail address or an E.164 number: one spelling for each account. */
   address: string;
+  /** Too short for a mobile. It can name an account, but not open one. */
+  short?: true;
 }
 
 /** RFC 5322's dot-atom at a public domain. Zod's own pattern refuses "r&d@" and "a=b@". */
@@ -53,7 +56,9 @@ function parsePhone(text: string, region: CountryCode): Contact | null {
   const typed = parsePhoneNumberFromString(bare, {defaultCountry: region, extract: false});
   if (!typed || typed.ext) return null;
   const phone = parsePhoneNumberFromString(typed.number.replace(OLD_MEXICAN_PREFIX, '+52'));
-  return phone && isWholeMobile(phone) ? {kind: 'phone', address: phone.number} : null;
+  if (phone && isWholeMobile(phone)) return {kind: 'phone', address: phone.number};
+  const address = typed.number;
+  return isPossiblePhoneNumber(address) ? {kind: 'phone', address, short: true} : null;
 }
 
 /** `region` is the country of a number typed without its calling code. */
