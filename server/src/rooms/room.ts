@@ -38,7 +38,7 @@ export class Room extends EventEmitter<{
   site: [SiteEventType, SiteRow];
   group: [groupId: string, before: GroupRow | undefined];
   layout: [];
-  moved: [userId: string];
+  moved: [userId: string, before: Fix];
   /** The user may have gained their first socket, or lost their last, on some node. */
   reach: [userId: string];
   /** Somebody has the map open, on some node. */
@@ -115,7 +115,7 @@ export class Room extends EventEmitter<{
     const before = this.positions.get(userId);
     if (!before || fix.at <= before.at) return;
     this.positions.set(userId, {...fix, slot: before.slot});
-    this.emit('moved', userId);
+    this.emit('moved', userId, before);
   }
 
   async read(): Promise<{revision: number; events(): JobEvent[]}> {

@@ -6,6 +6,7 @@ import {type Frame, binaryFrame} from '../../socket/frames';
 import {throttled} from '../../throttled';
 import type {Feed} from './feed';
 import {mapFrame} from './rosterPages';
+import {UnsentMoves} from './unsentMoves';
 
 /** A link this far behind, besides one frame of every pin, is sent no moves until it catches up. */
 const BACKLOG_BYTES = 32 * 1024;
@@ -16,7 +17,7 @@ export const positionFrames = (moves: Move[], now: number): Frame[] =>
 
 /** Sends a room's moves as one frame, once a second at most, to the phones that show its map. */
 export class PositionFeed {
-  private readonly movedIds = new Set<string>();
+  private readonly unsent = new UnsentMoves();
   private readonly behind = new WeakSet<Connection>();
   private whole: Frame[] | null = null;
   private readonly sendSoon = throttled(
@@ -27,9 +28,9 @@ export class PositionFeed {
   constructor(private readonly feed: Feed) {
     const {room, watches} = feed;
     room.on('member', () => (this.whole = null));
-    room.on('moved', userId => {
+    room.on('moved', (userId, before) => {
       if (watches.of(room.jobId).size === 0) return void (this.whole = null);
-      this.movedIds.add(userId);
+      this.unsent.add(userId, before);
       this.sendSoon();
     });
   }
@@ -43,17 +44,15 @@ export class PositionFeed {
   private send(): void {
     const {room, watches, clock} = this.feed;
     const now = clock.now();
-    const moves = positionFrames(
-      [...this.movedIds].flatMap(userId => room.positions.get(userId) ?? []),
-      now,
-    );
-    this.movedIds.clear();
+    const moves = positionFrames(this.unsent.takeFrame(room.positions), now);
+    if (this.unsent.size > 0) this.sendSoon();
     this.whole = null;
     const mostQueuedBytes = BACKLOG_BYTES + BYTES_PER_PIN * room.positions.size;
     for (const [connection, {access}] of watches.of(room.jobId)) {
       const accessNow = room.users.get(connection.userId)?.accessTo(room.jobId, now);
       if (!access || access !== accessNow || !seesPositions(access)) continue;
-      if (connection.isResting || connection.queuedBytes > mostQueuedBytes) {
+      const allowedBytes = this.behind.has(connection) ? BACKLOG_BYTES / 2 : mostQueuedBytes;
+      if (connection.isResting || connection.queuedBytes > allowedBytes) {
         this.behind.add(connection);
         this.sendSoon();
       } else {
