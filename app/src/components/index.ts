@@ -13,6 +13,7 @@ export {default as Checkbox} from './inputs/Checkbox';
 export {default as ChipChoice} from './inputs/ChipChoice';
 export {default as FieldError} from './inputs/FieldError';
 export {default as FormField} from './inputs/FormField';
+export {default as RangeSlider} from './inputs/RangeSlider';
 export {default as TextField} from './inputs/TextField';
 export {default as ToggleRow} from './inputs/ToggleRow';
 export {default as AppText} from './labels/AppText';

@@ -1,11 +1,10 @@
 import {t} from '@lingui/core/macro';
-import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {RADIUS_RANGE_M, type SiteType} from '@jobsite/core/protocol';
-import {AppText, IconButton} from 'src/components';
-import {COLORS, SIZES} from 'src/constants';
+import {AppText, IconButton, RangeSlider} from 'src/components';
+import {COLORS} from 'src/constants';
 
 import {formatDistance} from '../helpers/wording';
 
@@ -38,24 +37,7 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
           disabled={radiusM <= min}
           onPress={() => set(radiusM - step)}
         />
-        <Slider
-          key={type}
-          aria-label={t`Radius in metres`}
-          aria-valuemin={min}
-          aria-valuemax={max}
-          aria-valuenow={radiusM}
-          minimumValue={min}
-          maximumValue={max}
-          step={step}
-          value={radiusM}
-          onValueChange={set}
-          onSlidingComplete={set}
-          tapToSeek
-          minimumTrackTintColor={COLORS.accent}
-          maximumTrackTintColor={COLORS.hairline}
-          thumbTintColor={COLORS.accent}
-          style={styles.slider}
-        />
+        <RangeSlider key={type} label={t`Radius in metres`} reading={formatDistance(radiusM)} value={radiusM} range={[min, max]} step={step} onChange={set} />
         <IconButton
           icon="plus"
           label={t`Larger`}
@@ -74,5 +56,4 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between'},
-  slider: {flex: 1, height: SIZES.touch},
 });

@@ -1,9 +1,7 @@
-import Slider from '@react-native-community/slider';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
-import {AppText, IconButton, type IconName} from 'src/components';
-import {COLORS, SIZES} from 'src/constants';
+import {AppText, IconButton, type IconName, RangeSlider} from 'src/components';
 
 interface Props {
   label: string;
@@ -21,7 +19,7 @@ export default function Dial({
   label,
   reading,
   value,
-  range: [least, most],
+  range,
   step,
   down,
   up,
@@ -34,22 +32,7 @@ export default function Dial({
         <AppText variant="strong">{reading}</AppText>
       </View>
       <IconButton {...down} onPress={() => onChange(value - step)} />
-      <Slider
-        aria-label={label}
-        aria-valuemin={least}
-        aria-valuemax={most}
-        aria-valuenow={value}
-        aria-valuetext={reading}
-        minimumValue={least}
-        maximumValue={most}
-        value={value}
-        onValueChange={onChange}
-        tapToSeek
-        minimumTrackTintColor={COLORS.accent}
-        maximumTrackTintColor={COLORS.hairline}
-        thumbTintColor={COLORS.accent}
-        style={styles.slider}
-      />
+      <RangeSlider {...{label, reading, value, range, onChange}} />
       <IconButton {...up} onPress={() => onChange(value + step)} />
     </View>
   );
@@ -58,5 +41,4 @@ export default function Dial({
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   words: {minWidth: 68},
-  slider: {flex: 1, height: SIZES.touch},
 });
