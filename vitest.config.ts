@@ -25,7 +25,10 @@ export default defineConfig({
           globalSetup,
         },
       },
-      {extends: true, test: {name: 'docs', include: ['scripts/*.test.ts'], exclude: [PACKAGE_TESTS]}},
+      {
+        extends: true,
+        test: {name: 'docs', include: ['scripts/*.test.ts'], exclude: [PACKAGE_TESTS]},
+      },
       {extends: true, test: {name: 'cluster', include: [CLUSTER_TESTS], globalSetup}},
       {extends: true, test: {name: 'package', include: [PACKAGE_TESTS]}},
     ],
