@@ -19,7 +19,7 @@ function OnSite({siteId}: {siteId: string}): ReactElement | null {
   const openMap = (): void => void dispatch(destinationChanged({screen: 'SiteMap', siteId}));
   const call = (people: Named[]): void => selectOnJob(siteId, people);
   return (
-    <View>
+    <View pointerEvents="box-none">
       <TalkNotices onCallAgain={call} />
       <MissedCallBanner onReply={call} onOpen={openMap} />
       <AnswerLine onPress={openMap} />

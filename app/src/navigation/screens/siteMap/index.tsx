@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ErrorState, LoadingState} from 'src/components';
+import RadioBar from 'src/components/calls/RadioBar';
 import {COLORS} from 'src/constants';
 import {useSiteMap} from 'src/hooks/map/useSiteMap';
 import type {ScreenProps} from 'src/navigation/types';
@@ -36,6 +37,7 @@ export default function SiteMapScreen({route}: ScreenProps<'SiteMap'>): ReactEle
         <>
           <TopBar site={site} />
           {error ? <ErrorState message={error} onRetry={reload} /> : <LoadingState />}
+          {error && <RadioBar />}
         </>
       )}
     </View>

@@ -8,6 +8,7 @@ import type {Spot} from '@jobsite/core/protocol';
 import type {Point} from '@jobsite/core/rules';
 import {api} from 'src/apis';
 import {Button, showToast} from 'src/components';
+import RadioBar from 'src/components/calls/RadioBar';
 import {type Frame, MapButton, MapCanvas, MapHint} from 'src/components/map';
 import {SIZES, SPACING} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
@@ -101,6 +102,10 @@ export default function PlanEditor({site, map}: Scene): ReactElement {
           <PlanGlass placement={draft.placement} viewport={viewport} onChange={drafting.place} />
         )}
         <MapHint text={hint()} />
+        {/* Over the map, so that a call does not move the plan under a finger. */}
+        <View pointerEvents="box-none" style={styles.radio}>
+          <RadioBar />
+        </View>
       </MapCanvas>
       <View style={styles.panel}>
         {draft ? (
@@ -146,6 +151,7 @@ export default function PlanEditor({site, map}: Scene): ReactElement {
 
 const styles = StyleSheet.create({
   map: {flex: 1},
+  radio: {position: 'absolute', bottom: 0, left: 0, right: 0},
   panel: {
     width: '100%',
     maxWidth: SIZES.column,
