@@ -32,7 +32,7 @@ export default function PersonRow({person, note, tick, ...row}: Props): ReactEle
       subtitle={listFacts(
         describeRole(person),
         note ?? listFacts(describeState(person), namesake && describeArrival(person)),
-        spot && t`near ${spot}`,
+        spot && t`near ${spot}`.replaceAll(' ', '\u00a0'),
       )}
       left={<Avatar person={person} ring={person.state === 'pending' ? COLORS.red : undefined} />}
       {...(tick && {
