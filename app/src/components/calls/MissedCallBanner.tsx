@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import type {Named} from '@jobsite/core/map';
-import {describeMissed} from 'src/calls/wording/incoming';
+import {describeMissed, describeMissedAt} from 'src/calls/wording/incoming';
 import IconButton from 'src/components/buttons/IconButton';
 import Touchable from 'src/components/buttons/Touchable';
 import Icon, {type IconName} from 'src/components/icons/Icon';
@@ -11,6 +11,7 @@ import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
 import {listFacts} from 'src/helpers/listFacts';
 import {useServerNow} from 'src/hooks/calls/useServerNow';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 import {useAppSelector} from 'src/redux';
 import {selectCanPlay, selectUnseenMissed} from 'src/redux/radioSlice';
 import {radio} from 'src/socket/radio';
@@ -39,6 +40,7 @@ export default function MissedCallBanner({onReply, onOpen}: Props): ReactElement
   const canPlay = useAppSelector(
     state => missed && selectCanPlay(state, missed.transmissionId, now),
   );
+  useAnnouncement(missed && describeMissedAt(missed));
   if (!missed) return null;
 
   const {speaker, transmissionId} = missed;

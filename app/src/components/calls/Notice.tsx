@@ -7,6 +7,7 @@ import Touchable from 'src/components/buttons/Touchable';
 import Icon, {type IconName} from 'src/components/icons/Icon';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, RADII, SIZES, SPACING} from 'src/constants';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 
 const MOODS = {
   on_air: {icon: 'radio', ground: COLORS.green},
@@ -33,6 +34,7 @@ interface Props {
 /** One line about the user's own transmission. Touches pass through one that offers nothing. */
 export default function Notice(props: Props): ReactElement {
   const {mood, text, detail, onPress, onDismiss, action, children} = props;
+  useAnnouncement(text);
   const {icon, ground} = MOODS[mood];
   const Summary = onPress ? Touchable : View;
   return (

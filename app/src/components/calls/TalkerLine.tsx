@@ -10,6 +10,7 @@ import AppText from 'src/components/labels/AppText';
 import {COLORS, SIZES, SPACING} from 'src/constants';
 import {listFacts} from 'src/helpers/listFacts';
 import type {Conversation} from 'src/hooks/calls/useConversation';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 import {useAppSelector} from 'src/redux';
 import {selectPeople} from 'src/redux/mapSlice';
 
@@ -30,6 +31,8 @@ export default function TalkerLine(props: Props): ReactElement {
   const {shown, source} = conversation;
   const {id, name} = shown.speaker;
   const person = useAppSelector(state => selectPeople(state).get(id));
+  // Afterwards, or VoiceOver would drown the call's first words.
+  useAnnouncement(source === null ? describeTalker(name, source) : null);
   const isHeard = source !== null && source !== 'others';
   const ink = isHeard ? COLORS.white : COLORS.black;
   const Line = onPress ? Touchable : View;

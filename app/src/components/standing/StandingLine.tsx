@@ -7,6 +7,7 @@ import {AppText, Button, Dot, Icon, Touchable, showToast} from 'src/components';
 import ReconnectingBanner from 'src/components/indicators/ReconnectingBanner';
 import {COLORS, SIZES, SPACING} from 'src/constants';
 import {useAction} from 'src/hooks/ui/useAction';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 import {type RootState, useAppSelector} from 'src/redux';
 import {selectWorking} from 'src/redux/phoneSlice';
 import {selectStanding} from 'src/redux/standingSlice';
@@ -32,8 +33,10 @@ export default function StandingLine({siteId}: {siteId?: string}): ReactElement 
   const focused = useIsFocused();
   useEffect(() => setOpen(awaitsPick && focused), [awaitsPick, focused]);
 
-  if (!standing) return <ReconnectingBanner />;
-  const {tone, state, next, button} = describeStanding(standing, circumstances);
+  const summary = standing && describeStanding(standing, circumstances);
+  useAnnouncement(summary?.state);
+  if (!standing || !summary) return <ReconnectingBanner />;
+  const {tone, state, next, button} = summary;
 
   return (
     <View
