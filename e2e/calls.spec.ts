@@ -167,6 +167,20 @@ test('a sheet and the plan editor show who is talking, and answer', async ({jobs
   await page.getByRole('button', {name: 'Hold to reply: Ben'}).click({trial: true});
 });
 
+test("on another job's map, a call does not hide the way to switch", async ({jobsite, openApp}) => {
+  const {foreman, site, workers} = await jobsite.open({crew: 1});
+  await jobsite.site(foreman, {name: 'Quay Street', metresNorth: 5000});
+  const page = await openApp({as: foreman});
+  await press(page, 'Back');
+  await page.getByTestId('site-row').filter({hasText: 'Quay Street'}).click();
+  await expect(page.getByRole('button', {name: 'Invite crew'})).toBeVisible();
+
+  await workers[0]!.phone.say(site, only(foreman), speech(20));
+  const talker = (await page.getByTestId('talker').boundingBox())!;
+  const button = (await page.getByRole('button', {name: 'Switch here'}).boundingBox())!;
+  expect(talker.y).toBeGreaterThanOrEqual(button.y + button.height);
+});
+
 test('a foreman who is refused ends the other call, and is told when to talk', async ({
   jobsite,
   openApp,

@@ -8,12 +8,14 @@ import MissedCallBanner from 'src/components/calls/MissedCallBanner';
 import TalkerLine from 'src/components/calls/TalkerLine';
 import LocationBanner from 'src/components/location/LocationBanner';
 import StandingLine from 'src/components/standing/StandingLine';
+import {selectCircumstances} from 'src/components/standing/circumstances';
+import {describeStanding} from 'src/components/standing/describeStanding';
 import TokenBanners from 'src/components/tokens/TokenBanners';
 import {COLORS} from 'src/constants';
 import {useSheetHost} from 'src/contexts/SheetHost';
 import {useConversation} from 'src/hooks/calls/useConversation';
 import {type RootState, useAppSelector} from 'src/redux';
-import {selectIsOnline, selectIsReconnecting} from 'src/redux/radioSlice';
+import {selectIsReconnecting} from 'src/redux/radioSlice';
 import {selectStanding} from 'src/redux/standingSlice';
 
 import {useScene} from '../contexts';
@@ -23,21 +25,18 @@ import NoCrewBanner from './NoCrewBanner';
 import CallsSheet from './sheets/CallsSheet';
 
 /** Whether the standing line has nothing to say but "On the channel". */
-function selectAllIsWell(state: RootState): boolean {
+function selectAllIsWell(state: RootState, siteId: string): boolean {
   const standing = selectStanding(state);
-  return (
-    selectIsOnline(state) &&
-    standing?.status === 'on_channel' &&
-    !standing.exitPending &&
-    !standing.muted
-  );
+  if (!standing) return false;
+  return describeStanding(standing, selectCircumstances(state, siteId)).tone === 'good';
 }
 
 /** It lies over the standing line so that the map does not jump, unless that line has news. */
 function MapTalkerLine(): ReactElement | null {
   const conversation = useConversation();
   const spot = useNearbySpot(conversation?.shown.speaker.id);
-  const mayCover = useAppSelector(selectAllIsWell);
+  const {site} = useScene();
+  const mayCover = useAppSelector(state => conversation && selectAllIsWell(state, site.id));
   const aimAt = useAimAt();
   if (!conversation) return null;
 
