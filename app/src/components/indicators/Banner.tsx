@@ -6,6 +6,7 @@ import Button from 'src/components/buttons/Button';
 import IconButton from 'src/components/buttons/IconButton';
 import AppText from 'src/components/labels/AppText';
 import {COLORS, SIZES, SPACING} from 'src/constants';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 
 import Dot from './Dot';
 
@@ -23,6 +24,7 @@ interface Props {
 }
 
 export default function Banner({message, action, dot = COLORS.amber, onHide}: Props): ReactElement {
+  useAnnouncement(message);
   return (
     <View role="status" aria-live="polite" style={styles.banner}>
       <Dot color={dot} />

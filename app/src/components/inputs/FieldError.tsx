@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import AppText from 'src/components/labels/AppText';
 import {COLORS} from 'src/constants';
+import {useAnnouncement} from 'src/hooks/ui/useAnnouncement';
 import {translateSchemaMessage} from 'src/i18n/schemaMessages';
 
 interface Props {
@@ -10,7 +11,9 @@ interface Props {
 }
 
 export default function FieldError({message, centred}: Props): ReactElement | null {
-  if (!message) return null;
+  const text = message && (translateSchemaMessage(message) ?? message);
+  useAnnouncement(text);
+  if (!text) return null;
   return (
     <AppText
       role="alert"
@@ -18,7 +21,7 @@ export default function FieldError({message, centred}: Props): ReactElement | nu
       variant="label"
       color={COLORS.redText}
       centred={centred}>
-      {translateSchemaMessage(message) ?? message}
+      {text}
     </AppText>
   );
 }
