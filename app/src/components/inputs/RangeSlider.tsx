@@ -14,7 +14,14 @@ interface Props {
   onChange: (value: number) => void;
 }
 
-export default function RangeSlider({label, reading, value, range: [least, most], step, onChange}: Props): ReactElement {
+export default function RangeSlider({
+  label,
+  reading,
+  value,
+  range: [least, most],
+  step,
+  onChange,
+}: Props): ReactElement {
   return (
     <Slider
       aria-label={label}

@@ -37,7 +37,15 @@ export default function RadiusField({type, radiusM, onChange}: Props): ReactElem
           disabled={radiusM <= min}
           onPress={() => set(radiusM - step)}
         />
-        <RangeSlider key={type} label={t`Radius in metres`} reading={formatDistance(radiusM)} value={radiusM} range={[min, max]} step={step} onChange={set} />
+        <RangeSlider
+          key={type}
+          label={t`Radius in metres`}
+          reading={formatDistance(radiusM)}
+          value={radiusM}
+          range={[min, max]}
+          step={step}
+          onChange={set}
+        />
         <IconButton
           icon="plus"
           label={t`Larger`}
