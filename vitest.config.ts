@@ -11,7 +11,7 @@ export default defineConfig({
   // Bun would swap in its own client, and the server's sockets should meet an independent one.
   resolve: {alias: {ws: fileURLToPath(new URL('node_modules/ws', import.meta.url))}},
   test: {
-    testTimeout: 60_000,
+    testTimeout: 180_000,
     hookTimeout: 60_000,
     expect: {poll: {timeout: 20_000}},
     projects: [

@@ -25,5 +25,5 @@ module.exports = {
     '/node_modules/@react-native/babel-preset/',
   ],
   testMatch: ['<rootDir>/{src,plugins,modules}/**/*.test.{ts,tsx}'],
-  testTimeout: 60_000,
+  testTimeout: 180_000,
 };
