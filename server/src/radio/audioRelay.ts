@@ -68,8 +68,7 @@ export class AudioRelay extends EventEmitter<{
       if (!transmission.takesFloorOf(member)) continue;
       for (const connection of connections) {
         if (transmission.isFor(member)) {
-          transmission.fanOut.join(connection);
-          connection.write(listening);
+          transmission.fanOut.join(connection, 0, listening);
         } else if (!connection.isResting) {
           transmission.bystanders.add(connection);
           connection.write(standingBy);

@@ -22,6 +22,8 @@ export type Listener = Pick<Connection, 'writeVoice' | 'packetsPerMessage'>;
 interface Progress {
   /** Decides which packets end this listener's messages. */
   readonly turn: number;
+  /** What must go ahead of the audio, and has not yet. */
+  opening: Frame | undefined;
   sentCount: number;
   hasBegun: boolean;
 }
@@ -57,12 +59,12 @@ export class FanOut<Socket extends Listener> {
     return this.audience.get(socket)?.sentCount;
   }
 
-  /** Sends the socket every packet from `from` on. */
-  join(socket: Socket, from = 0): void {
+  /** Sends the socket `opening`, and then every packet from `from` on. */
+  join(socket: Socket, from = 0, opening?: Frame): void {
     const sentCount = Math.min(from, this.packetCount);
     const turn = Math.floor(this.joinCount++ / LISTENERS_PER_TURN);
-    this.audience.set(socket, {turn, sentCount, hasBegun: false});
-    if (sentCount < this.packetCount) this.queueRound();
+    this.audience.set(socket, {turn, opening, sentCount, hasBegun: false});
+    if (opening || sentCount < this.packetCount) this.queueRound();
   }
 
   leave(socket: Socket): boolean {
@@ -115,28 +117,33 @@ export class FanOut<Socket extends Listener> {
   /** Writes to the next listeners who are owed packets, and are due. */
   private writeSlice(unvisited: MapIterator<[Socket, Progress]>, nextDueAt: number): void {
     const now = performance.now();
-    const {packetCount, arrivals} = this;
     const shortest = this.load.packetsPerMessage;
     const framed = new Map<number, Frame[]>();
     let writes = 0;
 
     for (const [socket, progress] of unvisited) {
-      const {turn, sentCount, hasBegun} = progress;
-      if (sentCount === packetCount) continue;
-      const group = Math.max(shortest, socket.packetsPerMessage);
-      // A phone times its playback by its first message, so that one is always full.
-      const takesTurns = hasBegun && group === shortest;
-      const dueCount = takesTurns ? group - ((sentCount + turn) % group) : group;
-      const dueAt = arrivals[sentCount]! + (group - 1) * PACKET_MS + GROUP_SLACK_MS;
-      if (packetCount - sentCount < dueCount && now < dueAt) {
+      const dueAt = this.dueAtOf(progress, Math.max(shortest, socket.packetsPerMessage), shortest);
+      if (now >= dueAt) socket.writeVoice(this.takeOwed(progress, framed));
+      else {
         nextDueAt = Math.min(nextDueAt, dueAt);
-        continue;
+        if (!progress.opening) continue;
+        socket.writeVoice([progress.opening]);
+        progress.opening = undefined;
       }
-      socket.writeVoice(this.takeOwed(progress, framed));
       if (++writes === WRITES_PER_SLICE)
         return void setImmediate(() => this.writeSlice(unvisited, nextDueAt));
     }
     this.endRound(nextDueAt);
+  }
+
+  /** When the listener's next message, of `group` packets, must go even if it is not full. */
+  private dueAtOf({turn, sentCount, hasBegun}: Progress, group: number, shortest: number): number {
+    const owedCount = this.packetCount - sentCount;
+    if (owedCount === 0) return Infinity;
+    // A phone times its playback by its first message, so that one is always full.
+    const takesTurns = hasBegun && group === shortest;
+    if (owedCount >= (takesTurns ? group - ((sentCount + turn) % group) : group)) return -Infinity;
+    return this.arrivals[sentCount]! + (group - 1) * PACKET_MS + GROUP_SLACK_MS;
   }
 
   private endRound(nextDueAt: number): void {
@@ -148,9 +155,11 @@ export class FanOut<Socket extends Listener> {
 
   /** `framed` lets listeners who have got equally far share their frames. */
   private takeOwed(progress: Progress, framed: Map<number, Frame[]>): Frame[] {
-    const from = progress.sentCount;
+    const {sentCount: from, opening} = progress;
+    progress.opening = undefined;
     progress.sentCount = this.packetCount;
     progress.hasBegun = true;
-    return getOrSet(framed, from, () => this.framesFrom(from));
+    const audio = getOrSet(framed, from, () => this.framesFrom(from));
+    return opening ? [opening, ...audio] : audio;
   }
 }
