@@ -8,6 +8,7 @@ export * from './groups';
 export {isRejected} from './joining';
 export * from './person';
 export * from './recipients';
+export * from './routineFix';
 export {nextDeadline, settle} from './settle';
 export * from './siteDay';
 export * from './standing';

@@ -4,6 +4,7 @@ import {
   type Report,
   type ReportOutcome,
   applyReport,
+  applyRoutineFix,
   channelOf,
   settle,
   withLaterFixes,
@@ -69,7 +70,8 @@ export class FixIntake {
     const {fences, clock} = this.context;
     const earlier = this.unstored.get(user);
     const before = earlier?.foreseen ?? user.account.person;
-    const outcome = applyReport(before, report, fences.worldAt(clock.now()));
+    const world = fences.worldAt(clock.now());
+    const outcome = applyRoutineFix(before, report, world) ?? applyReport(before, report, world);
     const {person} = outcome;
     if (!earlier && person.events.length === 0) {
       user.account = {...user.account, person};

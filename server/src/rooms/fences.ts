@@ -46,7 +46,8 @@ function boxesOf({lat, lng, radiusM}: Circle): BBox[] {
     .filter(({minX, maxX}) => maxX >= -180 && minX <= 180);
 }
 
-const entriesOf = (fence: RevisedFence): Entry[] => boxesOf(fence).map(box => ({...box, fence}));
+const entriesOf = (fence: RevisedFence): Entry[] =>
+  boxesOf(fence).map(({minX, minY, maxX, maxY}) => ({minX, minY, maxX, maxY, fence}));
 
 /** Every unarchived site's fence. It is all that a node holds of the jobs that it does not serve. */
 export class Fences extends EventEmitter<{changed: [Fence]}> {

@@ -114,7 +114,8 @@ export class Room extends EventEmitter<{
   move(userId: string, fix: Fix): void {
     const before = this.positions.get(userId);
     if (!before || fix.at <= before.at) return;
-    this.positions.set(userId, {...fix, slot: before.slot});
+    const {lat, lng, accuracyM, at} = fix;
+    this.positions.set(userId, {lat, lng, accuracyM, at, slot: before.slot});
     this.emit('moved', userId, before);
   }
 

@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
-import {activeSiteOf, isOnShift} from '@jobsite/core/rules';
+import {isOnShift} from '@jobsite/core/rules';
 
 import type {Connection} from '../../socket/connection';
 import type {Context} from '../context';
@@ -37,9 +37,13 @@ export class WatchedFeed {
 
   tell(connection: Connection): void {
     const {account, rooms} = this.context.users.of(connection);
-    const room =
-      isOnShift(account.person.presence) && rooms.get(activeSiteOf(account.person)?.jobId ?? '');
-    const isWatched = !!room && this.isWatched(room, WATCHED_FOR_MS);
+    let isWatched = false;
+    for (const room of rooms.values()) {
+      isWatched ||=
+        this.isWatched(room, WATCHED_FOR_MS) &&
+        isOnShift(account.person.presence) &&
+        room.sites.has(account.person.presence.activeSiteId ?? '');
+    }
     if (isWatched === this.toldWatched.has(connection)) return;
     if (isWatched) this.toldWatched.add(connection);
     else this.toldWatched.delete(connection);
