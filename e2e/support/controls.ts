@@ -9,5 +9,9 @@ export const openTab = (page: Page, name: 'Sites' | 'Tokens' | 'Settings') =>
 /** Opens one of the screens that the site map leads to. */
 export async function openFromMap(page: Page, name: string) {
   await press(page, 'Site menu');
-  await press(page, new RegExp(`^${name}`));
+  // The menu lies over the map, which may offer the same thing.
+  await page
+    .getByRole('button', {name: new RegExp(`^${name}`)})
+    .last()
+    .click();
 }
