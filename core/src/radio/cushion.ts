@@ -22,7 +22,7 @@ const STALL_MEMORY_MS = MINUTE_MS;
 const LIGHT_LOSS = {share: 0.04, stalls: 1.25};
 const HEAVY_LOSS = {share: 0.06, stalls: 3.2};
 /** Counted as on time, so that the first stall or two do not pass for heavy loss. */
-const PRESUMED_MESSAGES = 30;
+const PRESUMED_MESSAGES = 12;
 
 /** Jitter is the worst lateness in each spell. What recurs is cushioned, and a hiccup is not. */
 const JITTER = {spellMs: 500, spells: 20, recurrences: 4};
