@@ -100,7 +100,10 @@ const environment = z.object({
   TRUST_PROXY: list.pipe(z.array(proxy)).optional(),
   LOG_LEVEL: z.enum(['silent', 'fatal', 'error', 'warn', 'info', 'debug']).optional(),
   METRICS_PORT: port.optional(),
-  PACKETS_PER_MESSAGE: z.enum(['1', '2', '3', '4', '5'], 'must be from 1 to 5').optional(),
+  PACKETS_PER_MESSAGE: z
+    .string()
+    .regex(/^[1-8]$/, 'must be from 1 to 8')
+    .optional(),
   SMTP_URL: url('smtp', 'smtps').optional(),
   MAIL_FROM: z.string().includes('@', 'must hold an e-mail address').optional(),
   SMS_HOOK_URL: url('https', 'http').optional(),

@@ -96,6 +96,7 @@ export const callEvents = [
     missed: z.literal(true).optional().describe('Sent after its end'),
     replayed: z.literal(true).optional().describe('Sent in answer to `replay`'),
     endReason: endReason.optional().describe('At the end, to a listener who was sent all of it'),
+    receiptWithinMs: z.int().optional().describe('At the end: put `heard` off by up to this long'),
   }),
   z.object({
     type: z.literal('delivery'),

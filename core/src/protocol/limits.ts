@@ -43,6 +43,9 @@ export const TRANSMISSION_IDLE_MS = 5 * SECOND_MS;
 export const CATCH_UP_MS = 15 * SECOND_MS;
 /** How long after its end a missed call can be asked for. */
 export const REPLAY_MS = 10 * MINUTE_MS;
+/** Receipts that came all at once from thousands would hold up the answer, so they are spread. */
+export const receiptSpreadMs = (recipientCount: number): number =>
+  Math.min(Math.floor(recipientCount / 500) * 200, 4 * SECOND_MS);
 /** An older fix greys its pin, and never admits or charges. */
 export const FIX_FRESH_MS = 5 * MINUTE_MS;
 

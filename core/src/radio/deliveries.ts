@@ -1,4 +1,4 @@
-import {MINUTE_MS, SECOND_MS, type ServerEventOf} from '../protocol';
+import {MINUTE_MS, SECOND_MS, type ServerEventOf, receiptSpreadMs} from '../protocol';
 import type {Cue, RadioPorts} from './ports';
 import type {Delivery, StateListener} from './state';
 import {Timer} from './timer';
@@ -52,7 +52,8 @@ export class Deliveries {
 
     if (sent.cutOff) this.owedWarning = 'cut_off';
     this.endedWell = !sent.cutOff && anyReached;
-    if (anyReached) entry.timer.set(RECEIPT_WAIT_MS + backlogMs, () => this.settle(entry));
+    const waitMs = RECEIPT_WAIT_MS + receiptSpreadMs(sent.recipientCount) + backlogMs;
+    if (anyReached) entry.timer.set(waitMs, () => this.settle(entry));
     else this.settle(entry);
     if (this.lastCount) this.onCount(this.lastCount);
     this.publish();

@@ -12,6 +12,8 @@ export class IncomingTransmission implements Tape {
   ended = false;
   /** Null until the server says that all of it was sent. */
   endReason: EndReason | null = null;
+  /** How long its receipt may be put off. */
+  receiptWithinMs = 0;
   /** Some of it went to a speaker that made no sound. */
   silenced = false;
   /** It lost its turn to play by itself. */

@@ -105,6 +105,6 @@ export interface RadioPorts {
   audio: RadioAudio;
   /** Without it, queued pings last only as long as the process. */
   storage?: KeyValueStorage;
-  /** Spreads out reconnections. `Math.random` unless given. */
+  /** Spreads out reconnections and receipts. `Math.random` unless given. */
   random?: () => number;
 }

@@ -46,6 +46,25 @@ describe('a receipt', () => {
     expect(receipts()).toEqual([idOf(1)]);
   });
 
+  test('waits its turn in a crowd, but not past the next receipt or a sign-out', async () => {
+    const {radio, sockets, clock, receipts} = onShift();
+    const hear = (number: number, receiptWithinMs?: number) => {
+      const {start, audio, end} = callScript(number);
+      sockets.latest.replay(start, audio(0, 20), {...end, receiptWithinMs});
+      return clock.advance(500);
+    };
+    await hear(1, 1000);
+    expect(receipts()).toEqual([]);
+    await clock.advance(1000);
+    expect(receipts()).toEqual([idOf(1)]);
+    await hear(2, 4000);
+    await hear(3);
+    expect(receipts()).toEqual([1, 2, 3].map(idOf));
+    await hear(4, 4000);
+    radio.stop();
+    expect(receipts()).toEqual([1, 2, 3, 4].map(idOf));
+  });
+
   test.each([
     ['lacks its start', [call.start, call.audio(10, 40), call.end]],
     ['was ended by a mute', [call.start, call.audio(0, 50), {...call.end, endReason: undefined}]],

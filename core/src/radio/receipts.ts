@@ -43,9 +43,10 @@ export class Receipts {
   private readonly heardIds = new Set<string>();
   /** The rows of the last fetch. */
   private listedIds = new Set<string>();
-  private unsentIds: string[] = [];
+  private readonly unsentIds = new Set<string>();
   private onShift = false;
   private readonly timer: Timer;
+  private readonly sendTimer: Timer;
 
   constructor(
     private readonly ports: RadioPorts,
@@ -55,16 +56,19 @@ export class Receipts {
     private readonly onState: StateListener,
   ) {
     this.timer = new Timer(ports.clock);
+    this.sendTimer = new Timer(ports.clock);
   }
 
   find(transmissionId: string): MissedTransmission | undefined {
     return this.missed.find(each => each.transmissionId === transmissionId);
   }
 
-  onHeard(transmissionId: string): void {
+  onHeard(transmissionId: string, withinMs: number): void {
     if (this.heardIds.has(transmissionId)) return;
     this.heardIds.add(transmissionId);
-    this.send(transmissionId);
+    this.unsentIds.add(transmissionId);
+    if (withinMs === 0) this.send();
+    else this.sendTimer.set(withinMs * (this.ports.random ?? Math.random)(), () => this.send());
     const listed = this.find(transmissionId);
     if (listed) this.show(this.missed.filter(each => each !== listed));
   }
@@ -82,7 +86,7 @@ export class Receipts {
   }
 
   onLinkBack(): void {
-    for (const transmissionId of this.unsentIds.splice(0)) this.send(transmissionId);
+    this.send();
     this.refresh();
   }
 
@@ -114,11 +118,15 @@ export class Receipts {
   stop(): void {
     this.onShift = false;
     this.timer.clear();
+    this.send();
   }
 
-  private send(transmissionId: string): void {
-    if (this.connection.online) this.connection.send({type: 'heard', transmissionId});
-    else this.unsentIds.push(transmissionId);
+  private send(): void {
+    this.sendTimer.clear();
+    if (!this.connection.online) return;
+    for (const transmissionId of this.unsentIds)
+      this.connection.send({type: 'heard', transmissionId});
+    this.unsentIds.clear();
   }
 
   private async fetchList(waitedMs: number): Promise<void> {
@@ -145,7 +153,8 @@ export class Receipts {
   /** `rows` are all that the server held from `since` on, when it was asked. */
   private reconcile(rows: MissedCall[], since: number, askedAt: number): void {
     this.listedIds = new Set(rows.map(({id}) => id));
-    for (const {id} of rows) if (this.heardIds.has(id)) this.send(id);
+    for (const {id} of rows) if (this.heardIds.has(id)) this.unsentIds.add(id);
+    this.send();
     const listed = rows
       .filter(({id}) => !this.heardIds.has(id) && (this.find(id) || !this.receiver.isUnderWay(id)))
       .map(row => fromList(row, this.find(row.id)?.seen ?? false));

@@ -1,7 +1,6 @@
 import {
   type AudioFrame,
   CATCH_UP_MS,
-  type EndReason,
   MINUTE_MS,
   type ServerEventOf,
   type Signal,
@@ -22,7 +21,7 @@ const NAMED_CALLER_KEPT_MS = MINUTE_MS;
 
 export interface ReceiverOwner {
   onState: StateListener;
-  onHeard(transmissionId: string): void;
+  onHeard(transmissionId: string, receiptWithinMs: number): void;
   /** It is over, and this phone did not play all of it. */
   onUnheard(transmission: RecentTransmission): void;
   /** One stopped short of its end. Whether it was missed is for the server to say. */
@@ -37,6 +36,8 @@ interface Floor {
   transmission: IncomingTransmission | null;
   cancelExpiry: Cancel;
 }
+
+type Ending = Pick<ServerEventOf<'talker'>, 'endReason' | 'receiptWithinMs'>;
 
 function sourceOf({stream, missed, replayed}: ServerEventOf<'talker'>): Talker['source'] {
   if (stream === null) return 'others';
@@ -67,7 +68,7 @@ export class Receiver {
     this.player = new Player(ports, {
       onChange: () => this.showTalker(),
       onDone: (transmission, heard) => {
-        if (heard) owner.onHeard(transmission.talker.transmissionId);
+        if (heard) owner.onHeard(transmission.talker.transmissionId, transmission.receiptWithinMs);
         else this.reportUnheard(transmission);
       },
     });
@@ -93,7 +94,7 @@ export class Receiver {
 
   onTalker(event: ServerEventOf<'talker'>): void {
     const {transmissionId, siteId, speaker, targetKind, stream} = event;
-    if (!speaker) return this.closeFloor(transmissionId, event.endReason);
+    if (!speaker) return this.closeFloor(transmissionId, event);
     if (speaker.id === this.userId) return;
     // Catch-up names it again for as long as the server lacks a receipt.
     if (!event.replayed && this.find(transmissionId)?.endReason) return;
@@ -183,14 +184,14 @@ export class Receiver {
     return transmission;
   }
 
-  private closeFloor(transmissionId: string, endReason: EndReason | null = null): void {
+  private closeFloor(transmissionId: string, {endReason, receiptWithinMs = 0}: Ending = {}): void {
     const floor = this.floors.get(transmissionId);
     if (!floor) return;
     this.floors.delete(transmissionId);
     floor.cancelExpiry();
     const {transmission} = floor;
     if (transmission) {
-      Object.assign(transmission, {ended: true, endReason});
+      Object.assign(transmission, {ended: true, endReason: endReason ?? null, receiptWithinMs});
       if (!endReason) this.owner.onBrokenOff();
       if (transmission.skipped) this.reportUnheard(transmission);
       this.player.update(transmission);

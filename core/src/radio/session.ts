@@ -44,7 +44,7 @@ export class Session {
     const {serverClock, onState} = owner;
     this.receiver = new Receiver(ports, serverClock, userId, {
       onState,
-      onHeard: transmissionId => this.receipts.onHeard(transmissionId),
+      onHeard: (transmissionId, withinMs) => this.receipts.onHeard(transmissionId, withinMs),
       onUnheard: transmission => this.receipts.onUnheard(transmission),
       onBrokenOff: () => this.receipts.refresh(),
     });

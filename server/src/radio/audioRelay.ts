@@ -22,6 +22,8 @@ export class AudioRelay extends EventEmitter<{
   private readonly transmissions = new Map<string, RelayedTransmission>();
   /** The last packet that each socket was sent, up to its current transmission. */
   private readonly cursors = new WeakMap<Connection, string>();
+  /** A large audience takes a while to be told of an end, which no later call may overtake. */
+  private hurryLastEnding = (): void => undefined;
 
   constructor(
     readonly room: Room,
@@ -60,6 +62,7 @@ export class AudioRelay extends EventEmitter<{
   }
 
   begin(header: TransmissionHeader): RelayedTransmission {
+    this.hurryLastEnding();
     const transmission = new RelayedTransmission(header, this.load);
     this.transmissions.set(header.id, transmission);
     const [listening, standingBy] = [transmission.listenerFrame(), transmission.bystanderFrame()];
@@ -81,13 +84,13 @@ export class AudioRelay extends EventEmitter<{
   end(transmission: RelayedTransmission | undefined, end: NonNullable<Recording['end']>): void {
     if (!transmission || transmission.end) return;
     const {fanOut, bystanders} = transmission;
-    transmission.finish(end);
+    transmission.end = end;
     const cursor = transmission.cursorAfter(transmission.packetCount);
-    const ending = transmission.endFrame('other');
-    for (const connection of fanOut.listeners()) {
-      fanOut.leave(connection);
+    this.hurryLastEnding();
+    this.hurryLastEnding = fanOut.end([transmission.listenerEndFrame()], connection => {
       if (cursor && connection.isOpen) this.cursors.set(connection, cursor);
-    }
+    });
+    const ending = transmission.endFrame('other');
     for (const connection of bystanders) connection.write(ending);
     bystanders.clear();
     this.emit('ended', transmission);

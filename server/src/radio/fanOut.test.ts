@@ -53,7 +53,7 @@ test.each([
   [600, 20],
   [1000, 40],
   [2000, 60],
-  [5000, 140],
+  [5000, 100],
 ])('%i listeners wait at most %i ms, and no later packet waits longer than the first', (n, ms) => {
   const waits = callTo(n, 15).map(({messages}) =>
     messages.map(({at, indexes}) => at - indexes[0]! * PACKET_MS),
@@ -70,7 +70,7 @@ test('many small calls lengthen messages, until they end', () => {
     other.add([packet(0)]);
   }
   expect(callTo(9, 12, load)[0]!.messages).toHaveLength(6);
-  for (const other of others) other.flush();
+  for (const other of others) other.end();
   expect(callTo(9, 12, load)[0]!.messages).toHaveLength(12);
 });
 
@@ -124,7 +124,7 @@ test('whenever sockets join and leave, each gets its packets once, in order, and
       }
       vi.advanceTimersByTime(waitMs);
     }
-    fanOut.flush();
+    fanOut.end();
     for (const [ear, from] of listening)
       expect(ear.heard).toEqual(upTo(fanOut.packetCount).slice(from));
     for (const [ear, sent] of gone) expect(ear.heard).toEqual(sent);
@@ -143,4 +143,21 @@ test('other work has the loop while a large audience is written to', () => {
   vi.advanceTimersByTime(0);
   expect(other).toHaveReturnedWith(50);
   expect(hearers()).toBe(1000);
+});
+
+test('a large audience is told of the end in slices, each once, and none who has left', () => {
+  const fanOut = new FanOut<Ear>(1, new VoiceLoad(4));
+  const ears = upTo(1000).map(() => new Ear());
+  for (const ear of ears) fanOut.join(ear);
+  fanOut.add([packet(0)]);
+  const left: Ear[] = [];
+  const hurry = fanOut.end([], ear => left.push(ear));
+  expect(left).toHaveLength(50);
+  const muted = ears.pop()!;
+  fanOut.leave(muted);
+  hurry();
+  expect(left).toEqual(ears);
+  vi.advanceTimersByTime(1000);
+  expect(new Set(ears.map(({heard}) => `${heard}`))).toEqual(new Set(['0']));
+  expect([left.length, muted.heard]).toEqual([999, []]);
 });

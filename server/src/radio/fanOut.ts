@@ -3,6 +3,7 @@ import {performance} from 'node:perf_hooks';
 import {PACKET_MS, encodeAudioFrame} from '@jobsite/core/protocol';
 
 import {getOrSet} from '../getOrSet';
+import {SLICE, inSlices} from '../inSlices';
 import type {Connection} from '../socket/connection';
 import {type Frame, binaryFrame} from '../socket/frames';
 import type {VoiceLoad} from './voiceLoad';
@@ -13,8 +14,6 @@ const CATCH_UP_PACKETS = 50;
 const GROUP_SLACK_MS = 10;
 /** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
-/** About half a millisecond. A transaction waits for one slice at each of its statements. */
-const WRITES_PER_SLICE = 50;
 
 export type Listener = Pick<Connection, 'writeVoice' | 'packetsPerMessage'>;
 
@@ -33,13 +32,14 @@ interface Progress {
  * each packet costs a share of the writes and nobody waits behind the whole audience.
  */
 export class FanOut<Socket extends Listener> {
+  readonly packets: Uint8Array[] = [];
   private readonly audience = new Map<Socket, Progress>();
   private joinCount = 0;
-  private readonly packets: Uint8Array[] = [];
   private readonly arrivals: number[] = [];
   private timer: NodeJS.Timeout | undefined;
   private isRoundWanted = false;
   private isInRound = false;
+  private isOver = false;
 
   constructor(
     private readonly stream: number,
@@ -48,10 +48,6 @@ export class FanOut<Socket extends Listener> {
 
   get packetCount(): number {
     return this.packets.length;
-  }
-
-  listeners(): Iterable<Socket> {
-    return this.audience.keys();
   }
 
   /** Undefined for a socket that is not listening. */
@@ -81,15 +77,21 @@ export class FanOut<Socket extends Listener> {
     this.queueRound();
   }
 
-  /** The call is over: sends everyone all that they are owed and then `ending`, in one write. */
-  flush(ending: Frame[] = []): void {
+  /**
+   * The call is over: each listener is sent all that they are owed and then `ending`, in one write,
+   * and leaves. Returns a function that does so at once for those who are still waiting.
+   */
+  end(ending: Frame[] = [], onLeft?: (socket: Socket) => void): () => void {
     this.load.delete(this);
+    this.isOver = true;
     clearTimeout(this.timer);
     const framed = new Map<number, Frame[]>();
-    for (const [socket, progress] of this.audience) {
+    return inSlices(this.audience, SLICE.writes, ([socket, progress]) => {
       const frames = [...this.takeOwed(progress, framed), ...ending];
       if (frames.length > 0) socket.writeVoice(frames);
-    }
+      this.leave(socket);
+      onLeft?.(socket);
+    });
   }
 
   /** The packets from `from` on, framed. */
@@ -116,6 +118,7 @@ export class FanOut<Socket extends Listener> {
 
   /** Writes to the next listeners who are owed packets, and are due. */
   private writeSlice(unvisited: MapIterator<[Socket, Progress]>, nextDueAt: number): void {
+    if (this.isOver) return;
     const now = performance.now();
     const shortest = this.load.packetsPerMessage;
     const framed = new Map<number, Frame[]>();
@@ -130,7 +133,7 @@ export class FanOut<Socket extends Listener> {
         socket.writeVoice([progress.opening]);
         progress.opening = undefined;
       }
-      if (++writes === WRITES_PER_SLICE)
+      if (++writes === SLICE.writes)
         return void setImmediate(() => this.writeSlice(unvisited, nextDueAt));
     }
     this.endRound(nextDueAt);

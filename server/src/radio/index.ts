@@ -102,7 +102,7 @@ export function startRadio(context: Context): Radio {
     grantCount: () => grantCount,
     async close() {
       await floor.close();
-      await receipts.flush();
+      await receipts.flush(Infinity);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type {ServerEventOf} from '@jobsite/core/protocol';
+import {type ServerEventOf, receiptSpreadMs} from '@jobsite/core/protocol';
 
 import {iso} from '../http/paging';
 import type {ChannelMember} from '../rooms/room';
@@ -22,7 +22,6 @@ export class RelayedTransmission {
   end: Recording['end'] = null;
   private readonly stream = (lastStream = (lastStream + 1) & 0xffff);
   private readonly recipientSlots: Set<number>;
-  private readonly packets: Uint8Array[] = [];
 
   constructor(
     readonly header: TransmissionHeader,
@@ -33,22 +32,15 @@ export class RelayedTransmission {
   }
 
   get packetCount(): number {
-    return this.packets.length;
+    return this.fanOut.packets.length;
   }
 
   get recording(): Recording {
-    return {header: this.header, audio: packAudio(this.packets), end: this.end};
+    return {header: this.header, audio: packAudio(this.fanOut.packets), end: this.end};
   }
 
   add(packets: Uint8Array[]): void {
-    if (this.end || packets.length === 0) return;
-    this.packets.push(...packets);
-    this.fanOut.add(packets);
-  }
-
-  finish(end: NonNullable<Recording['end']>): void {
-    this.end = end;
-    this.fanOut.flush([this.listenerEndFrame()]);
+    if (!this.end && packets.length > 0) this.fanOut.add(packets);
   }
 
   isFor(member: ChannelMember | undefined): boolean {
@@ -85,10 +77,9 @@ export class RelayedTransmission {
 
   /** Only a listener who was sent all of it gets the reason, and so may say that they heard it. */
   endFrame(audience: 'sent_all' | 'other'): Frame {
-    return this.talkerFrame({
-      speaker: null,
-      endReason: audience === 'sent_all' ? this.end!.reason : undefined,
-    });
+    if (audience === 'other') return this.talkerFrame({speaker: null});
+    const receiptWithinMs = receiptSpreadMs(this.recipientSlots.size) || undefined;
+    return this.talkerFrame({speaker: null, endReason: this.end!.reason, receiptWithinMs});
   }
 
   /** A node that lost touch with the speaker's cannot tell how much more was said. */

@@ -53,7 +53,8 @@ export async function replay(
 
   const transmission = new RelayedTransmission(recording.header, host.load);
   transmission.add(unpackAudio(recording.audio));
-  transmission.finish(recording.end!);
+  transmission.end = recording.end;
+  transmission.fanOut.end();
   const frames = [
     transmission.listenerFrame(true),
     ...transmission.fanOut.framesFrom(0),

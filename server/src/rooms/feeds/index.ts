@@ -1,5 +1,6 @@
 import type {Fence} from '@jobsite/core/rules';
 
+import {SLICE, inSlices} from '../../inSlices';
 import type {Connection} from '../../socket/connection';
 import {attend} from '../attendance';
 import type {Context} from '../context';
@@ -55,10 +56,11 @@ export function startFeeds(context: Context): Feeds {
   const changedFences: Fence[] = [];
   function refreshAroundFences(): void {
     const ids = new Set(changedFences.splice(0).flatMap(({id, jobId}) => [id, jobId]));
-    for (const user of users.all()) {
+    inSlices(users.all(), SLICE.checks, user => {
       const {presence, places} = user.account.person;
-      if (Object.keys({...presence.fences, ...places}).some(id => ids.has(id))) refresh(user);
-    }
+      const isAround = [presence.fences, places].flatMap(Object.keys).some(id => ids.has(id));
+      if (isAround && users.get(user.id) === user) refresh(user);
+    });
   }
   fences.on('changed', fence => {
     if (changedFences.push(fence) === 1) setTimeout(refreshAroundFences, FENCE_GATHER_MS).unref();

@@ -3,6 +3,7 @@ import {isOpen, seesPositions} from '@jobsite/core/rules';
 
 import {getOrSet} from '../../getOrSet';
 import {notFound} from '../../http/apiError';
+import {SLICE, inSlices} from '../../inSlices';
 import type {Connection} from '../../socket/connection';
 import {type Frame, eventFrame} from '../../socket/frames';
 import type {Context} from '../context';
@@ -25,14 +26,14 @@ export class MapFeed {
     private readonly watched: WatchedFeed,
   ) {
     // Silence takes positions away, and a fix gives them back, with no event to say so.
-    context.every(SECOND_MS, 'open maps', () => {
-      for (const room of context.rooms.all()) {
-        for (const [connection, {access}] of watches.of(room.jobId)) {
-          if (access && seesPositions(access)) watched.renew(room);
-          this.review(connection);
-        }
-      }
-    });
+    context.every(SECOND_MS, 'open maps', () =>
+      inSlices(watches.all(), SLICE.checks, ([connection, {jobId, access}]) => {
+        const room = context.rooms.get(jobId);
+        if (!room) return;
+        if (access && seesPositions(access)) watched.renew(room);
+        this.review(connection);
+      }),
+    );
   }
 
   async watch(connection: Connection, siteId: string | null): Promise<void> {

@@ -1,6 +1,7 @@
 import {type Move, SECOND_MS, encodePositionFrame} from '@jobsite/core/protocol';
 import {seesPositions} from '@jobsite/core/rules';
 
+import {SLICE, inSlices} from '../../inSlices';
 import type {Connection} from '../../socket/connection';
 import {type Frame, binaryFrame} from '../../socket/frames';
 import {throttled} from '../../throttled';
@@ -20,6 +21,7 @@ export class PositionFeed {
   private readonly unsent = new UnsentMoves();
   private readonly behind = new WeakSet<Connection>();
   private whole: Frame[] | null = null;
+  private hurrySending = (): void => undefined;
   private readonly sendSoon = throttled(
     () => SECOND_MS,
     () => this.send(),
@@ -27,7 +29,11 @@ export class PositionFeed {
 
   constructor(private readonly feed: Feed) {
     const {room, watches} = feed;
-    room.on('member', () => (this.whole = null));
+    room.on('member', () => {
+      this.whole = null;
+      // Sent after the roster's news, these moves could bring back a pin that it removed.
+      this.hurrySending();
+    });
     room.on('moved', (userId, before) => {
       if (watches.of(room.jobId).size === 0) return void (this.whole = null);
       this.unsent.add(userId, before);
@@ -43,14 +49,18 @@ export class PositionFeed {
 
   private send(): void {
     const {room, watches, clock} = this.feed;
+    this.hurrySending();
     const now = clock.now();
     const moves = positionFrames(this.unsent.takeFrame(room.positions), now);
     if (this.unsent.size > 0) this.sendSoon();
     this.whole = null;
     const mostQueuedBytes = BACKLOG_BYTES + BYTES_PER_PIN * room.positions.size;
-    for (const [connection, {access}] of watches.of(room.jobId)) {
+    const watchers = [...watches.of(room.jobId)];
+    this.hurrySending = inSlices(watchers, SLICE.checks, ([connection, watch]) => {
+      const {access} = watch;
+      if (watches.get(connection) !== watch) return;
       const accessNow = room.users.get(connection.userId)?.accessTo(room.jobId, now);
-      if (!access || access !== accessNow || !seesPositions(access)) continue;
+      if (!access || access !== accessNow || !seesPositions(access)) return;
       const allowedBytes = this.behind.has(connection) ? BACKLOG_BYTES / 2 : mostQueuedBytes;
       if (connection.isResting || connection.queuedBytes > allowedBytes) {
         this.behind.add(connection);
@@ -59,6 +69,6 @@ export class PositionFeed {
         for (const frame of this.behind.delete(connection) ? this.frames() : moves)
           connection.queue(frame);
       }
-    }
+    });
   }
 }

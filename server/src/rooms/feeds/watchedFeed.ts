@@ -36,14 +36,11 @@ export class WatchedFeed {
   }
 
   tell(connection: Connection): void {
-    const {account, rooms} = this.context.users.of(connection);
-    let isWatched = false;
-    for (const room of rooms.values()) {
-      isWatched ||=
-        this.isWatched(room, WATCHED_FOR_MS) &&
-        isOnShift(account.person.presence) &&
-        room.sites.has(account.person.presence.activeSiteId ?? '');
-    }
+    const {users, fences} = this.context;
+    const {account, rooms} = users.of(connection);
+    const {presence} = account.person;
+    const room = rooms.get(fences.fence(presence.activeSiteId ?? '')?.jobId ?? '');
+    const isWatched = !!room && isOnShift(presence) && this.isWatched(room, WATCHED_FOR_MS);
     if (isWatched === this.toldWatched.has(connection)) return;
     if (isWatched) this.toldWatched.add(connection);
     else this.toldWatched.delete(connection);

@@ -39,6 +39,10 @@ export class Watches {
     return this.byJob.get(jobId) ?? NONE;
   }
 
+  *all(): Generator<[Connection, Watch]> {
+    for (const watches of this.byJob.values()) yield* watches;
+  }
+
   set(connection: Connection, watch: Watch | null): void {
     const before = this.get(connection);
     const others = before && this.byJob.get(before.jobId);

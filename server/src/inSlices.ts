@@ -1,0 +1,24 @@
+/** Between half a millisecond and one, whether each item is written to or only looked at. */
+export const SLICE = {writes: 50, checks: 100};
+
+/**
+ * Visits the items in order, and lets other work have the loop after each slice. The first slice is
+ * visited at once, which is the whole of a small crew. Returns a function that hurries the rest.
+ */
+export function inSlices<Item>(
+  items: Iterable<Item>,
+  sliceLength: number,
+  visit: (item: Item) => void,
+): () => void {
+  const unvisited = items[Symbol.iterator]();
+  function visitNext(count: number): void {
+    for (let left = count; left > 0; left--) {
+      const next = unvisited.next();
+      if (next.done) return;
+      visit(next.value);
+    }
+    setImmediate(() => visitNext(sliceLength));
+  }
+  visitNext(sliceLength);
+  return () => visitNext(Infinity);
+}
