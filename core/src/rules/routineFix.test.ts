@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {expect, test} from 'vitest';
 
-import {ABSENT, applyReport, applyRoutineFix, chooseShift, distanceM, offsetM} from '.';
+import {ABSENT, applyReport, applyRoutineFixes, chooseShift, distanceM, offsetM} from '.';
 import {HOUR_MS, MINUTE_MS} from '../protocol';
 
 const CENTRE = {lat: 38, lng: -99};
@@ -15,10 +15,11 @@ const anyStep = fc.record({
   offShift: mostly(false, true),
   background: fc.boolean(),
   onShift: mostly(undefined, true, true, true, false),
+  earlierFix: fc.option(fc.record({ms: mostly(1000, 0, -1000), metres: mostly(5, 300)}), {freq: 2}),
   movesFence: mostly(false, true),
 });
 
-test('a routine fix has the outcome that all the rules give it', () => {
+test('routine fixes have the outcome that all the rules give them', () => {
   const fences = [0, 350].map(metres => ({
     ...offsetM(CENTRE, metres),
     ...{id: `site ${metres}`, jobId: `site ${metres}`, ownerId: `owner ${metres}`, radiusM: 200},
@@ -44,8 +45,10 @@ test('a routine fix has the outcome that all the rules give it', () => {
       offShift,
       at: world.now - step.ageMs,
     };
-    const report = {fixes: [fix], background};
-    const [routine, whole] = [applyRoutineFix, applyReport].map(apply =>
+    const {earlierFix: back} = step;
+    const earlier = back ? [{...fix, ...offsetM(fix, back.metres), at: fix.at - back.ms}] : [];
+    const report = {fixes: [...earlier, fix], background};
+    const [routine, whole] = [applyRoutineFixes, applyReport].map(apply =>
       apply(person, report, world),
     );
     if (routine) expect(routine).toEqual(whole);

@@ -2,21 +2,35 @@ import {FIX_FRESH_MS} from '../protocol';
 import {judgeFix} from './fence';
 import type {Report, ReportOutcome} from './fixes';
 import {isProvenInside} from './joining';
-import type {Person} from './person';
+import type {Fix, Person} from './person';
 import {nextDeadline} from './settle';
 import type {World} from './world';
 
 /**
- * What `applyReport` gives for the commonest report, without weighing every rule: one new fix from
+ * What `applyReport` gives for the commonest report, without weighing every rule: new fixes from
  * someone on a channel, inside its fence and near no other. Null for any other report.
  */
-export function applyRoutineFix(
-  person: Person,
+export function applyRoutineFixes(
+  before: Person,
   {fixes, background}: Report,
   world: World,
 ): ReportOutcome | null {
-  if (fixes.length !== 1) return null;
-  const {lat, lng, accuracyM, at, offShift} = fixes[0]!;
+  let person: Person | null = before;
+  const history: Fix[] = [];
+  for (const fix of fixes) {
+    person = afterRoutineFix(person, fix, background, world);
+    if (!person) return null;
+    history.push(person.presence.position!);
+  }
+  return fixes.length > 0 ? {person, history} : null;
+}
+
+function afterRoutineFix(
+  person: Person,
+  {lat, lng, accuracyM, at, offShift}: Report['fixes'][number],
+  background: boolean,
+  world: World,
+): Person | null {
   const fix = {lat, lng, accuracyM, at};
   const {presence} = person;
   const {now} = world;
@@ -45,5 +59,5 @@ export function applyRoutineFix(
     position: fix,
     fences: {[fence.id]: track},
   };
-  return {person: {...person, presence: moved}, history: [fix]};
+  return {...person, presence: moved};
 }

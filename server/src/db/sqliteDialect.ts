@@ -10,29 +10,36 @@ import {
 } from 'kysely';
 import {once} from 'node:events';
 import {createRequire} from 'node:module';
-import {Worker} from 'node:worker_threads';
+import {MessageChannel, Worker, receiveMessageOnPort} from 'node:worker_threads';
 
 import {faultOf} from './faults';
-import type {WorkerOptions, WorkerReply, WorkerRequest} from './sqliteWorker';
+import type {WorkerData, WorkerOptions, WorkerReply, WorkerRequest} from './sqliteWorker';
+import {waitBriefly} from './waitBriefly';
 
 /** One SQLite connection on its own thread, so that no commit or scan ever stalls voice. */
 class ThreadDriver implements Driver, DatabaseConnection {
-  private worker!: Worker;
+  private readonly channel = new MessageChannel();
+  private readonly hasReplied = new Int32Array(new SharedArrayBuffer(4));
+  private readonly crashed = new AbortController();
   private exited!: Promise<unknown>;
-  private crash: Error | undefined;
   private lastTurn: Promise<void> = Promise.resolve();
   private endTurn!: () => void;
+  /** False during the commit, which waits for the disk. */
+  private isInTransaction = false;
 
   constructor(private readonly options: WorkerOptions) {}
 
   async init(): Promise<void> {
-    this.worker = new Worker(createRequire(import.meta.url).resolve('#sqlite-worker'), {
-      workerData: this.options,
+    const {options, hasReplied} = this;
+    const port = this.channel.port2;
+    const worker = new Worker(createRequire(import.meta.url).resolve('#sqlite-worker'), {
+      workerData: {...options, port, hasReplied} satisfies WorkerData,
+      transferList: [port],
       execArgv: [],
       resourceLimits: {maxYoungGenerationSizeMb: 4},
     });
-    this.worker.on('error', error => (this.crash = error));
-    this.exited = new Promise(resolve => this.worker.once('exit', resolve));
+    worker.on('error', error => this.crashed.abort(error));
+    this.exited = new Promise(resolve => worker.once('exit', resolve));
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
@@ -45,13 +52,16 @@ class ThreadDriver implements Driver, DatabaseConnection {
   }
 
   async releaseConnection(): Promise<void> {
+    this.isInTransaction = false;
     this.endTurn();
   }
 
   async executeQuery<Row>({sql, parameters}: CompiledQuery): Promise<QueryResult<Row>> {
-    if (this.crash) throw this.crash;
-    this.worker.postMessage({sql, parameters} satisfies WorkerRequest);
-    const [reply] = (await once(this.worker, 'message')) as [WorkerReply];
+    this.crashed.signal.throwIfAborted();
+    this.hasReplied[0] = 0;
+    this.channel.port1.postMessage({sql, parameters} satisfies WorkerRequest);
+    if (this.isInTransaction) waitBriefly(this.hasReplied);
+    const reply = await this.nextReply();
     if ('error' in reply) throw faultOf(Object.assign(new Error(), reply.error));
     return reply as QueryResult<Row>;
   }
@@ -61,10 +71,12 @@ class ThreadDriver implements Driver, DatabaseConnection {
   }
 
   async beginTransaction(): Promise<void> {
+    this.isInTransaction = true;
     await this.executeQuery(CompiledQuery.raw(this.options.readonly ? 'begin' : 'begin immediate'));
   }
 
   async commitTransaction(): Promise<void> {
+    this.isInTransaction = false;
     await this.executeQuery(CompiledQuery.raw('commit'));
   }
 
@@ -74,10 +86,21 @@ class ThreadDriver implements Driver, DatabaseConnection {
 
   async destroy(): Promise<void> {
     await this.acquireConnection();
-    this.crash ??= new Error('The database is closed');
-    this.worker.postMessage(null satisfies WorkerRequest);
+    this.crashed.abort(new Error('The database is closed'));
+    this.channel.port1.postMessage(null satisfies WorkerRequest);
     await this.exited;
     this.endTurn();
+  }
+
+  private async nextReply(): Promise<WorkerReply> {
+    const port = this.channel.port1;
+    const ready = receiveMessageOnPort(port);
+    if (ready) return ready.message;
+    const {signal} = this.crashed;
+    const [reply] = await once(port, 'message', {signal}).catch(() =>
+      Promise.reject(signal.reason),
+    );
+    return reply;
   }
 }
 

@@ -4,7 +4,7 @@ import {
   type Report,
   type ReportOutcome,
   applyReport,
-  applyRoutineFix,
+  applyRoutineFixes,
   channelOf,
   settle,
   withLaterFixes,
@@ -71,7 +71,7 @@ export class FixIntake {
     const earlier = this.unstored.get(user);
     const before = earlier?.foreseen ?? user.account.person;
     const world = fences.worldAt(clock.now());
-    const outcome = applyRoutineFix(before, report, world) ?? applyReport(before, report, world);
+    const outcome = applyRoutineFixes(before, report, world) ?? applyReport(before, report, world);
     const {person} = outcome;
     if (!earlier && person.events.length === 0) {
       user.account = {...user.account, person};

@@ -1,18 +1,19 @@
 import type {Report} from '@jobsite/core/rules';
 
-/** Voice waits for one slice, and a transaction for one at each of its statements. */
-const SLICE_MS = 0.5;
+/** Voice waits for one slice. It lasts as long as other work has just had, so that neither starves. */
+const SLICE_MS = {least: 0.5, most: 5};
 /** More than a second of the quickest phone's. When the node is behind, older ones are shed. */
 const FIXES_PER_PERSON = 16;
 
 /** Lets fixes wait their turn, one report for each person. */
 export class FixQueue<Sender> {
   private readonly waiting = new Map<Sender, Report>();
+  private pausedAt = 0;
 
   constructor(private readonly take: (sender: Sender, report: Report) => void) {}
 
   add(sender: Sender, report: Report): void {
-    if (this.waiting.size === 0) setImmediate(this.work);
+    if (this.waiting.size === 0) this.workSoon();
     const earlier = this.waiting.get(sender);
     const fixes = earlier
       ? earlier.fixes.concat(report.fixes).slice(-FIXES_PER_PERSON)
@@ -20,10 +21,16 @@ export class FixQueue<Sender> {
     this.waiting.set(sender, {fixes, background: report.background});
   }
 
+  private workSoon(): void {
+    this.pausedAt = performance.now();
+    setImmediate(this.work);
+  }
+
   private readonly work = (): void => {
-    const endsAt = performance.now() + SLICE_MS;
+    const now = performance.now();
+    const endsAt = now + Math.min(Math.max(now - this.pausedAt, SLICE_MS.least), SLICE_MS.most);
     for (const [sender, report] of this.waiting) {
-      if (performance.now() > endsAt) return void setImmediate(this.work);
+      if (performance.now() > endsAt) return this.workSoon();
       this.waiting.delete(sender);
       this.take(sender, report);
     }
