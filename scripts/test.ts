@@ -17,18 +17,19 @@ const [realTime, tests, check] = [stageAt(0), stageAt(10), stageAt(19)];
 const BROWSER_STAGES = [
   realTime(
     'Browser tests of sound',
-    'playwright test -c e2e --grep @audio --output test-results/sound',
+    'playwright test -c e2e --project sound --output test-results/sound',
   ),
   tests(
     'Browser tests of screens',
-    `playwright test -c e2e --grep-invert @audio --output test-results/screens --workers ${WIDTH}`,
+    `playwright test -c e2e --project screens --output test-results/screens --workers ${WIDTH}`,
   ),
 ];
 
 /** The longest come first, so that none is left running alone. */
 const OTHER_STAGES = [
-  check('Phone builds', 'npm run --silent test:native --workspace app'),
-  tests('App tests', 'npm test --silent --workspace app -- --maxWorkers 50%'),
+  tests('Phone builds', 'npm run --silent test:native --workspace app'),
+  // Two workers would each compile React Native for themselves.
+  tests('App tests', 'npm test --silent --workspace app -- --runInBand'),
   tests('Server tests', 'npm run --silent test:server'),
   tests('Core and docs tests', 'vitest run --project core --project docs'),
   check('ESLint', 'eslint --max-warnings 0 --cache --cache-location .cache/eslint .'),

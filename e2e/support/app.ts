@@ -67,9 +67,11 @@ export async function signUp(page: Page, name: string, contact = `${randomUUID()
 
 /** Fails on any serious or critical finding of axe. It retries, since a fade dims the contrast. */
 export async function expectAccessible(page: Page) {
-  await page.evaluate(axe.source);
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
   const findings = async () => {
-    const {violations} = await page.evaluate<axe.AxeResults>('axe.run()');
+    const {violations} = await page.evaluate<Pick<axe.AxeResults, 'violations'>>(
+      "axe.run({resultTypes: ['violations']}).then(({violations}) => ({violations}))",
+    );
     return violations
       .filter(({impact}) => impact === 'serious' || impact === 'critical')
       .map(({id, nodes}) => ({id, at: nodes.map(({html}) => html.slice(0, 200))}));

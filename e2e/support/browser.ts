@@ -16,6 +16,8 @@ const DISABLED_FEATURES = [
 
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
+  // Playwright's default, the headless shell, cannot be granted a microphone.
+  channel: 'chromium',
   args: [
     '--use-fake-device-for-media-stream',
     `--use-file-for-fake-audio-capture=${SPEECH_WAV}`,

@@ -13,9 +13,9 @@ export * from './browser';
 export {only, speech} from '../../server/src/testing/phone';
 
 interface Fixtures {
-  /** Whether the server runs the demo site and its simulated crew. */
+  /** Whether the server runs the demo site and its simulated crew. Such a test has its own. */
   crew: boolean;
-  /** A real server in local mode, on a store of the test's own. */
+  /** A real server in local mode. Tests that share it keep apart, each at a place of its own. */
   serverUrl: string;
   /** People and sites driven through the API, whose sockets record what they hear. */
   jobsite: Jobsite;
@@ -23,17 +23,22 @@ interface Fixtures {
   openApp(options?: AppOptions & {url?: string}): Promise<Page>;
 }
 
-export const test = base.extend<Fixtures>({
+async function withServer(flags: string[], use: (url: string) => Promise<void>) {
+  const data = mkdtempSync(join(tmpdir(), 'ptt-e2e-'));
+  const args = ['local', '--data', data, ...flags];
+  const server = await launchServer(args, {WEB_DIR: process.env.WEB_DIR});
+  await use(server.url);
+  await server.stop();
+  rmSync(data, {recursive: true});
+}
+
+export const test = base.extend<Fixtures, {sharedServerUrl: string}>({
   crew: [false, {option: true}],
 
-  async serverUrl({crew}, use) {
-    const data = mkdtempSync(join(tmpdir(), 'ptt-e2e-'));
-    const args = ['local', '--data', data, ...(crew ? [] : ['--no-crew'])];
-    const server = await launchServer(args, {WEB_DIR: process.env.WEB_DIR});
-    await use(server.url);
-    await server.stop();
-    rmSync(data, {recursive: true});
-  },
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads the fixtures wanted from it.
+  sharedServerUrl: [({}, use) => withServer(['--no-crew'], use), {scope: 'worker'}],
+
+  serverUrl: ({crew, sharedServerUrl}, use) => (crew ? withServer([], use) : use(sharedServerUrl)),
 
   async jobsite({serverUrl}, use) {
     const jobsite = new Jobsite([serverUrl]);
