@@ -1,12 +1,6 @@
 import {defineConfig} from '@playwright/test';
 
-import {LAUNCH_OPTIONS} from './support/browser';
-
-/** A test's page is gone before optimised code has repaid its compiling. */
-const UNOPTIMISED = [
-  ...LAUNCH_OPTIONS.args,
-  '--js-flags=--no-turbofan,--no-maglev,--min-semi-space-size=32',
-];
+import {LAUNCH_OPTIONS, LIGHT_LAUNCH_OPTIONS} from './support/browser';
 
 export default defineConfig({
   testDir: '.',
@@ -17,13 +11,13 @@ export default defineConfig({
   workers: 1,
   fullyParallel: true,
   reporter: 'list',
-  use: {launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000, screenshot: 'only-on-failure'},
+  use: {actionTimeout: 30_000, screenshot: 'only-on-failure'},
   projects: [
-    {name: 'sound', grep: /@audio/},
+    {name: 'sound', grep: /@audio/, use: {launchOptions: LAUNCH_OPTIONS}},
     {
       name: 'screens',
       grepInvert: /@audio/,
-      use: {launchOptions: {...LAUNCH_OPTIONS, args: UNOPTIMISED}},
+      use: {launchOptions: LIGHT_LAUNCH_OPTIONS, contextOptions: {reducedMotion: 'reduce'}},
     },
   ],
 });

@@ -32,16 +32,17 @@ test(
   },
 );
 
-test('it names a blocked microphone, and notices when that is put right', async ({
-  jobsite,
-  openApp,
-}) => {
-  const page = await openApp({as: await jobsite.person('Dana'), permissions: []});
-  await openRadioCheck(page);
-  await expect(page.getByText('Not allowed, so you cannot talk.')).toBeVisible();
-  await press(page, 'Test my voice');
-  await expect(page.getByText('Allow the microphone first.')).toBeVisible();
+test(
+  'it names a blocked microphone, and notices when that is put right',
+  {tag: '@audio'},
+  async ({jobsite, openApp}) => {
+    const page = await openApp({as: await jobsite.person('Dana'), permissions: []});
+    await openRadioCheck(page);
+    await expect(page.getByText('Not allowed, so you cannot talk.')).toBeVisible();
+    await press(page, 'Test my voice');
+    await expect(page.getByText('Allow the microphone first.')).toBeVisible();
 
-  await page.context().grantPermissions(['microphone']);
-  await expect(page.getByText('Allowed', {exact: true})).toBeVisible();
-});
+    await page.context().grantPermissions(['microphone']);
+    await expect(page.getByText('Allowed', {exact: true})).toBeVisible();
+  },
+);

@@ -56,7 +56,8 @@ test("a foreman places a page of a PDF and names a spot, and a worker's map show
   expect(placement).toMatchObject({widthM: expect.closeTo(200, -1), bearing: 91});
   expect(distanceM(placement, offsetM(site, 0, 56))).toBeLessThan(4);
 
-  await page.getByTestId('map').last().tap();
+  // Chromium takes a tap this soon after a swipe for stopping its fling.
+  await page.getByTestId('map').last().click();
   await page.getByRole('textbox', {name: 'Name'}).fill('Gate 2');
   await press(page, 'Save spot');
 

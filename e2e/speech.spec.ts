@@ -43,31 +43,32 @@ test(
   },
 );
 
-test('a blocked microphone makes no call, and its sheet outlasts the touch', async ({
-  jobsite,
-  openApp,
-}) => {
-  const {foreman, site, workers} = await jobsite.open({crew: 1});
-  const worker = await openRadio(openApp, {
-    as: workers[0]!,
-    at: site,
-    permissions: ['geolocation'],
-  });
-  await readyToTalk(worker);
+test(
+  'a blocked microphone makes no call, and its sheet outlasts the touch',
+  {tag: '@audio'},
+  async ({jobsite, openApp}) => {
+    const {foreman, site, workers} = await jobsite.open({crew: 1});
+    const worker = await openRadio(openApp, {
+      as: workers[0]!,
+      at: site,
+      permissions: ['geolocation'],
+    });
+    await readyToTalk(worker);
 
-  await talkButton(worker.page).tap();
-  const settings = worker.page.getByRole('button', {name: 'Open Settings'});
-  await expect(worker.page.getByTestId('talk-notice')).toHaveCount(1);
-  await expect(worker.page.getByTestId('talk-notice')).toHaveCount(0);
-  await expect(settings).toBeVisible();
-  await foreman.phone.drain();
-  expect(foreman.phone.all('talker')).toEqual([]);
+    await talkButton(worker.page).tap();
+    const settings = worker.page.getByRole('button', {name: 'Open Settings'});
+    await expect(worker.page.getByTestId('talk-notice')).toHaveCount(1);
+    await expect(worker.page.getByTestId('talk-notice')).toHaveCount(0);
+    await expect(settings).toBeVisible();
+    await foreman.phone.drain();
+    expect(foreman.phone.all('talker')).toEqual([]);
 
-  await worker.page.context().grantPermissions(['geolocation', 'microphone']);
-  await expect(settings).toBeHidden();
-  await holdButton(worker.page);
-  await expect.poll(() => foreman.heard()).not.toEqual([]);
-});
+    await worker.page.context().grantPermissions(['geolocation', 'microphone']);
+    await expect(settings).toBeHidden();
+    await holdButton(worker.page);
+    await expect.poll(() => foreman.heard()).not.toEqual([]);
+  },
+);
 
 test('sound is set up before the first touch, which only turns it on', async ({openApp}) => {
   const page = await openApp({

@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 
-import {findChromium} from '../../scripts/programs';
+import {findChromium, findProgram} from '../../scripts/programs';
 
 /** What every page's microphone hears, on a loop. */
 export const SPEECH_WAV = fileURLToPath(new URL('../fixtures/speech.wav', import.meta.url));
@@ -23,6 +23,17 @@ export const LAUNCH_OPTIONS = {
     `--use-file-for-fake-audio-capture=${SPEECH_WAV}`,
     '--disable-quic',
     `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
+};
+
+/** For tests that neither time sound nor refuse the microphone. They take a third less CPU. */
+export const LIGHT_LAUNCH_OPTIONS = {
+  executablePath: findProgram(['chromium-headless-shell']) ?? findChromium(),
+  args: [
+    ...LAUNCH_OPTIONS.args,
+    '--use-fake-ui-for-media-stream',
+    // A test's page is gone before optimised code has repaid its compiling.
+    '--js-flags=--no-turbofan,--no-maglev,--min-semi-space-size=32',
   ],
 };
 
