@@ -7,11 +7,14 @@ import {type Stage, describeOutcome, runStages} from './stages';
 /** How many stages run at once beside the browser's, and how many browser tests do. */
 const WIDTH = Math.ceil(0.75 * availableParallelism());
 
+/** TypeScript 7. ESLint and Expo need version 6, whose command has the same name. */
+const TSC = 'node node_modules/typescript-native/bin/tsc';
+
 const stageAt =
   (niceness: number) =>
   (name: string, command: string): Stage => ({name, command, niceness});
 /** Sound breaks up if it waits for a core, a test only has its timeouts, and a check can wait. */
-const [realTime, tests, check] = [stageAt(0), stageAt(10), stageAt(19)];
+const [realTime, longest, tests, check] = [stageAt(0), stageAt(7), stageAt(10), stageAt(19)];
 
 /** In turn: Linux shares cores among sessions before it heeds niceness, and each Chromium has its own. */
 const BROWSER_STAGES = [
@@ -27,14 +30,14 @@ const BROWSER_STAGES = [
 
 /** The longest come first, so that none is left running alone. */
 const OTHER_STAGES = [
-  tests('Phone builds', 'npm run --silent test:native --workspace app'),
+  longest('Phone builds', 'npm run --silent test:native --workspace app'),
   // Two workers would each compile React Native for themselves.
-  tests('App tests', 'npm test --silent --workspace app -- --runInBand'),
+  longest('App tests', 'npm test --silent --workspace app -- --runInBand'),
   tests('Server tests', 'npm run --silent test:server'),
   tests('Core and docs tests', 'vitest run --project core --project docs'),
   check('ESLint', 'eslint --max-warnings 0 --cache --cache-location .cache/eslint .'),
   ...['app', 'server', 'bench', 'scripts', 'core'].map(folder =>
-    check(`Types of ${folder}`, `tsc --project ${folder}`),
+    check(`Types of ${folder}`, `${TSC} --project ${folder}`),
   ),
   check('Prettier', 'prettier --check --cache --cache-location .cache/prettier .'),
   check('Message catalogue', 'tsx scripts/checkMessages.ts'),

@@ -51,6 +51,8 @@ export const test = base.extend<Fixtures, {sharedServerUrl: string}>({
     const errors: Error[] = [];
     await use(({url = serverUrl, prepare, ...options} = {}) =>
       openAppIn(browser, url, {
+        // A quarter of the pixels to paint.
+        deviceScaleFactor: 1,
         ...options,
         async prepare(page) {
           pages.push(page.on('pageerror', error => errors.push(error)));

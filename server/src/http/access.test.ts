@@ -165,9 +165,7 @@ test('the tables name every route and every socket event', () => {
   expect(Object.keys(SOCKET_TABLE).sort()).toEqual(events.sort());
 });
 
-test.each(Object.keys(TABLE))('%s answers each standing as the table says', async name => {
-  const {url, jobsite} = await testServer();
-  const scene = await arrange(jobsite);
+async function checkRoute(name, url, scene) {
   const [expected, makeRequest = () => ({})] = TABLE[name];
   if (name === 'movePlan' || name === 'getPlan') {
     scene.planId = (await scene.people.owner.api('setPlan', TABLE.setPlan[1](scene))).plan.id;
@@ -192,7 +190,22 @@ test.each(Object.keys(TABLE))('%s answers each standing as the table says', asyn
     if (reply.ok && routes[name].reply)
       expect(routes[name].reply.parse(JSON.parse(text))).toEqual(JSON.parse(text));
   }
-  expect(outcomes).toEqual(expected);
+  expect.soft(outcomes, name).toEqual(expected);
+}
+
+const {reads, writes} = Object.groupBy(Object.keys(TABLE), name =>
+  addressOf(name).method === 'GET' ? 'reads' : 'writes',
+);
+
+test('every GET answers each standing as the table says', async () => {
+  const {url, jobsite} = await testServer();
+  const scene = await arrange(jobsite);
+  for (const name of reads) await checkRoute(name, url, scene);
+});
+
+test.each(writes)('%s answers each standing as the table says', async name => {
+  const {url, jobsite} = await testServer();
+  await checkRoute(name, url, await arrange(jobsite));
 });
 
 test.each(Object.keys(SOCKET_TABLE))(
