@@ -13,7 +13,14 @@ export class FixQueue<Sender> {
   constructor(private readonly take: (sender: Sender, report: Report) => void) {}
 
   add(sender: Sender, report: Report): void {
-    if (this.waiting.size === 0) this.workSoon();
+    if (this.waiting.size === 0) {
+      const now = performance.now();
+      const isAlone = now - this.pausedAt > SLICE_MS.least;
+      this.pausedAt = now;
+      // A turn of the loop costs about as much as a fix.
+      if (isAlone) return this.take(sender, report);
+      setImmediate(this.work);
+    }
     const earlier = this.waiting.get(sender);
     const fixes = earlier
       ? earlier.fixes.concat(report.fixes).slice(-FIXES_PER_PERSON)
@@ -21,16 +28,12 @@ export class FixQueue<Sender> {
     this.waiting.set(sender, {fixes, background: report.background});
   }
 
-  private workSoon(): void {
-    this.pausedAt = performance.now();
-    setImmediate(this.work);
-  }
-
   private readonly work = (): void => {
     const now = performance.now();
     const endsAt = now + Math.min(Math.max(now - this.pausedAt, SLICE_MS.least), SLICE_MS.most);
     for (const [sender, report] of this.waiting) {
-      if (performance.now() > endsAt) return this.workSoon();
+      this.pausedAt = performance.now();
+      if (this.pausedAt > endsAt) return void setImmediate(this.work);
       this.waiting.delete(sender);
       this.take(sender, report);
     }

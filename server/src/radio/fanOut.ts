@@ -12,6 +12,8 @@ import type {VoiceLoad} from './voiceLoad';
 const CATCH_UP_PACKETS = 50;
 /** How long past its time a part-filled message waits for the rest of its packets. */
 const GROUP_SLACK_MS = 10;
+/** A message this close behind the last was held up, and more are likely to follow. */
+const BACKLOG_GAP_MS = 5;
 /** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
 
@@ -69,12 +71,14 @@ export class FanOut<Socket extends Listener> {
 
   add(packets: Uint8Array[]): void {
     const now = performance.now();
+    const isBacklog = now - (this.arrivals.at(-1) ?? 0) < BACKLOG_GAP_MS;
     for (const packet of packets) {
       this.packets.push(packet);
       this.arrivals.push(now);
     }
     this.load.set(this, this.audience.size);
-    this.queueRound();
+    if (isBacklog || this.isInRound) this.queueRound();
+    else this.startRound();
   }
 
   /**
@@ -109,11 +113,14 @@ export class FanOut<Socket extends Listener> {
     this.isRoundWanted = true;
     if (this.isInRound) return;
     this.isInRound = true;
-    setImmediate(() => {
-      this.isRoundWanted = false;
-      clearTimeout(this.timer);
-      this.writeSlice(this.audience.entries(), Infinity);
-    });
+    setImmediate(() => this.startRound());
+  }
+
+  private startRound(): void {
+    this.isInRound = true;
+    this.isRoundWanted = false;
+    clearTimeout(this.timer);
+    this.writeSlice(this.audience.entries(), Infinity);
   }
 
   /** Writes to the next listeners who are owed packets, and are due. */

@@ -1,12 +1,12 @@
 import {performance} from 'node:perf_hooks';
 
-const TICK_MS = 4;
+const TICK_MS = 8;
 /** While queues outlast their turns, as a large roster's do at shift start. */
-const BACKLOG_TICK_MS = 1;
-/** 4,000 writes a second: twice what a 2,000-person map needs, in slices of under a millisecond. */
-const TURNS_PER_TICK = 16;
+const BACKLOG_TICK_MS = 3;
+/** 6,000 writes a second, which keeps 5,000 maps moving, in slices of about a millisecond. */
+const TURNS_PER_TICK = 48;
 /** A busy node's ticks come late. It makes up for this many, so that maps keep moving. */
-const MOST_TICKS_AT_ONCE = 6;
+const MOST_TICKS_AT_ONCE = 2;
 
 /** `later` wants another turn, as `more` does, but is in no hurry. */
 export type TurnResult = 'done' | 'more' | 'later';
