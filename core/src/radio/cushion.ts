@@ -4,7 +4,7 @@ export const SHORTEST_CUSHION_MS = 20;
 /** On a link with little to spare, speech waits this long behind a window of the map's news. */
 const TROUBLED_CUSHION_MS = 90;
 /** With the path and a long message, a second. A longer wait is worse than a rare gap. */
-const LONGEST_CUSHION_MS = 760;
+const LONGEST_CUSHION_MS = 750;
 
 /** A message this far behind the one before it was lost, and sent again. */
 const STALL_MS = 150;
@@ -22,7 +22,7 @@ const STALL_MEMORY_MS = MINUTE_MS;
 const LIGHT_LOSS = {share: 0.04, stalls: 1.25};
 const HEAVY_LOSS = {share: 0.06, stalls: 3.2};
 /** Counted as on time, so that the first stall or two do not pass for heavy loss. */
-const PRESUMED_MESSAGES = 12;
+const PRESUMED_MESSAGES = 16;
 
 /** Jitter is the worst lateness in each spell. What recurs is cushioned, and a hiccup is not. */
 const JITTER = {spellMs: 500, spells: 20, recurrences: 4};

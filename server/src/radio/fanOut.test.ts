@@ -161,3 +161,17 @@ test('a large audience is told of the end in slices, each once, and none who has
   expect(new Set(ears.map(({heard}) => `${heard}`))).toEqual(new Set(['0']));
   expect([left.length, muted.heard]).toEqual([999, []]);
 });
+
+test('punctual speech is written at once, and what a stall held up goes in one write', () => {
+  const fanOut = new FanOut<Ear>(1, new VoiceLoad(null));
+  const ear = new Ear();
+  fanOut.join(ear);
+  fanOut.add([packet(0)]);
+  vi.advanceTimersByTime(PACKET_MS);
+  fanOut.add([packet(1)]);
+  expect(ear.heard).toEqual([0, 1]);
+  vi.advanceTimersByTime(250);
+  for (const index of [2, 3, 4]) fanOut.add([packet(index)]);
+  vi.advanceTimersByTime(0);
+  expect(ear.messages.map(({indexes}) => indexes)).toEqual([[0], [1], [2, 3, 4]]);
+});

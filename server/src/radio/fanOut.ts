@@ -12,8 +12,6 @@ import type {VoiceLoad} from './voiceLoad';
 const CATCH_UP_PACKETS = 50;
 /** How long past its time a part-filled message waits for the rest of its packets. */
 const GROUP_SLACK_MS = 10;
-/** A message this close behind the last was held up, and more are likely to follow. */
-const BACKLOG_GAP_MS = 5;
 /** Writes made together find the caches warm, and this many take about 3 ms. */
 const LISTENERS_PER_TURN = 200;
 
@@ -38,6 +36,8 @@ export class FanOut<Socket extends Listener> {
   private readonly audience = new Map<Socket, Progress>();
   private joinCount = 0;
   private readonly arrivals: number[] = [];
+  /** When the speaker's next message should come. */
+  private expectedAt = -Infinity;
   private timer: NodeJS.Timeout | undefined;
   private isRoundWanted = false;
   private isInRound = false;
@@ -71,14 +71,16 @@ export class FanOut<Socket extends Listener> {
 
   add(packets: Uint8Array[]): void {
     const now = performance.now();
-    const isBacklog = now - (this.arrivals.at(-1) ?? 0) < BACKLOG_GAP_MS;
+    const isPunctual = Math.abs(now - this.expectedAt) < GROUP_SLACK_MS;
+    this.expectedAt = now + packets.length * PACKET_MS;
     for (const packet of packets) {
       this.packets.push(packet);
       this.arrivals.push(now);
     }
     this.load.set(this, this.audience.size);
-    if (isBacklog || this.isInRound) this.queueRound();
-    else this.startRound();
+    // Others follow one that was held up, and a lossy link's window has room for one write only.
+    if (isPunctual && !this.isInRound) this.startRound();
+    else this.queueRound();
   }
 
   /**
