@@ -1,7 +1,7 @@
 /** Reading and relaying a speaker's packet costs about as much as writing it to this many. */
 const LISTENERS_PER_SPEAKER = 4;
 /** Past each of these numbers of listeners on the node, a message holds one more packet. */
-const STEPS = [512, 768, 1280, 2560, 4096, 6144, 8192];
+const STEPS = [512, 768, 1280, 2560, 3200, 3840, 4480];
 
 /**
  * All the speech that one node is writing. The kernel's write is most of what a listener costs, so
