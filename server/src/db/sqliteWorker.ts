@@ -1,16 +1,10 @@
 import {Database, type Statement, constants} from 'bun:sqlite';
 import {LRUCache} from 'lru-cache';
-import {type MessagePort, workerData} from 'node:worker_threads';
+import {parentPort, workerData} from 'node:worker_threads';
 
 export interface WorkerOptions {
   file: string;
   readonly: boolean;
-}
-
-export interface WorkerData extends WorkerOptions {
-  port: MessagePort;
-  /** Set to 1 after each reply. */
-  hasReplied: Int32Array;
 }
 
 /** Null closes the database and ends the thread. */
@@ -19,7 +13,8 @@ export type WorkerRequest = {sql: string; parameters: readonly unknown[]} | null
 export type WorkerReply =
   {rows: unknown[]; numAffectedRows?: bigint} | {error: {message: string; code: unknown}};
 
-const {file, readonly, port, hasReplied} = workerData as WorkerData;
+const {file, readonly} = workerData as WorkerOptions;
+const port = parentPort!;
 const db = new Database(file, {readonly, create: !readonly});
 db.run('pragma busy_timeout = 10000');
 if (!readonly) {
@@ -72,6 +67,4 @@ port.on('message', (request: WorkerRequest) => {
     const {message, code = 'SQLITE_ERROR'} = error as NodeJS.ErrnoException;
     port.postMessage({error: {message, code}} satisfies WorkerReply);
   }
-  Atomics.store(hasReplied, 0, 1);
-  Atomics.notify(hasReplied, 0);
 });
