@@ -10,14 +10,18 @@ export function inSlices<Item>(
   sliceLength: number,
   visit: (item: Item) => void,
 ): () => void {
-  const unvisited = items[Symbol.iterator]();
+  // Let go of at the end, or the function returned would keep a call's audio in memory.
+  let job: {unvisited: Iterator<Item>; visit: typeof visit} | null = {
+    unvisited: items[Symbol.iterator](),
+    visit,
+  };
   function visitNext(count: number): void {
-    for (let left = count; left > 0; left--) {
-      const next = unvisited.next();
-      if (next.done) return;
-      visit(next.value);
+    for (let left = count; job && left > 0; left--) {
+      const next = job.unvisited.next();
+      if (next.done) job = null;
+      else job.visit(next.value);
     }
-    setImmediate(() => visitNext(sliceLength));
+    if (job) setImmediate(() => visitNext(sliceLength));
   }
   visitNext(sliceLength);
   return () => visitNext(Infinity);

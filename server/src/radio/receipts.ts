@@ -78,7 +78,7 @@ export class Receipts {
     unstored.isStoring = false;
     if (!isStored && this.services.clock.now() < unstored.retryUntil) return;
     for (const userId of userIds) unstored.userIds.delete(userId);
-    if (unstored.pauseMs > 0) unstored.storeFrom = this.services.clock.now() + unstored.pauseMs;
+    unstored.storeFrom += unstored.pauseMs;
     if (unstored.userIds.size === 0) this.unstored.delete(id);
     else this.sendSoon();
   }
