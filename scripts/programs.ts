@@ -8,5 +8,6 @@ export function findProgram(names: string[], moreFolders: string[] = []): string
 }
 
 /** Undefined leaves it to Playwright, which then uses the one that it installed. */
-export const findChromium = (): string | undefined =>
-  process.env.CHROMIUM_PATH || findProgram(['chromium', 'chromium-browser', 'google-chrome']);
+export const findChromium = (...preferred: string[]): string | undefined =>
+  process.env.CHROMIUM_PATH ||
+  findProgram([...preferred, 'chromium', 'chromium-browser', 'google-chrome']);

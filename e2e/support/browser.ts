@@ -1,6 +1,6 @@
 import {fileURLToPath} from 'node:url';
 
-import {findChromium, findProgram} from '../../scripts/programs';
+import {findChromium} from '../../scripts/programs';
 
 /** What every page's microphone hears, on a loop. */
 export const SPEECH_WAV = fileURLToPath(new URL('../fixtures/speech.wav', import.meta.url));
@@ -28,7 +28,7 @@ export const LAUNCH_OPTIONS = {
 
 /** For tests that neither time sound nor refuse the microphone. They take a third less CPU. */
 export const LIGHT_LAUNCH_OPTIONS = {
-  executablePath: findProgram(['chromium-headless-shell']) ?? findChromium(),
+  executablePath: findChromium('chromium-headless-shell'),
   args: [
     ...LAUNCH_OPTIONS.args,
     '--use-fake-ui-for-media-stream',

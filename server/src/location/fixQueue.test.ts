@@ -9,9 +9,9 @@ import {FixQueue} from './fixQueue';
 test("a backlog sheds each person's oldest fixes, and nobody else's", async () => {
   const taken = {};
   const queue = new FixQueue((sender, {fixes}) => (taken[sender] = fixes.map(({at}) => at)));
-  for (let at = 1; at <= 100; at++) queue.add('quick', {fixes: [{at}]});
   queue.add('slow', {fixes: [{at: 1}]});
-  await until(() => taken.quick?.at(-1) === 100);
+  for (let at = 1; at <= 100; at++) queue.add('quick', {fixes: [{at}]});
+  await until(() => taken.quick);
   expect([taken.slow, taken.quick[0], taken.quick.at(-1)]).toEqual([[1], 85, 100]);
 });
 

@@ -8,16 +8,11 @@ const FIXES_PER_PERSON = 16;
 /** Lets fixes wait their turn, one report for each person. */
 export class FixQueue<Sender> {
   private readonly waiting = new Map<Sender, Report>();
-  private lastTakenAt = 0;
 
   constructor(private readonly take: (sender: Sender, report: Report) => void) {}
 
   add(sender: Sender, report: Report): void {
-    if (this.waiting.size === 0) {
-      // A turn of the loop costs about as much as a fix, so one that comes alone waits for none.
-      if (performance.now() - this.lastTakenAt > SLICE_MS) return this.takeNow(sender, report);
-      setImmediate(this.work);
-    }
+    if (this.waiting.size === 0) setImmediate(this.work);
     const earlier = this.waiting.get(sender);
     const fixes = earlier
       ? earlier.fixes.concat(report.fixes).slice(-FIXES_PER_PERSON)
@@ -25,17 +20,12 @@ export class FixQueue<Sender> {
     this.waiting.set(sender, {fixes, background: report.background});
   }
 
-  private takeNow(sender: Sender, report: Report): void {
-    this.take(sender, report);
-    this.lastTakenAt = performance.now();
-  }
-
   private readonly work = (): void => {
     const endsAt = performance.now() + SLICE_MS;
     for (const [sender, report] of this.waiting) {
-      if (this.lastTakenAt > endsAt) return void setImmediate(this.work);
+      if (performance.now() > endsAt) return void setImmediate(this.work);
       this.waiting.delete(sender);
-      this.takeNow(sender, report);
+      this.take(sender, report);
     }
   };
 }

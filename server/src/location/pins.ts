@@ -1,4 +1,4 @@
-import type {Fix, Person} from '@jobsite/core/rules';
+import {type Fix, type Person, activeSiteOf} from '@jobsite/core/rules';
 
 import {getOrSet} from '../getOrSet';
 import type {Context} from '../rooms/context';
@@ -8,7 +8,7 @@ import {throttled} from '../throttled';
 const GATHER_MS = 100;
 
 /** Returns the function that moves a person's pin, in each of their job's rooms. */
-export function pinMover({rooms, fences, pubsub}: Context): (person: Person) => void {
+export function pinMover({rooms, pubsub}: Context): (person: Person) => void {
   const untold = new Map<string, Map<string, Fix>>();
   const tellSoon = throttled(
     () => GATHER_MS,
@@ -21,9 +21,9 @@ export function pinMover({rooms, fences, pubsub}: Context): (person: Person) => 
   );
 
   return person => {
-    const {position, activeSiteId} = person.presence;
-    const jobId = activeSiteId && fences.fence(activeSiteId)?.jobId;
-    if (!position || !jobId) return;
+    const {position} = person.presence;
+    if (!position) return;
+    const {jobId} = activeSiteOf(person)!;
     const room = rooms.get(jobId);
     room?.move(person.id, position);
     if (room && !room.reach.isShared) return;
