@@ -32,7 +32,7 @@ export class RelayedTransmission {
   }
 
   get packetCount(): number {
-    return this.fanOut.packets.length;
+    return this.fanOut.packetCount;
   }
 
   get recording(): Recording {

@@ -1,5 +1,5 @@
 import {SECOND_MS} from '@jobsite/core/protocol';
-import {isOnShift} from '@jobsite/core/rules';
+import {activeSiteOf, isOnShift} from '@jobsite/core/rules';
 
 import type {Connection} from '../../socket/connection';
 import type {Context} from '../context';
@@ -36,11 +36,10 @@ export class WatchedFeed {
   }
 
   tell(connection: Connection): void {
-    const {users, fences} = this.context;
-    const {account, rooms} = users.of(connection);
-    const {presence} = account.person;
-    const room = rooms.get(fences.fence(presence.activeSiteId ?? '')?.jobId ?? '');
-    const isWatched = !!room && isOnShift(presence) && this.isWatched(room, WATCHED_FOR_MS);
+    const {account, rooms} = this.context.users.of(connection);
+    const {person} = account;
+    const room = rooms.get(activeSiteOf(person)?.jobId ?? '');
+    const isWatched = !!room && isOnShift(person.presence) && this.isWatched(room, WATCHED_FOR_MS);
     if (isWatched === this.toldWatched.has(connection)) return;
     if (isWatched) this.toldWatched.add(connection);
     else this.toldWatched.delete(connection);
