@@ -8,16 +8,17 @@ import {
   SqliteIntrospector,
   SqliteQueryCompiler,
 } from 'kysely';
-import {once} from 'node:events';
 import {createRequire} from 'node:module';
-import {Worker} from 'node:worker_threads';
+import {MessageChannel, Worker, receiveMessageOnPort} from 'node:worker_threads';
 
 import {faultOf} from './faults';
-import type {WorkerOptions, WorkerReply, WorkerRequest} from './sqliteWorker';
+import type {WorkerData, WorkerOptions, WorkerReply, WorkerRequest} from './sqliteWorker';
 
 /** One SQLite connection on its own thread, so that no commit or scan ever stalls voice. */
 class ThreadDriver implements Driver, DatabaseConnection {
-  private worker!: Worker;
+  /** Its own, since a worker's built-in one cannot be read out of turn. */
+  private readonly channel = new MessageChannel();
+  private onReply: ((reply: WorkerReply) => void) | null = null;
   private exited!: Promise<unknown>;
   private crash: Error | undefined;
   private lastTurn: Promise<void> = Promise.resolve();
@@ -26,13 +27,24 @@ class ThreadDriver implements Driver, DatabaseConnection {
   constructor(private readonly options: WorkerOptions) {}
 
   async init(): Promise<void> {
-    this.worker = new Worker(createRequire(import.meta.url).resolve('#sqlite-worker'), {
-      workerData: this.options,
+    const {port1, port2: port} = this.channel;
+    const worker = new Worker(createRequire(import.meta.url).resolve('#sqlite-worker'), {
+      workerData: {...this.options, port} satisfies WorkerData,
+      transferList: [port],
       execArgv: [],
       resourceLimits: {maxYoungGenerationSizeMb: 4},
     });
-    this.worker.on('error', error => (this.crash = error));
-    this.exited = new Promise(resolve => this.worker.once('exit', resolve));
+    worker.on('error', error => {
+      this.crash = error;
+      this.onReply?.({error: {message: error.message, code: 'SQLITE_ERROR'}});
+    });
+    port1.on('message', (reply: WorkerReply) => this.onReply!(reply));
+    this.exited = new Promise(resolve => worker.once('exit', resolve));
+  }
+
+  takeReply(): void {
+    const received = this.onReply && receiveMessageOnPort(this.channel.port1);
+    if (received) this.onReply!(received.message as WorkerReply);
   }
 
   async acquireConnection(): Promise<DatabaseConnection> {
@@ -50,8 +62,9 @@ class ThreadDriver implements Driver, DatabaseConnection {
 
   async executeQuery<Row>({sql, parameters}: CompiledQuery): Promise<QueryResult<Row>> {
     if (this.crash) throw this.crash;
-    this.worker.postMessage({sql, parameters} satisfies WorkerRequest);
-    const [reply] = (await once(this.worker, 'message')) as [WorkerReply];
+    this.channel.port1.postMessage({sql, parameters} satisfies WorkerRequest);
+    const reply = await new Promise<WorkerReply>(resolve => (this.onReply = resolve));
+    this.onReply = null;
     if ('error' in reply) throw faultOf(Object.assign(new Error(), reply.error));
     return reply as QueryResult<Row>;
   }
@@ -75,15 +88,22 @@ class ThreadDriver implements Driver, DatabaseConnection {
   async destroy(): Promise<void> {
     await this.acquireConnection();
     this.crash ??= new Error('The database is closed');
-    this.worker.postMessage(null satisfies WorkerRequest);
+    this.channel.port1.postMessage(null satisfies WorkerRequest);
     await this.exited;
     this.endTurn();
   }
 }
 
-export function sqliteDialect(options: WorkerOptions): Dialect {
+export interface SqliteDialect extends Dialect {
+  /** Hands a statement its result, if that has come, ahead of the loop's next turn. */
+  takeReply(): void;
+}
+
+export function sqliteDialect(options: WorkerOptions): SqliteDialect {
+  const driver = new ThreadDriver(options);
   return {
-    createDriver: () => new ThreadDriver(options),
+    takeReply: () => driver.takeReply(),
+    createDriver: () => driver,
     createAdapter: () => new SqliteAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: db => new SqliteIntrospector(db),

@@ -1,11 +1,13 @@
 import {Database, type Statement, constants} from 'bun:sqlite';
 import {LRUCache} from 'lru-cache';
-import {parentPort, workerData} from 'node:worker_threads';
+import {type MessagePort, workerData} from 'node:worker_threads';
 
 export interface WorkerOptions {
   file: string;
   readonly: boolean;
 }
+
+export type WorkerData = WorkerOptions & {port: MessagePort};
 
 /** Null closes the database and ends the thread. */
 export type WorkerRequest = {sql: string; parameters: readonly unknown[]} | null;
@@ -13,8 +15,7 @@ export type WorkerRequest = {sql: string; parameters: readonly unknown[]} | null
 export type WorkerReply =
   {rows: unknown[]; numAffectedRows?: bigint} | {error: {message: string; code: unknown}};
 
-const {file, readonly} = workerData as WorkerOptions;
-const port = parentPort!;
+const {file, readonly, port} = workerData as WorkerData;
 const db = new Database(file, {readonly, create: !readonly});
 db.run('pragma busy_timeout = 10000');
 if (!readonly) {

@@ -17,22 +17,36 @@ export interface Storage {
   writer: Db;
   /** Sees all that is committed, and never waits for the writer. */
   reader: Db;
+  /**
+   * Moves on whatever the store has answered, without waiting for the loop's next turn. A turn that
+   * reads a flood lasts tens of milliseconds, and SQLite's one writer would idle through it.
+   */
+  takeReplies?(): void;
   close(): Promise<void>;
 }
 
 export const sqliteFile = (dataDir: string): string => join(dataDir, 'jobsite.sqlite');
 
-export interface Handles extends Pick<Storage, 'writer' | 'reader'> {
+export interface Handles extends Pick<Storage, 'writer' | 'reader' | 'takeReplies'> {
   migrate(): Promise<void>;
   close?(): Promise<void>;
 }
 
 function openSqlite(dataDir: string): Handles {
   mkdirSync(dataDir, {recursive: true, mode: 0o700});
-  const open = (readonly: boolean): Db =>
-    new Kysely({dialect: sqliteDialect({file: sqliteFile(dataDir), readonly})});
-  const writer = open(false);
-  return {writer, reader: open(true), migrate: () => migrate(writer, 'sqlite')};
+  const file = sqliteFile(dataDir);
+  const writing = sqliteDialect({file, readonly: false});
+  const reading = sqliteDialect({file, readonly: true});
+  const writer: Db = new Kysely({dialect: writing});
+  return {
+    writer,
+    reader: new Kysely({dialect: reading}),
+    takeReplies() {
+      writing.takeReply();
+      reading.takeReply();
+    },
+    migrate: () => migrate(writer, 'sqlite'),
+  };
 }
 
 /** Opens the store, creating or migrating it first. */
@@ -44,7 +58,7 @@ export async function openStorage({
   const handles = databaseUrl
     ? (await import('./postgres')).openPostgres(databaseUrl)
     : openSqlite(dataDir);
-  const {writer, reader} = handles;
+  const {writer, reader, takeReplies} = handles;
   const close = async (): Promise<void> => {
     await reader.destroy();
     // The last connection to close folds SQLite's log into the file, and only a writer can.
@@ -59,7 +73,7 @@ export async function openStorage({
     const store = databaseUrl ? 'DATABASE_URL' : sqliteFile(dataDir);
     throw new OperatorError(`Cannot open ${store}: ${message || code}`, {cause: error});
   }
-  return {engine, writer, reader, close};
+  return {engine, writer, reader, takeReplies, close};
 }
 
 /** Both engines cap the parameters of one statement, and short statements keep the loop free. */

@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 
 import {offsetM} from '@jobsite/core/rules';
 
@@ -13,6 +13,18 @@ test("a backlog sheds each person's oldest fixes, and nobody else's", async () =
   for (let at = 1; at <= 100; at++) queue.add('quick', {fixes: [{at}]});
   await until(() => taken.quick);
   expect([taken.slow, taken.quick[0], taken.quick.at(-1)]).toEqual([[1], 85, 100]);
+});
+
+test('a backlog is worked off in a fifth of the time, so that other work has the rest', () => {
+  vi.useFakeTimers({toFake: ['setTimeout', 'setImmediate']});
+  onTestFinished(() => void vi.useRealTimers());
+  let [idleMs, takenCount] = [0, 0];
+  const now = vi.spyOn(performance, 'now').mockImplementation(() => idleMs + takenCount / 4);
+  onTestFinished(() => now.mockRestore());
+  const queue = new FixQueue(() => takenCount++);
+  for (let sender = 0; sender < 400; sender++) queue.add(sender, {fixes: [{at: 1}]});
+  for (; takenCount < 400; idleMs++) vi.advanceTimersByTime(1);
+  expect(takenCount / 4 / performance.now()).toBeCloseTo(0.2, 1);
 });
 
 test('a fix that changes nothing takes no transaction, and outlasts a restart', async () => {

@@ -49,7 +49,7 @@ export function openGateway(
   accounts: SocketSignIn,
   handlers: SocketHandlers,
 ): Gateway {
-  const {broker, settings, log} = services;
+  const {broker, storage, settings, log} = services;
   const pacer = new Pacer();
   const limitConnects = broker.limiter({name: 'connects', points: 120, seconds: 60});
   let isClosed = false;
@@ -105,6 +105,7 @@ export function openGateway(
       message(socket, message) {
         noteLife(socket);
         socket.data.line!.onMessage(message);
+        storage.takeReplies?.();
       },
       ping: noteLife,
       pong: ({data}, payload) => data.line!.connection.onPong(payload),

@@ -21,6 +21,8 @@ export type SocketHandlers = {audio: Handler<AudioFrame>} & {
   [Event in ClientEvent as Event['type']]: Handler<Event>;
 };
 
+/** Every fix is checked, so the schema is worth compiling. */
+const compiledEvent = z.compile(clientEvent);
 const anyPress = z.object({type: keyUp.shape.type, pressId: keyUp.shape.pressId});
 
 function jsonIn(text: string): unknown {
@@ -53,7 +55,7 @@ export function inboundHandler(
   /** A press is always answered, even one that cannot be read. */
   function eventIn(json: unknown): ClientEvent {
     try {
-      return parse(clientEvent, json);
+      return parse(compiledEvent, json);
     } catch (error) {
       const pressId = anyPress.safeParse(json).data?.pressId;
       if (pressId !== undefined)
