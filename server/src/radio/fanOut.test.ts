@@ -53,7 +53,7 @@ test.each([
   [600, 20],
   [1000, 40],
   [2000, 60],
-  [5000, 140],
+  [5000, 100],
 ])('%i listeners wait at most %i ms, and no later packet waits longer than the first', (n, ms) => {
   const waits = callTo(n, 15).map(({messages}) =>
     messages.map(({at, indexes}) => at - indexes[0]! * PACKET_MS),
@@ -97,6 +97,20 @@ test('what a stalled speaker has sent reaches everyone without the rest', () => 
   vi.advanceTimersByTime(60);
   expect(new Set(ears.map(ear => `${ear.heard}`))).toEqual(new Set([`${upTo(7)}`]));
   expect(vi.getTimerCount()).toBe(0);
+});
+
+test('at the end, those who have waited longest are written to first', () => {
+  const fanOut = new FanOut<Ear>(1, new VoiceLoad(4));
+  upTo(800).forEach(() => fanOut.join(new Ear()));
+  for (const index of upTo(7)) {
+    fanOut.add([packet(index)]);
+    vi.advanceTimersByTime(PACKET_MS);
+  }
+  const owedCounts: number[] = [];
+  const endedAt = Date.now();
+  const owedCountOf = ({messages}: Ear) => messages.find(({at}) => at === endedAt)?.indexes.length;
+  fanOut.end([], ear => owedCounts.push(owedCountOf(ear) ?? 0))();
+  expect(owedCounts).toEqual([3, 2, 1, 0].flatMap(count => Array(200).fill(count)));
 });
 
 test('whenever sockets join and leave, each gets its packets once, in order, and no more', () => {

@@ -25,6 +25,8 @@ interface Progress {
   opening: Frame | undefined;
   sentCount: number;
   hasBegun: boolean;
+  /** The socket's own, as of its last message: looking at each socket for each packet adds up. */
+  packetsPerMessage: number;
 }
 
 /**
@@ -61,7 +63,8 @@ export class FanOut<Socket extends Listener> {
   join(socket: Socket, from = 0, opening?: Frame): void {
     const sentCount = Math.min(from, this.packetCount);
     const turn = Math.floor(this.joinCount++ / LISTENERS_PER_TURN);
-    this.audience.set(socket, {turn, opening, sentCount, hasBegun: false});
+    const {packetsPerMessage} = socket;
+    this.audience.set(socket, {turn, opening, sentCount, hasBegun: false, packetsPerMessage});
     if (opening || sentCount < this.packetCount) this.queueRound();
   }
 
@@ -92,7 +95,11 @@ export class FanOut<Socket extends Listener> {
     this.isOver = true;
     clearTimeout(this.timer);
     const framed = new Map<number, Frame[]>();
-    return inSlices(this.audience, SLICE.writes, ([socket, progress]) => {
+    const longestWaitingFirst = [...this.audience].sort(
+      ([, a], [, b]) => a.sentCount - b.sentCount,
+    );
+    return inSlices(longestWaitingFirst, SLICE.writes, ([socket, progress]) => {
+      if (!this.audience.has(socket)) return;
       const frames = [...this.takeOwed(progress, framed), ...ending];
       if (frames.length > 0) socket.writeVoice(frames);
       this.leave(socket);
@@ -134,22 +141,29 @@ export class FanOut<Socket extends Listener> {
     let writes = 0;
 
     for (const [socket, progress] of unvisited) {
-      const dueAt = this.dueAtOf(progress, Math.max(shortest, socket.packetsPerMessage), shortest);
-      if (now >= dueAt) socket.writeVoice(this.takeOwed(progress, framed));
-      else {
+      const dueAt = this.dueAtOf(progress, shortest);
+      if (now >= dueAt) {
+        socket.writeVoice(this.takeOwed(progress, framed));
+        progress.packetsPerMessage = socket.packetsPerMessage;
+      } else {
         nextDueAt = Math.min(nextDueAt, dueAt);
         if (!progress.opening) continue;
         socket.writeVoice([progress.opening]);
         progress.opening = undefined;
       }
-      if (++writes === SLICE.writes)
-        return void setImmediate(() => this.writeSlice(unvisited, nextDueAt));
+      if (++writes === SLICE.writes) break;
     }
-    this.endRound(nextDueAt);
+    this.load.noteWrites(writes, performance.now() - now);
+    if (writes < SLICE.writes) this.endRound(nextDueAt);
+    else setImmediate(() => this.writeSlice(unvisited, nextDueAt));
   }
 
-  /** When the listener's next message, of `group` packets, must go even if it is not full. */
-  private dueAtOf({turn, sentCount, hasBegun}: Progress, group: number, shortest: number): number {
+  /** When the listener's next message must go, even if it is not full. */
+  private dueAtOf(
+    {turn, sentCount, hasBegun, packetsPerMessage}: Progress,
+    shortest: number,
+  ): number {
+    const group = Math.max(shortest, packetsPerMessage);
     const owedCount = this.packetCount - sentCount;
     if (owedCount === 0) return Infinity;
     // A phone times its playback by its first message, so that one is always full.

@@ -1,5 +1,5 @@
 import {type Move, SECOND_MS, encodePositionFrame} from '@jobsite/core/protocol';
-import {seesPositions} from '@jobsite/core/rules';
+import {type Fix, seesPositions} from '@jobsite/core/rules';
 
 import {SLICE, inSlices} from '../../inSlices';
 import type {Connection} from '../../socket/connection';
@@ -18,7 +18,7 @@ export const positionFrames = (moves: Move[], now: number): Frame[] =>
 
 /** Sends a room's moves as one frame, once a second at most, to the phones that show its map. */
 export class PositionFeed {
-  private readonly unsent = new UnsentMoves();
+  private readonly unsent: UnsentMoves<Move & Fix>;
   private readonly behind = new WeakSet<Connection>();
   private whole: Frame[] | null = null;
   private hurrySending = (): void => undefined;
@@ -29,6 +29,7 @@ export class PositionFeed {
 
   constructor(private readonly feed: Feed) {
     const {room, watches} = feed;
+    this.unsent = new UnsentMoves(room.positions);
     room.on('member', () => {
       this.whole = null;
       // Sent after the roster's news, these moves could bring back a pin that it removed.
@@ -51,7 +52,7 @@ export class PositionFeed {
     const {room, watches, clock} = this.feed;
     this.hurrySending();
     const now = clock.now();
-    const moves = positionFrames(this.unsent.takeFrame(room.positions), now);
+    const moves = positionFrames(this.unsent.takeFrame(), now);
     if (this.unsent.size > 0) this.sendSoon();
     this.whole = null;
     const mostQueuedBytes = BACKLOG_BYTES + BYTES_PER_PIN * room.positions.size;

@@ -7,15 +7,16 @@ import {MOVES_PER_FRAME, UnsentMoves} from './unsentMoves';
 const SPOT = {lat: 38, lng: -99, accuracyM: 5, at: 0};
 
 function crowd() {
-  const [unsent, positions] = [new UnsentMoves(), new Map()];
+  const positions = new Map();
+  const unsent = new UnsentMoves(positions);
   return {
     move(name, count, metres) {
       for (let index = 0; index < count; index++) {
-        unsent.add(name + index, SPOT);
         positions.set(name + index, {...SPOT, ...offsetM(SPOT, metres), name});
+        unsent.add(name + index, SPOT);
       }
     },
-    frame: () => unsent.takeFrame(positions).map(({name}) => name),
+    frame: () => unsent.takeFrame().map(({name}) => name),
     positions,
   };
 }

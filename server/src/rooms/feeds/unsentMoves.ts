@@ -1,33 +1,48 @@
 import {type Fix, distanceM} from '@jobsite/core/rules';
 
+import {getOrSet} from '../../getOrSet';
+
 /** 3 kB, or 11 MB an hour. It takes 2,500 people who all walk at once to fill it. */
 export const MOVES_PER_FRAME = 500;
 /** So that a pin which stands still is refreshed long before it turns grey. */
 const METRES_PER_FRAME_WAITED = 2;
 
+interface Unsent {
+  userId: string;
+  shown: Fix;
+  /** Waiting raises every pin alike, so one that moves later is marked down instead. */
+  handicapM: number;
+  urgency: number;
+}
+
 /** The pins that open maps show out of date. Those shown most wrongly are sent first. */
-export class UnsentMoves {
+export class UnsentMoves<Pin extends Fix> {
   /** By user id. */
-  private readonly unsent = new Map<string, {shown: Fix; framesWaited: number}>();
+  private readonly unsent = new Map<string, Unsent>();
+  private frameCount = 0;
+
+  constructor(private readonly positions: ReadonlyMap<string, Pin>) {}
 
   get size(): number {
     return this.unsent.size;
   }
 
+  /** The pin has just moved from `shown`. */
   add(userId: string, shown: Fix): void {
-    if (!this.unsent.has(userId)) this.unsent.set(userId, {shown, framesWaited: 0});
+    const handicapM = METRES_PER_FRAME_WAITED * this.frameCount;
+    const unsent = getOrSet(this.unsent, userId, () => ({userId, shown, handicapM, urgency: 0}));
+    unsent.urgency = distanceM(unsent.shown, this.positions.get(userId)!) - unsent.handicapM;
   }
 
-  takeFrame<Pin extends Fix>(positions: ReadonlyMap<string, Pin>): Pin[] {
-    const moves: {userId: string; pin: Pin; urgency: number}[] = [];
-    for (const [userId, unsent] of this.unsent) {
-      const pin = positions.get(userId);
-      const waitedM = METRES_PER_FRAME_WAITED * unsent.framesWaited++;
-      if (pin) moves.push({userId, pin, urgency: distanceM(unsent.shown, pin) + waitedM});
-      else this.unsent.delete(userId);
+  takeFrame(): Pin[] {
+    this.frameCount++;
+    const frame: Pin[] = [];
+    for (const {userId} of [...this.unsent.values()].sort((a, b) => b.urgency - a.urgency)) {
+      if (frame.length === MOVES_PER_FRAME) break;
+      this.unsent.delete(userId);
+      const pin = this.positions.get(userId);
+      if (pin) frame.push(pin);
     }
-    const taken = moves.sort((a, b) => b.urgency - a.urgency).slice(0, MOVES_PER_FRAME);
-    for (const {userId} of taken) this.unsent.delete(userId);
-    return taken.map(({pin}) => pin);
+    return frame;
   }
 }
