@@ -1,4 +1,10 @@
-import {type Browser, type BrowserContextOptions, type Page, expect} from '@playwright/test';
+import {
+  type Browser,
+  type BrowserContext,
+  type BrowserContextOptions,
+  type Page,
+  expect,
+} from '@playwright/test';
 import axe from 'axe-core';
 import {randomUUID} from 'node:crypto';
 
@@ -35,19 +41,31 @@ async function savedSession(url: string, token: string) {
   return {name: 'jobsite.session', value: JSON.stringify(Object.fromEntries(fields))};
 }
 
+/** What a profile holds and allows as its page opens. */
+export async function startingState(url: string, {as, at}: AppOptions) {
+  return {
+    localStorage: as ? [await savedSession(url, as.token)] : [],
+    permissions: at ? ['microphone', 'geolocation'] : ['microphone'],
+  };
+}
+
 /** Opens the web app at phone size, in a browser profile of its own, with a microphone. */
 export async function openAppIn(
   browser: Browser,
   url: string,
   {as, at, prepare, ...options}: AppOptions = {},
 ) {
-  const localStorage = as ? [await savedSession(url, as.token)] : [];
+  const {localStorage, permissions} = await startingState(url, {as, at});
   const context = await browser.newContext({
     ...PHONE,
-    permissions: at ? ['microphone', 'geolocation'] : ['microphone'],
+    permissions,
     storageState: {cookies: [], origins: [{origin: url, localStorage}]},
     ...options,
   });
+  return openPage(context, url, {at, prepare});
+}
+
+export async function openPage(context: BrowserContext, url: string, {at, prepare}: AppOptions) {
   const page = await context.newPage();
   if (at) await moveTo(page, at);
   await prepare?.(page);

@@ -32,8 +32,10 @@ export const LIGHT_LAUNCH_OPTIONS = {
   args: [
     ...LAUNCH_OPTIONS.args,
     '--use-fake-ui-for-media-stream',
+    // Or a new page would not share its profile's renderer.
+    '--process-per-site',
     // A test's page is gone before optimised code has repaid its compiling.
-    '--js-flags=--no-turbofan,--no-maglev,--min-semi-space-size=32',
+    '--js-flags=--no-turbofan,--no-maglev,--no-flush-bytecode,--min-semi-space-size=32',
   ],
 };
 
@@ -43,5 +45,7 @@ export const PHONE = {
   hasTouch: true,
   locale: 'en-US',
 };
+/** A quarter of the pixels to paint. */
+export const LIGHT_PHONE = {...PHONE, deviceScaleFactor: 1};
 export const SMALL_PHONE = {...PHONE, viewport: {width: 360, height: 640}};
 export const LAPTOP = {viewport: {width: 1280, height: 800}, deviceScaleFactor: 1, hasTouch: false};
