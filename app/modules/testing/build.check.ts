@@ -4,6 +4,7 @@ import {AndroidConfig} from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
 import {cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, symlinkSync} from 'node:fs';
+import {createRequire} from 'node:module';
 import {tmpdir} from 'node:os';
 import {join, relative} from 'node:path';
 import {after, before, test} from 'node:test';
@@ -140,6 +141,18 @@ for (const [platform, classes] of Object.entries(LINKED)) {
 
 const HERMES_MAGIC = 0x1f1903c103bc1fc6n;
 const HAS_HERMES_COMPILER = process.platform !== 'linux' || process.arch === 'x64';
+const HERMES_FOLDERS = {darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin'};
+
+/** With React Native's own compiler. Expo would have it optimise, which takes six times as long. */
+function bytecodeOf(bundle: string) {
+  const manifest = createRequire(require.resolve('react-native')).resolve(
+    'hermes-compiler/package.json',
+  );
+  const hermesc = join(manifest, '../hermesc', HERMES_FOLDERS[process.platform], 'hermesc');
+  execFileSync(hermesc, ['-emit-binary', '-O0', '-w', '-out', `${bundle}.hbc`, bundle]);
+  return readFileSync(`${bundle}.hbc`);
+}
+
 const BUNDLED = {
   ios: ['JobsiteOpusCodec', 'JobsitePushToTalk', 'JobsiteStoreKit'],
   android: ['JobsiteOpusCodec', 'JobsiteRadioService'],
@@ -147,12 +160,12 @@ const BUNDLED = {
 test('both bundles compile to Hermes bytecode, and ask only for modules that their OS has', () => {
   const output = join(scratch, 'bundles');
   const platforms = Object.keys(BUNDLED).flatMap(platform => ['--platform', platform]);
-  const format = HAS_HERMES_COMPILER ? [] : ['--no-bytecode'];
-  expo(APP, 'export', ...platforms, ...format, '--no-minify', '--output-dir', output);
+  expo(APP, 'export', ...platforms, '--no-bytecode', '--no-minify', '--output-dir', output);
   const {fileMetadata} = JSON.parse(readFileSync(join(output, 'metadata.json'), 'utf8'));
   const everyModule = [...new Set(Object.values(BUNDLED).flat())].sort();
   for (const [platform, modules] of Object.entries(BUNDLED)) {
-    const bytecode = readFileSync(join(output, fileMetadata[platform].bundle));
+    const bundle = join(output, fileMetadata[platform].bundle);
+    const bytecode = HAS_HERMES_COMPILER ? bytecodeOf(bundle) : readFileSync(bundle);
     if (HAS_HERMES_COMPILER) assert.equal(bytecode.readBigUInt64LE(), HERMES_MAGIC, platform);
     assert.deepEqual(
       everyModule.filter(name => bytecode.includes(name)),

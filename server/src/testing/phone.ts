@@ -27,9 +27,12 @@ export async function until<Found>(
   what = probe.toString(),
   limitMs = 30_000,
 ): Promise<NonNullable<Found>> {
-  for (const deadline = Date.now() + limitMs; Date.now() < deadline; await sleep(5)) {
+  const startedAt = Date.now();
+  for (let waitedMs = 0; waitedMs < limitMs; waitedMs = Date.now() - startedAt) {
     const found = await probe();
     if (found) return found;
+    // A probe may be a request, so a long wait asks less often.
+    await sleep(Math.min(2 + waitedMs / 4, 50));
   }
   throw new Error(`Timed out waiting for ${what}`);
 }

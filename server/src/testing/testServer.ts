@@ -1,10 +1,11 @@
 import {randomBytes} from 'node:crypto';
-import {mkdtempSync, rmSync} from 'node:fs';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {Client} from 'pg';
 import {onTestFinished} from 'vitest';
 
+import {openStorage, sqliteFile} from '../db/storage';
 import {startServer} from '../server';
 import type {Settings} from '../settings';
 import {Jobsite} from './jobsite';
@@ -27,10 +28,26 @@ export async function scratchStore(): Promise<Pick<Settings, 'dataDir' | 'databa
   return {dataDir, databaseUrl: url.href};
 }
 
+let migratedFile: Promise<Buffer> | undefined;
+
+async function migrateOne() {
+  const store = await scratchStore();
+  await (await openStorage(store)).close();
+  return readFileSync(sqliteFile(store.dataDir));
+}
+
+/** On SQLite, a copy of one that was migrated already, which halves a server's start. */
+async function migratedStore() {
+  const store = await scratchStore();
+  if (!store.databaseUrl)
+    writeFileSync(sqliteFile(store.dataDir), await (migratedFile ??= migrateOne()));
+  return store;
+}
+
 /** A real server on a new store, closed when the calling test ends. */
 export async function testServer(overrides: Partial<Settings> = {}, startAt?: number) {
   const clock = new SkippingClock(startAt);
-  const settings = localSettings({...(await scratchStore()), ...overrides});
+  const settings = localSettings({...(await migratedStore()), ...overrides});
   let server = await startServer(settings, clock);
   const {url} = server;
   const jobsite = new Jobsite([url], () => clock.now());
