@@ -267,6 +267,16 @@ describe('who heard', () => {
     expect(radio.state.deliveries).toHaveLength(heardCount === recipientCount ? 0 : 1);
   });
 
+  test('is not judged while a crowd is still spreading its receipts', async () => {
+    const {socket, audio, clock, letGo} = talkingRig(10_000);
+    await letGo();
+    socket.replay(ended(10_000));
+    await clock.advance(RECEIPT_WAIT_MS + 3000);
+    expect(audio.cues.slice(1)).toEqual(['end']);
+    await clock.advance(2000);
+    expect(audio.cues.slice(1)).toEqual(['end', 'unheard']);
+  });
+
   test('is nobody, at once, when no phone was connected, until one catches up', async () => {
     const {radio, socket, audio, letGo} = talkingRig(1);
     await letGo();
