@@ -58,8 +58,8 @@ const PRESENCE_FIELDS = fieldsOf(ABSENT);
 const PLACE_FIELDS = fieldsOf(STRANGER);
 const MEMBERSHIP_FIELDS = fieldsOf(NEVER_JOINED);
 
-/** Spelt so that no planner looks for one person by reading their job's whole crew. */
-const SAME_JOB = sql<boolean>`memberships."jobId" || '' = "crewPlaces"."jobId"`;
+/** Spelt as only the index by person is, so that no planner reads the job's whole crew instead. */
+const SAME_JOB = sql<boolean>`cast(memberships."jobId" || '' as text) = "crewPlaces"."jobId"`;
 
 /** The part of a joined row that came from one table, which is known to have matched. */
 function partOf<Part>(row: Record<keyof Part, unknown>, fields: (keyof Part)[]): Part {

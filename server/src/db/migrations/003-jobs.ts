@@ -68,6 +68,8 @@ const statements = (engine: Engine): string[] => [
     table => `alter table "${table}" rename column "mapId" to "jobId"`,
   ),
   'create index "memberships_jobId_slot" on memberships ("jobId", slot)',
+  // Spelt as `readAccounts` joins them.
+  `create index "memberships_userId_jobId" on memberships ("userId", cast("jobId" || '' as text))`,
   'create index "memberships_jobId_state" on memberships ("jobId", state)',
   `create index "memberships_waiting" on memberships ("siteId", "waitingSince")
     where "waitingSince" is not null`,
