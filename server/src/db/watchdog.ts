@@ -28,6 +28,7 @@ export class Watchdog {
   }
 
   private check(): void {
+    if (this.waiting.size === 0 && this.unansweredSpells === 0) return;
     if (++this.unansweredSpells > PATIENCE_SPELLS) {
       for (const reject of this.waiting) reject(hung());
       this.waiting.clear();

@@ -74,10 +74,14 @@ export class Fences extends EventEmitter<{changed: [Fence]}> {
     ];
   }
 
+  isBehind(siteId: string, revision: number): boolean {
+    return revision > (this.byId.get(siteId)?.revision ?? this.archivedRevisions.get(siteId) ?? -1);
+  }
+
   put(fence: RevisedFence): void {
     const {id, jobId, revision, status} = fence;
+    if (!this.isBehind(id, revision)) return;
     const before = this.byId.get(id);
-    if (revision <= (before?.revision ?? this.archivedRevisions.get(id) ?? -1)) return;
     for (const entry of before ? entriesOf(before) : []) {
       this.tree.remove(entry, (a, b) => a.fence === b.fence && a.minX === b.minX);
     }

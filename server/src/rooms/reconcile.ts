@@ -1,3 +1,5 @@
+import {sql} from 'kysely';
+
 import {SECOND_MS} from '@jobsite/core/protocol';
 
 import {DatabaseAway} from '../db/faults';
@@ -18,19 +20,17 @@ export function startReconciling({storage, clock, every, fences, rooms, users}: 
 
   async function reconcile(): Promise<void> {
     const [since, startedAt] = [checkedAt - OVERLAP_MS, clock.now()];
-    await fences.load(db, since);
-    for (const [table, held] of [
-      ['users', users],
-      ['jobs', rooms],
-    ] as const) {
-      if (held.size === 0) continue;
-      const changed = db
-        .selectFrom(table)
-        .select(['id', 'revision'])
-        .where('changedAt', '>', since);
-      for (const {id, revision} of await changed.execute()) held.get(id)?.follower.expect(revision);
-      held.dropIdle();
+    // One statement, since every node asks twice a second however little it serves.
+    const {rows} = await sql<{kind: 'site' | 'user' | 'job'; id: string; revision: number}>`
+      select 'site' as kind, id, revision from sites where "changedAt" > ${since}
+      union all select 'user', id, revision from users where "changedAt" > ${since}
+      union all select 'job', id, revision from jobs where "changedAt" > ${since}`.execute(db);
+    if (rows.some(({kind, id, revision}) => kind === 'site' && fences.isBehind(id, revision)))
+      await fences.load(db, since);
+    for (const {kind, id, revision} of rows) {
+      if (kind !== 'site') (kind === 'user' ? users : rooms).get(id)?.follower.expect(revision);
     }
+    for (const held of [users, rooms]) held.dropIdle();
     checkedAt = startedAt;
   }
 
