@@ -1,5 +1,15 @@
+interface Slice {
+  length: number;
+  /** Without one, the next slice comes in the loop's next turn. */
+  pauseMs?: number;
+}
+
 /** Between half a millisecond and one, whether each item is written to or only looked at. */
-export const SLICE = {writes: 50, checks: 100};
+export const SLICE = {
+  writes: {length: 50},
+  /** Back to back, they would take half the loop from a large call, which then catches up slowly. */
+  checks: {length: 100, pauseMs: 8},
+} satisfies Record<string, Slice>;
 
 /**
  * Visits the items in order, and lets other work have the loop after each slice. The first slice is
@@ -7,7 +17,7 @@ export const SLICE = {writes: 50, checks: 100};
  */
 export function inSlices<Item>(
   items: Iterable<Item>,
-  sliceLength: number,
+  {length, pauseMs}: Slice,
   visit: (item: Item) => void,
 ): () => void {
   // Let go of at the end, or the function returned would keep a call's audio in memory.
@@ -21,8 +31,10 @@ export function inSlices<Item>(
       if (next.done) job = null;
       else job.visit(next.value);
     }
-    if (job) setImmediate(() => visitNext(sliceLength));
+    if (!job) return;
+    if (pauseMs) setTimeout(visitNext, pauseMs, length).unref();
+    else setImmediate(() => visitNext(length));
   }
-  visitNext(sliceLength);
+  visitNext(length);
   return () => visitNext(Infinity);
 }

@@ -151,10 +151,10 @@ export class FanOut<Socket extends Listener> {
         socket.writeVoice([progress.opening]);
         progress.opening = undefined;
       }
-      if (++writes === SLICE.writes) break;
+      if (++writes === SLICE.writes.length) break;
     }
     this.load.noteWrites(writes, performance.now() - now);
-    if (writes < SLICE.writes) this.endRound(nextDueAt);
+    if (writes < SLICE.writes.length) this.endRound(nextDueAt);
     else setImmediate(() => this.writeSlice(unvisited, nextDueAt));
   }
 
