@@ -108,7 +108,8 @@ describe('serve', () => {
     });
     clock.skip(61 * MINUTE_MS);
     const kept = services.storage.reader.selectFrom('signInCodes').selectAll();
-    await expect.poll(() => kept.execute()).toEqual([]);
+    // A sweep is left out while the one before is still running.
+    await expect.poll(() => (clock.skip(MINUTE_MS), kept.execute())).toEqual([]);
   });
 
   test('limits sends to one contact, known or not, and not its neighbours', async () => {
