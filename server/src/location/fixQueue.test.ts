@@ -15,16 +15,26 @@ test("a backlog sheds each person's oldest fixes, and nobody else's", async () =
   expect([taken.slow, taken.quick[0], taken.quick.at(-1)]).toEqual([[1], 85, 100]);
 });
 
-test('a backlog is worked off in a fifth of the time, so that other work has the rest', () => {
+/** Works off a backlog on a fake clock, and returns how long the queue left the loop to others. */
+function idleMsFor(senderCount: number, msEach: number) {
   vi.useFakeTimers({toFake: ['setTimeout', 'setImmediate']});
   onTestFinished(() => void vi.useRealTimers());
   let [idleMs, takenCount] = [0, 0];
-  const now = vi.spyOn(performance, 'now').mockImplementation(() => idleMs + takenCount / 4);
+  const now = vi.spyOn(performance, 'now').mockImplementation(() => idleMs + takenCount * msEach);
   onTestFinished(() => now.mockRestore());
   const queue = new FixQueue(() => takenCount++);
-  for (let sender = 0; sender < 400; sender++) queue.add(sender, {fixes: [{at: 1}]});
-  for (; takenCount < 400; idleMs++) vi.advanceTimersByTime(1);
-  expect(takenCount / 4 / performance.now()).toBeCloseTo(0.2, 1);
+  for (let sender = 0; sender < senderCount; sender++) queue.add(sender, {fixes: [{at: 1}]});
+  for (; takenCount < senderCount; idleMs++) vi.advanceTimersByTime(1);
+  return idleMs;
+}
+
+test('a backlog is worked off in a fifth of the time, so that other work has the rest', () => {
+  const workMs = 100;
+  expect(workMs / (workMs + idleMsFor(400, workMs / 400))).toBeCloseTo(0.2, 1);
+});
+
+test('after the process froze over one fix, the next waits a tenth of a second', () => {
+  expect(idleMsFor(2, 10_000) / 1000).toBeCloseTo(0.1, 2);
 });
 
 test('a fix that changes nothing takes no transaction, and outlasts a restart', async () => {

@@ -4,6 +4,8 @@ import type {Report} from '@jobsite/core/rules';
 const SLICE_MS = 0.5;
 /** The rest is kept for other work. Fixes that wait together cost less each, so few are shed. */
 const SHARE_OF_THE_LOOP = 0.2;
+/** A slice that the whole process stalled in must not hold exits back for five times as long. */
+const MOST_REST_MS = 100;
 /** More than a second of the quickest phone's. When the node is behind, older ones are shed. */
 const FIXES_PER_PERSON = 16;
 
@@ -42,7 +44,8 @@ export class FixQueue<Sender> {
       spentMs = performance.now() - startedAt;
       if (spentMs > sliceMs) break;
     }
-    this.restedAt = Math.max(this.restedAt, dueAt) + spentMs / SHARE_OF_THE_LOOP;
+    const restedAt = Math.max(this.restedAt, dueAt) + spentMs / SHARE_OF_THE_LOOP;
+    this.restedAt = Math.min(restedAt, startedAt + spentMs + MOST_REST_MS);
     if (this.waiting.size > 0) this.workSoon();
   }
 }
