@@ -17,7 +17,7 @@ interface Outcome {
   seconds: number;
 }
 
-/** Babel and ESLint make much short-lived garbage, and run a tenth faster with room for it. */
+/** Babel makes much short-lived garbage, so Jest and Metro run a tenth faster with room for it. */
 const ROOMY_HEAP = '--max-semi-space-size=64';
 
 export const describeOutcome = ({name, hasPassed, seconds}: Outcome): string =>
